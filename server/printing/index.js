@@ -1,0 +1,2 @@
+export { filledSheetPhoto } from './filled-photo.js';
+export { standardSheetPdf } from './standard-sheet.js';
