@@ -1,0 +1,82 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { palette, radius, shadows, space, tones } from '../constants/tokens';
+import { Row, Stack } from './Layout';
+import { IconRow } from './Rows';
+import { Text } from './Text';
+
+export function Card({ onPress, edge, style, ...rest }) {
+  const look = [
+    styles.card,
+    edge && { borderLeftWidth: space.xs, borderLeftColor: tones[edge].solid },
+    style,
+  ];
+  if (!onPress) return <View style={look} {...rest} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [look, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+export function Section({ title, hint, action, children, ...rest }) {
+  return (
+    <Card {...rest}>
+      <Row spread>
+        <Stack gap="xs" grow>
+          <Text variant="heading">{title}</Text>
+          {Boolean(hint) && (
+            <Text variant="small" tone="muted">
+              {hint}
+            </Text>
+          )}
+        </Stack>
+        {action}
+      </Row>
+      <Stack gap="ms">{children}</Stack>
+    </Card>
+  );
+}
+
+/** A list's card: bold title, grey subtitle, a pill at top right, icon rows and more pills below. */
+export function RecordCard({ title, subtitle, pill, rows = [], footer, children, ...rest }) {
+  return (
+    <Card style={styles.record} {...rest}>
+      <Row spread align="flex-start">
+        <View style={styles.titles}>
+          <Text variant="strong">{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {pill}
+      </Row>
+      {rows
+        .filter((row) => row?.text)
+        .map((row) => (
+          <IconRow key={row.icon + row.text} {...row} />
+        ))}
+      {children}
+      {Boolean(footer) && <Row wrap>{footer}</Row>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.ms,
+    padding: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    ...shadows.card,
+  },
+  pressed: { backgroundColor: palette.pressed },
+  record: { gap: space.sm },
+  titles: { flex: 1 },
+});

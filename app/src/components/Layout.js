@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../constants/tokens';
+import { useWide } from '../hooks/useWide';
+
+export function Stack({ gap = 'md', grow, style, ...rest }) {
+  return <View style={[{ gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', spread, wrap, grow, style, ...rest }) {
+  const layout = { flexDirection: 'row', alignItems: align, gap: space[gap] };
+  return (
+    <View
+      style={[layout, spread && styles.spread, wrap && styles.wrap, grow && styles.grow, style]}
+      {...rest}
+    />
+  );
+}
+
+/** Side by side on a wide screen, one above the other on a phone. */
+export function TwoColumns({ left, right, ratio = 1 }) {
+  const wide = useWide();
+  return (
+    <View style={[styles.columns, wide && styles.sideBySide]}>
+      <Stack style={wide && { flex: ratio }}>{left}</Stack>
+      <Stack grow={wide}>{right}</Stack>
+    </View>
+  );
+}
+
+export const Divider = () => <View style={styles.divider} />;
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  columns: { gap: space.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  divider: { height: 1, backgroundColor: palette.border },
+});

@@ -1,0 +1,68 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { palette, radius, sizes, space } from '../constants/tokens';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export function IconRow({ icon, text, tone, lines }) {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} size={sizes.iconSmall} tone={tone} style={styles.icon} />
+      <Text variant="small" tone={tone ?? 'charcoal'} numberOfLines={lines}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function KeyValue({ label, value, tone, strong, children }) {
+  return (
+    <Row spread gap="md" align="flex-start">
+      <Text variant={strong ? 'strong' : 'small'} tone={strong ? 'text' : 'muted'} style={styles.key}>
+        {label}
+      </Text>
+      {children ?? (
+        <Text variant={strong ? 'strong' : 'label'} tone={tone} align="right" selectable>
+          {value === '' ? '—' : (value ?? '—')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** A row that leads somewhere. */
+export function LinkRow({ icon, title, subtitle, right, onPress }) {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      {icon && <Icon name={icon} tone="brand" size={sizes.iconLarge} />}
+      <View style={styles.titles}>
+        <Text variant="strong">{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {right}
+      <Icon name="chevron-right" size={sizes.iconLarge} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginTop: space.xs / 2 },
+  key: { flexShrink: 0, maxWidth: '55%' },
+  link: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.ms,
+    borderRadius: radius.sm,
+  },
+  pressed: { backgroundColor: palette.pressed },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+const look = (tone, icon) => ({ tone, icon });
+
+/** How each status code looks. Red is the brand, so a status always has an icon as well as a colour. */
+export const statusLooks = {
+  draft: look('neutral', 'edit'),
+  pending_review: look('warning', 'hourglass-top'),
+  approved: look('success', 'check-circle'),
+  rejected: look('danger', 'cancel'),
+  booked: look('info', 'event-available'),
+  delivered: look('success', 'vpn-key'),
+  gated_out: look('neutral', 'logout'),
+  cancelled: look('neutral', 'block'),
+  pending: look('warning', 'schedule'),
+  confirmed: look('success', 'check-circle'),
+  dropped: look('neutral', 'remove-circle-outline'),
+  matched: look('success', 'link'),
+  unmatched: look('warning', 'link-off'),
+  conflict: look('danger', 'report'),
+  manual: look('neutral', 'keyboard'),
+  in_progress: look('warning', 'timelapse'),
+  submitted: look('success', 'verified'),
+  open: look('warning', 'radio-button-unchecked'),
+  resolved: look('success', 'check-circle'),
+  corrected: look('info', 'build'),
+  priority: look('danger', 'priority-high'),
+  standard: look('neutral', 'flag'),
+  under_review: look('info', 'manage-search'),
+  upheld: look('danger', 'gavel'),
+  dismissed: look('neutral', 'do-not-disturb-on'),
+};

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { serverAddress } from '../config/serverAddress';
+import { watchConnection } from '../platform/connection';
+import { outboxOf } from '../store/outbox/current';
+import { refreshEverything } from '../store/serverApi';
+import { renewSession } from '../store/session';
+import { connectionChanged } from '../store/slices';
+import { useOnline, useUser } from './session';
+
+const CATCH_UP_EVERY_MS = 5 * 60_000;
+
+/** While someone is signed in: watches the connection, sends the queue and keeps the token and data fresh. */
+export function useBackgroundWork(offlineEndpoints) {
+  const dispatch = useDispatch();
+  const userId = useUser().id;
+  const online = useOnline();
+
+  useEffect(() => watchConnection(serverAddress(), (now) => dispatch(connectionChanged(now))), [dispatch]);
+
+  useEffect(() => {
+    const subscriptions = offlineEndpoints.map((endpoint) =>
+      dispatch(endpoint.initiate(undefined, { subscribe: false })),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [dispatch, offlineEndpoints, online]);
+
+  useEffect(() => {
+    if (!online) return undefined;
+    const outbox = outboxOf(userId);
+    function catchUp() {
+      if (AppState.currentState === 'background') return;
+      // A refusal ends the session by itself; after any other failure the next round tries again.
+      dispatch(renewSession()).catch(() => {});
+      dispatch(refreshEverything());
+      outbox.resume();
+    }
+    outbox.resume();
+    catchUp();
+    const timer = setInterval(catchUp, CATCH_UP_EVERY_MS);
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+    return () => {
+      clearInterval(timer);
+      foreground.remove();
+      outbox.pause();
+    };
+  }, [dispatch, userId, online]);
+}

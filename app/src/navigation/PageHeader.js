@@ -1,0 +1,70 @@
+import { DrawerActions } from '@react-navigation/native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, IconButton, Row, Text } from '../components';
+import { OfflineStrip } from '../components/OfflineStrip';
+import { palette, sizes, space } from '../constants/tokens';
+import { useUser, useWide } from '../hooks';
+
+/** A page that the drawer opens has the menu button; any other has Back. */
+export function PageHeader({ navigation, title, topLevel }) {
+  const { top, left, right } = useSafeAreaInsets();
+  const { name } = useUser();
+  const wide = useWide();
+  const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
+  const person = (
+    <Row style={styles.person}>
+      {(wide || topLevel) && (
+        <Text variant="label" tone="onDark" numberOfLines={1}>
+          {wide ? name : name.split(' ')[0]}
+        </Text>
+      )}
+      <Avatar onBrand name={name} />
+    </Row>
+  );
+
+  return (
+    <View>
+      <View style={[styles.brand, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+        <Row gap="xs" style={styles.bar}>
+          {!topLevel && (
+            <IconButton icon="arrow-back" label="Back" tone="onDark" onPress={navigation.goBack} />
+          )}
+          {topLevel && !wide && <IconButton icon="menu" label="Open menu" tone="onDark" onPress={openMenu} />}
+          <Text
+            variant="heading"
+            tone="onDark"
+            aria-level={1}
+            numberOfLines={1}
+            style={[styles.title, topLevel && wide && styles.inset]}
+          >
+            {title}
+          </Text>
+          {wide ? (
+            person
+          ) : (
+            <Pressable
+              role="button"
+              aria-label={`${name}, account`}
+              onPress={openMenu}
+              style={({ pressed }) => [styles.account, pressed && styles.pressed]}
+            >
+              {person}
+            </Pressable>
+          )}
+        </Row>
+      </View>
+      <OfflineStrip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { backgroundColor: palette.brand },
+  bar: { minHeight: sizes.header, paddingHorizontal: space.xs },
+  title: { flex: 1 },
+  inset: { marginLeft: space.ms },
+  account: { maxWidth: '36%' },
+  person: { minHeight: sizes.touch, paddingLeft: space.xs, paddingRight: space.ms },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,3 @@
+export const fixedServerAddress = () => window.location.origin;
+export const currentPath = () => window.location.pathname + window.location.search;
+export const resetPath = () => window.history.replaceState(null, '', '/app/');

@@ -1,0 +1,71 @@
+import axios from 'axios';
+import { serverAddress } from '../config/serverAddress';
+import { recheckConnection } from '../platform/connection';
+import { fileForm } from '../platform/fileForm';
+import { RequestFailure, unreachable } from './failures';
+import { tokenRefused } from './slices';
+
+const TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+function failureOf(response) {
+  if (!response) return unreachable();
+  const fallback = {
+    code: 'unexpected',
+    message: `The server could not do this (error ${response.status}).`,
+  };
+  return new RequestFailure({ ...fallback, ...response.data?.error, status: response.status });
+}
+
+/** One call to the server. Resolves to axios's response, or rejects with a RequestFailure. */
+export async function callServer({
+  token,
+  method = 'GET',
+  url,
+  params,
+  body,
+  file,
+  idempotencyKey,
+  onProgress,
+  ...rest
+}) {
+  const data = file ? await fileForm(file) : body;
+  try {
+    return await axios.request({
+      // This SDK's fetch refuses `{ uri }` parts, and only XHR reports upload progress.
+      adapter: 'xhr',
+      baseURL: serverAddress(),
+      timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+        ...(file && { 'Content-Type': 'multipart/form-data' }),
+      },
+      onUploadProgress: onProgress && (({ progress }) => onProgress(Math.min(progress ?? 0, 1))),
+      method,
+      url,
+      params,
+      data,
+      ...rest,
+    });
+  } catch (error) {
+    throw failureOf(error.response);
+  }
+}
+
+/** A call on behalf of `userId`, which never goes out under anyone else's token. */
+export async function callAs(userId, request, { getState, dispatch }) {
+  const { token, user } = getState().session;
+  if (user?.id !== userId) throw new RequestFailure({ status: 401, message: 'Sign in again to continue.' });
+  try {
+    return await callServer({ ...request, token });
+  } catch (failure) {
+    if (failure.status === 0) recheckConnection();
+    if (failure.status !== 401) throw failure;
+    const current = getState().session;
+    const renewedMeanwhile = current.token !== token && current.user?.id === userId;
+    if (renewedMeanwhile) return callAs(userId, request, { getState, dispatch });
+    dispatch(tokenRefused(token));
+    throw failure;
+  }
+}
