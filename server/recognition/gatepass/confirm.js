@@ -1,0 +1,79 @@
+import { normalizeVin } from '#core/vin.js';
+import { parseName } from './customer.js';
+import { looksLikeVin } from './numbers.js';
+import { lookCloser } from './scan.js';
+
+const VIEWS = [
+  { height: 30, stretch: 1 },
+  { height: 40, stretch: 1.25 },
+  { height: 24, stretch: 1.1 },
+  { height: 48, stretch: 0.9 },
+];
+const SPACED_VIEW = { height: 36, stretch: 1, spaced: true };
+const VOTES = 3;
+const VIN_LENGTH = 17;
+
+/** No VIN has an O or an I. An O is a zero, but an I could be a J or a T, except in the serial number. */
+const mend = (text) => text.replaceAll('O', '0').replace(/I(?=[I\d]{0,4}$)/g, '1');
+const letters = (text) => text.toLowerCase().replace(/\P{L}/gu, '');
+const differences = (a, b) => [...a].filter((character, at) => character !== b[at]).length;
+
+/** The stretch of a line most like the first reading. The line may also hold an end of its label. */
+function likeliest(lines, first, length) {
+  const runs = lines.flatMap(({ text }) => mend(normalizeVin(text)).split(/[^A-Z\d]/));
+  const stretches = [...runs, runs.join('')]
+    .filter((run) => run.length >= length)
+    .flatMap((run) => [run.slice(-length), run.slice(0, length)]);
+  const distance = (stretch) =>
+    Math.min(differences(stretch, first), differences(stretch, first.padStart(length)));
+  return stretches.sort((a, b) => distance(a) - distance(b))[0];
+}
+
+async function readings(scan, found, length, readLines) {
+  const first = mend(found.number);
+  const looks = [];
+  for (const view of VIEWS) looks.push(await lookCloser(scan, found, view, readLines));
+  return [first, ...looks.map((lines) => likeliest(lines, first, length))].filter(Boolean);
+}
+
+/** A scanned VIN stands only if at least three of five readings give it and none gives another. */
+async function confirmVin(scan, found, readLines) {
+  const vins = (await readings(scan, found, VIN_LENGTH, readLines)).filter(looksLikeVin);
+  return vins.length >= VOTES && new Set(vins).size === 1 ? vins[0] : null;
+}
+
+async function confirmChassis(scan, found, readLines) {
+  const all = await readings(scan, found, found.number.length, readLines);
+  return all.find((number) => all.filter((other) => other === number).length >= VOTES) ?? null;
+}
+
+/** A page read whole often loses the spaces in a name, which a wider look keeps. */
+async function respace(scan, found, readLines) {
+  const lines = await lookCloser(scan, found, SPACED_VIEW, readLines);
+  const again = parseName(
+    lines
+      .map(({ text }) => text)
+      .join(' ')
+      .split(':')
+      .at(-1)
+      .trim(),
+  );
+  const spaced = again && letters(again) === letters(found.name) && again.includes(' ') ? again : found.name;
+  return spaced.replace(/(\p{Ll}{2}|\.)(?=\p{Lu})/gu, '$1 ');
+}
+
+/** Looks again at the values that came from scanned pages. `scans` holds those pages by their index. */
+export async function confirmScanned({ values, found: { vin, chassis, customer } }, scans, readLines) {
+  const checked = { ...values };
+  const scanOf = (found) => found && scans.get(found.page);
+  if (scanOf(vin)) checked.vin = await confirmVin(scanOf(vin), vin, readLines);
+  if (scanOf(customer)) checked.customerName = await respace(scanOf(customer), customer, readLines);
+  if (!scanOf(chassis)) return checked;
+  if (chassis.number === vin?.number) return { ...checked, chassisNo: checked.vin };
+
+  checked.chassisNo = await confirmChassis(scanOf(chassis), chassis, readLines);
+  if (!checked.vin || !checked.chassisNo) return checked;
+  // The chassis number repeats the end of the VIN, so a small difference is a slip in one of the two.
+  const slips = differences(checked.vin.slice(-checked.chassisNo.length), checked.chassisNo);
+  return slips === 1 || slips === 2 ? { ...checked, vin: null, chassisNo: null } : checked;
+}

@@ -1,0 +1,67 @@
+import { DEFAULT_TIME_ZONE } from '#core/days.js';
+import { confirmScanned } from './confirm.js';
+import { hasLabels, parseGatePass } from './parse.js';
+import { hasHiddenText, openPdf, pictureOf, textOf } from './pdf.js';
+import { CLOSE_SIDE, readScan } from './scan.js';
+
+const MAX_PAGES = 10;
+const MAX_SCANNED_PAGES = 3;
+const UNREAD = { vin: null, chassisNo: null, gateOutAt: null, customerName: null };
+
+/** A fault in the file, as against one in the text reader, which the caller should hear of. */
+class BadPdf extends Error {}
+
+const fromPdf = (work) =>
+  work.catch((cause) => {
+    throw new BadPdf('The PDF cannot be read.', { cause });
+  });
+
+async function loadPages(pdf) {
+  const pages = [];
+  for (let number = 1; number <= Math.min(pdf.numPages, MAX_PAGES); number++) {
+    const page = await pdf.getPage(number);
+    const text = await textOf(page);
+    pages.push({ page, fragments: text.length && (await hasHiddenText(page)) ? [] : text });
+  }
+  return pages;
+}
+
+async function readPages(pdf, { timeZone, readLines }) {
+  const pages = await fromPdf(loadPages(pdf));
+  const parse = () =>
+    parseGatePass(
+      pages.map(({ fragments }) => fragments),
+      timeZone,
+    );
+  const pictures = readLines ? pages.filter(({ fragments }) => !hasLabels(fragments)) : [];
+  const scans = new Map();
+  let parsed = parse();
+  for (const entry of pictures.slice(0, MAX_SCANNED_PAGES)) {
+    if (parsed.values.vin && parsed.values.gateOutAt) break;
+    const scan = await readScan(await fromPdf(pictureOf(pdf, entry.page, CLOSE_SIDE)), readLines);
+    if (!scan) continue;
+    entry.fragments = scan.fragments;
+    scans.set(pages.indexOf(entry), scan);
+    parsed = parse();
+  }
+  return confirmScanned(parsed, scans, readLines);
+}
+
+/**
+ * Reads a gate pass PDF: `{ vin, chassisNo, gateOutAt, customerName, problem }`, null where unread.
+ * `problem` is null, 'locked', 'broken' or 'no_vin'; a bad PDF never throws. `readLines(image)` reads scans.
+ * Only the first 10 pages are read, at most 3 of them as scans, and pictures over 50 megapixels are skipped.
+ */
+export async function readGatePass(bytes, { timeZone = DEFAULT_TIME_ZONE, readLines } = {}) {
+  let pdf;
+  try {
+    pdf = await fromPdf(openPdf(bytes));
+    const values = await readPages(pdf, { timeZone, readLines });
+    return { ...values, problem: values.vin ? null : 'no_vin' };
+  } catch (error) {
+    if (!(error instanceof BadPdf)) throw error;
+    return { ...UNREAD, problem: error.cause.name === 'PasswordException' ? 'locked' : 'broken' };
+  } finally {
+    await pdf?.destroy();
+  }
+}

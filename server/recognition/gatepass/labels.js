@@ -1,0 +1,71 @@
+// A label is known by its words, in any order, so "Time Out" and "Vehicle Exit Date & Time" need no entry.
+
+const WORDS = {
+  vin: 'vin identification',
+  chassis: 'chassis chasis chassi frame ch chs',
+  engine: 'engine eng motor',
+  customer: 'customer customers cust buyer buyers purchaser purchasers owner owners client party consignee',
+  recipient: 'sold delivered issued bill billed handed',
+  name: 'name',
+  out: 'out outward exit departure departed dispatch dispatched despatch despatched release released left leave leaving',
+  issue: 'delivery issue gp pass gatepass',
+  when: 'date dated dt time timestamp',
+  tradeIn: 'exchange exchanged exch trade traded tradein old used previous existing buyback scrap scrappage',
+  fresh: 'new',
+  section: 'details detail particulars information info description',
+  vehicle: 'vehicle vehicles veh car',
+  // Papers and events with dates of their own.
+  event:
+    'invoice inv booking order receipt policy print printed generated in inward entry expected promised valid birth mfg',
+  other:
+    'model variant colour color fuel key reg regn registration year make sales consultant executive advisor financier ' +
+    'finance bank address mobile phone contact email code id gstin gst pan signature sign copy security driver father ' +
+    'fathers dealer branch outlet odometer km kms remarks battery insurance type amount value bonus by care stock ' +
+    'purpose qty status',
+  filler: 'no number num nos sr sl of the to on at and gate full last digits short over first',
+};
+
+const KINDS = new Map(
+  Object.entries(WORDS).flatMap(([kind, words]) => words.split(' ').map((word) => [word, kind])),
+);
+const ANY_WORD = [...KINDS.keys()].sort((a, b) => b.length - a.length).join('|');
+const FIRST_WORD = new RegExp(`^(${ANY_WORD})(?=(?:${ANY_WORD})*$)`);
+const LONGEST_RUN = 36;
+
+/** Splits letters that a scan ran together, "gateouttime", into label words. Null if they are anything else. */
+function unglue(letters) {
+  if (letters === '') return [];
+  const word = letters.length <= LONGEST_RUN && letters.match(FIRST_WORD)?.[1];
+  return word ? [word, ...unglue(letters.slice(word.length))] : null;
+}
+
+/** The label words that a piece of text consists of, or null if it holds anything else. */
+export function labelWords(text) {
+  const letters = text.toLowerCase().replace(/[.'’/&#()\-:*_,]/g, '');
+  return /^[a-z]*$/.test(letters) ? unglue(letters) : null;
+}
+
+/**
+ * What a label stands for: vin, chassis, engine, customer, name, out, issued, when, heading or other.
+ * Null if its words say nothing. An unknown word, passed as it is, makes a name or date someone else's.
+ */
+export function meaningOf(words) {
+  const kinds = words.map((word) => KINDS.get(word) ?? 'unknown');
+  const has = (...wanted) => wanted.some((kind) => kinds.includes(kind));
+  if (has('vin', 'chassis'))
+    return has('vin') && !has('customer') ? 'vin' : has('chassis') ? 'chassis' : 'other';
+  if (has('engine')) return 'engine';
+  if (has('customer') && has('name') && words.includes('address')) return 'customer';
+  if (has('other', 'event', 'tradeIn')) return 'other';
+  if (has('out')) return 'out';
+  if (has('unknown')) return 'other';
+  if (has('when')) return has('issue', 'recipient') ? 'issued' : 'when';
+  if (has('customer') || (has('recipient') && words.includes('to'))) return 'customer';
+  if (has('recipient') && (words.includes('on') || words.includes('at'))) return 'issued';
+  if (has('name')) return has('vehicle') ? 'other' : 'name';
+  if (has('fresh', 'recipient') || (has('vehicle') && has('section'))) return 'heading';
+  return has('issue', 'section', 'vehicle') ? 'other' : null;
+}
+
+export const hasKind = (words, kind) => words.some((word) => KINDS.get(word) === kind);
+export const placeOfKind = (words, kind) => words.findIndex((word) => KINDS.get(word) === kind);

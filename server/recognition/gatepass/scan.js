@@ -1,0 +1,107 @@
+import sharp from 'sharp';
+import { grow } from '../image/boxes.js';
+import { hasLabels } from './parse.js';
+
+/** The longer side, in pixels, at which a scan is kept for close looks, and at which it is read whole. */
+export const CLOSE_SIDE = 3000;
+const PAGE_SIDE = 1900;
+const SKEW_SIDE = 700;
+const MAX_SLOPE = 0.09;
+const WORD_GAP = 0.24;
+const TURNS = [0, 90, 270, 180];
+const WHITE = '#ffffff';
+
+const toPlane = (image) => image.greyscale().raw().toBuffer({ resolveWithObject: true });
+const open = ({ data, info }) => sharp(data, { raw: info });
+
+/** The slope, in degrees, along which the ink falls into the sharpest rows. */
+async function skewOf(plane) {
+  const { data, info } = await toPlane(
+    open(plane).resize(SKEW_SIDE, SKEW_SIDE, { fit: 'inside' }).normalise(),
+  );
+  const ink = [];
+  data.forEach((grey, at) => grey < 140 && ink.push(at));
+  let best = { slope: 0, sharpness: 0 };
+  for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += 0.002) {
+    const rows = new Uint32Array(2 * SKEW_SIDE);
+    for (const at of ink)
+      rows[Math.floor(at / info.width) + Math.round(SKEW_SIDE / 2 - (at % info.width) * slope)]++;
+    const sharpness = rows.reduce((total, count) => total + count * count, 0);
+    if (sharpness > best.sharpness) best = { slope, sharpness };
+  }
+  return (Math.atan(best.slope) * 180) / Math.PI;
+}
+
+async function readLevelled(turned, readLines) {
+  const plane = await toPlane(open(turned).rotate(-(await skewOf(turned)), { background: WHITE }));
+  const scale = PAGE_SIDE / CLOSE_SIDE;
+  const picture = await open(plane)
+    .resize(Math.round(plane.info.width * scale))
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  const lines = await readLines(picture);
+  const fragments = lines.map(({ text, box }) => {
+    const [x0, y0, x1, y1] = box.map((edge) => edge / scale);
+    // A detected line's box has a margin that its text does not fill.
+    const margin = 0.12 * (y1 - y0);
+    return { text, box: [x0 + margin, y0 + margin, x1 - margin, y1 - margin], whole: true };
+  });
+  return { plane, fragments };
+}
+
+/** Reads a scanned page, whichever way up it was fed: `{ plane, fragments }`, or null if it is no gate pass. */
+export async function readScan(picture, readLines) {
+  const page = await toPlane(sharp(picture).flatten({ background: WHITE }));
+  for (const turn of TURNS) {
+    const scan = await readLevelled(await toPlane(open(page).rotate(turn)), readLines);
+    if (hasLabels(scan.fragments)) return scan;
+    if (!scan.fragments.length) break;
+  }
+  return null;
+}
+
+/** Draws each gap between words three times as wide, so that the reader cannot miss it. */
+function widenSpaces({ data, info: { width, height } }, textHeight) {
+  const columns = Array.from({ length: width }, (_, x) =>
+    Array.from({ length: height }, (_, y) => data[y * width + x]),
+  );
+  const isBlank = columns.map((column) =>
+    column.slice(height * 0.25, height * 0.75).every((grey) => grey > 150),
+  );
+  const space = Math.ceil(WORD_GAP * textHeight);
+  const widened = columns.flatMap((column, x) => {
+    const endsSpace = x >= space && !isBlank[x] && isBlank.slice(x - space, x).every(Boolean);
+    return endsSpace ? [...Array(2 * space).fill(columns[x - Math.ceil(space / 2)]), column] : [column];
+  });
+  const pixels = Uint8Array.from(
+    { length: widened.length * height },
+    (_, at) => widened[at % widened.length][Math.floor(at / widened.length)],
+  );
+  return { data: pixels, info: { width: widened.length, height, channels: 1 } };
+}
+
+/** Reads one line of a scan again with its text `height` pixels high and widened by `stretch`. */
+export async function lookCloser({ plane }, { box, size }, { height, stretch, spaced }, readLines) {
+  // A word's place within a line is only an estimate, hence the wide margin at the sides.
+  const [x0, y0, x1, y1] = grow(box, 1.5 * size, 0.3 * size).map(Math.round);
+  const [left, top] = [Math.max(0, x0), Math.max(0, y0)];
+  const region = {
+    left,
+    top,
+    width: Math.min(plane.info.width, x1) - left,
+    height: Math.min(plane.info.height, y1) - top,
+  };
+  const scale = height / size;
+  const line = await toPlane(
+    open(plane)
+      .extract(region)
+      .resize(Math.ceil(region.width * scale * stretch), Math.ceil(region.height * scale), { fit: 'fill' })
+      .normalise(),
+  );
+  const crop = await open(spaced ? widenSpaces(line, height * stretch) : line)
+    .extend({ top: height, bottom: height, left: height, right: height, background: WHITE })
+    .png()
+    .toBuffer();
+  const lines = await readLines(crop);
+  return lines.sort((a, b) => a.box[0] - b.box[0]);
+}
