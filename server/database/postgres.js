@@ -1,0 +1,25 @@
+import { CompiledQuery, PostgresDialect, PostgresDriver } from 'kysely';
+import pg from 'pg';
+
+// Paise, counts and sums of them all fit a JavaScript number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/**
+ * Writes take turns across every server process, as they do on SQLite. So a use case reads and then
+ * writes with no locks of its own, and `seq` follows the order of commits.
+ */
+class OneWriterDriver extends PostgresDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin; select pg_advisory_xact_lock(1)'));
+  }
+}
+
+export function postgresDialect(connectionString) {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  // A lost connection fails the query that meets it. Left unheard, its event would end the process.
+  const ignore = () => {};
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  return Object.assign(new PostgresDialect({ pool }), { createDriver: () => new OneWriterDriver({ pool }) });
+}

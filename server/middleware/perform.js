@@ -1,0 +1,44 @@
+import { inRupees } from '#core/money.js';
+import { fieldErrors } from '#core/schemas/fields.js';
+import { Download } from '../controllers/download.js';
+import { inTransaction } from '../database/transaction.js';
+import { errors } from '../errors/common.js';
+import { memoryOf } from './idempotency.js';
+
+function checked(schema, values = {}) {
+  if (!schema) return {};
+  const { data, error } = schema.safeParse(values);
+  if (error) throw errors.invalid(fieldErrors(error));
+  return data;
+}
+
+/** Carries out one call for the context's user: checks its input, runs it once, and answers in rupees. */
+export async function perform(route, context, { params = {}, query, body, file, key }) {
+  if (Object.values(params).some((value) => value.includes('\0')))
+    throw errors.malformed('its path holds a NUL');
+  const input = {
+    ...checked(route.query, query),
+    ...checked(route.body, body),
+    ...params,
+    ...(file && { file }),
+  };
+
+  if (!route.writes) {
+    const answer = await route.controller(context, input);
+    return answer instanceof Download ? answer : inRupees(answer);
+  }
+
+  const memory = memoryOf(route, input, key);
+  // A repeat should not pay for the slow step again.
+  const known = route.prepare && (await memory.recall(context));
+  if (known) return known;
+  const prepared = route.prepare ? await route.prepare(context, input) : input;
+
+  return inTransaction(context, async (writing) => {
+    const first = await memory.recall(writing);
+    if (first) return first;
+    const reply = inRupees(await route.controller(writing, prepared));
+    await memory.remember(writing, reply);
+    return reply;
+  });
+}

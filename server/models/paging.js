@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import { errors } from '../errors/common.js';
+
+const toCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
+
+function fromCursor(cursor, length) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    const isKey = (value) =>
+      Number.isSafeInteger(value) || (typeof value === 'string' && !value.includes('\0'));
+    if (values.length === length && values.every(isKey) && Number.isInteger(values.at(-1))) return values;
+  } catch {
+    // Refused below, like any other cursor that we did not make.
+  }
+  throw errors.invalid({ after: 'Pass the "next" of the previous page' });
+}
+
+/**
+ * One page of a query, in the order of `keys`: selected, non-null columns that end with a unique one.
+ * A page starts from the last row's keys, so it costs the same however deep it lies.
+ */
+export async function pageOf(query, { keys, direction, after, limit }) {
+  let ordered = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+  if (after) {
+    const start = fromCursor(after, keys.length);
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    ordered = ordered.where(sql`(${sql.join(keys.map(sql.ref))}) ${beyond} (${sql.join(start)})`);
+  }
+  const rows = await ordered.limit(limit + 1).execute();
+  const items = rows.slice(0, limit);
+  const lastKeys = () => keys.map((key) => items.at(-1)[key.split('.').pop()]);
+  return { items, next: rows.length > limit ? toCursor(lastKeys()) : null };
+}

@@ -1,0 +1,16 @@
+import { Piscina } from 'piscina';
+
+/** Hashes in worker threads, since bcrypt on the main one would stall every other call. */
+export function createPasswords({ cost = 10 } = {}) {
+  const filename = new URL('passwordWorker.js', import.meta.url).href;
+  const pool = new Piscina({ filename, minThreads: 0, maxThreads: 2, idleTimeout: 60_000 });
+  // Checked in place of an unknown account's, so that the time taken does not tell which accounts exist.
+  const nobodysHash = `$2b$${String(cost).padStart(2, '0')}$${'.'.repeat(53)}`;
+
+  return {
+    hash: (password) => pool.run({ password, cost }, { name: 'hash' }),
+    matches: (password, passwordHash = nobodysHash) =>
+      pool.run({ password, passwordHash }, { name: 'matches' }),
+    close: () => pool.destroy(),
+  };
+}
