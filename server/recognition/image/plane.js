@@ -45,6 +45,16 @@ export const frameOf = ([x0, y0, x1, y1]) => ({ origin: [x0, y0], across: [x1 - 
 export const resize = (plane, width, height) =>
   resample(plane, frameOf([0, 0, plane.width, plane.height]), width, height);
 
+export function halve({ data, width, height }) {
+  const out = createPlane(width >> 1, height >> 1);
+  for (let y = 0; y < out.height; y++) {
+    for (let x = 0, i = 2 * y * width; x < out.width; x++, i += 2) {
+      out.data[y * out.width + x] = (data[i] + data[i + 1] + data[i + width] + data[i + width + 1]) >> 2;
+    }
+  }
+  return out;
+}
+
 export function transpose({ data, width, height }) {
   const out = createPlane(height, width);
   for (let band = 0; band < height; band += 32) {

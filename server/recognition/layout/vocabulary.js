@@ -1,0 +1,62 @@
+/** The words that sales reports use, by what they mean to the reader. Spaces and dots are ignored in matching. */
+export const WORDS_BY_CONCEPT = {
+  // What is counted.
+  booking: 'booking bookings booked bkg bkgs bkng bkngs bking bkings bookg order orders',
+  dms: 'dms system punched punching erp',
+  cash: 'cash',
+  delivery: `delivery deliveries delivered deliverys dlv dlvs dlvy dlvry dlvd dlvrs dlvries del dely delv delvs delvy
+    delvd delvry deliv handover handovers`,
+  handed: 'handed',
+  ndc: 'ndc ndcs nodue nodues nildue nildues duesclearance duescleared duesclear duescertificate duescertificates',
+  retail: 'retail retails retailed sold gateout',
+  denomination: 'denomination denominations denom',
+  date: 'date dated dt',
+
+  // Which cash.
+  tally: 'tally tallied counted physical',
+  receipt:
+    'collection collections collected coll colln collec received recd rcvd recvd receipt receipts takings inflow',
+  balance: 'closing balance bal inhand onhand hand',
+
+  // When, and which column.
+  today: 'today todays ftd day days daily tdy fortheday ontheday',
+  otherPeriod: `mtd ytd wtd qtd lmtd lymtd ftm month monthly months cumulative cum cumm cumul yesterday yesterdays yday
+    previous prev last week weekly year yearly quarter tilldate todate uptodate sofar tomorrow next progressive running`,
+  actual: 'actual actuals act achieved achievement achvd ach achv',
+  total: 'total totals tot ttl grand net overall',
+  subtotal: 'subtotal',
+  count: 'no nos number numbers num count counts cnt qty quantity units unit pcs pieces notes',
+  amount: 'amount amt rs inr rupees',
+  figure: 'value values figure figures',
+  vehicle: 'vehicle vehicles veh vehs car cars keys',
+
+  // Anything that makes a label another figure than the one wanted.
+  opening: 'opening opg bf broughtforward',
+  nearMiss: `pending pend pendg pndg manual manually cancelled canceled cancel cancellation cancellations cancelations canc
+    cxl awaited awaiting await waiting due outstanding backlog target targets tgt plan planned budget forecast
+    expected projected scheduled proposed promised tentative lost hold held delayed postponed deferred overdue not non
+    without yet tobe un unpunched undelivered offline outside rejected refused returned return refund refunds refunded
+    deposit deposited deposits banked remitted petty expense expenses exp paid spent payout payouts disbursed
+    discount discounts short shortage excess difference diff variance gap shortfall memo advance advances float
+    withdrawn withdrawal open live carried carry forward cf applied requested required process progress remaining
+    ready back percent average avg ratio charges challan challans complaints feedback provisional kaccha register`,
+  otherMode: `card cards upi neft rtgs imps cheque cheques chq dd draft online digital bank finance financier pos swipe
+    swipes wallet paytm gpay transfer credit debit cashless`,
+  otherSubject: `enquiry enquiries inquiry inquiries enq walk walkins walkin footfall test drive drives exchange evaluation
+    evaluations invoice invoices invoiced billing billed stock transit insurance accessories accessory warranty service
+    workshop spares parts leads calls visits follow followups registration registrations rto noc nocs gate pass passes
+    loan loans quotation quotations allotment allotments pdi used`,
+  heading: `particulars description details item items parameter parameters activity head metric model models variant segment
+    sr sl serial remarks remark comments sign signature signed prepared checked verified approved cashier manager
+    accountant executive consultant leader outlet branch code name mode coins coin initials time`,
+  title: 'dsr',
+
+  // Words that change nothing.
+  report: 'report',
+  sales: 'sales sale',
+  filler: `of in on the for as per at by to and from with new fresh made done taken issued issue given entered entries entry
+    logged created recorded posted generated raised completed complete confirmed certificate certificates cert certs
+    certi letter letters slips form forms customer customers showroom counter over out all final end eod during only
+    obtained cleared clearance released effected executed registered updated uploaded payment payments summary box
+    drawer safe position status gross this business via`,
+};

@@ -1,0 +1,86 @@
+import { WORDS_BY_CONCEPT } from './vocabulary.js';
+
+const WORDS = Object.entries(WORDS_BY_CONCEPT).flatMap(([concept, words]) =>
+  words.split(/\s+/).map((word) => ({ word, concept })),
+);
+const WORDS_BY_LENGTH = Array.from({ length: 20 }, (_, length) =>
+  WORDS.filter(({ word }) => word.length === length),
+);
+const EXACT = new Map(WORDS.map((entry) => [entry.word, entry]));
+const LOOKALIKES = { 0: 'o', 1: 'l', 5: 's' };
+
+const COST = { word: 0.9, typo: 1.3, unknownLetter: 1 };
+const typosAllowed = (length) => (length >= 9 ? 2 : length >= 5 ? 1 : 0);
+
+/** Edits between two words, giving up (with a number above `limit`) as soon as that many are needed. */
+export function editDistance(a, b, limit) {
+  let row = Array.from({ length: b.length + 1 }, (_, i) => i);
+  for (let i = 1; i <= a.length; i++) {
+    const next = [i];
+    for (let j = 1; j <= b.length; j++) {
+      next[j] = Math.min(row[j] + 1, next[j - 1] + 1, row[j - 1] + (a[i - 1] === b[j - 1] ? 0 : 1));
+    }
+    row = next;
+    if (Math.min(...row) > limit) return limit + 1;
+  }
+  return row[b.length];
+}
+
+/** The text's letters in lower case, with where each stood. A digit amid letters is a misread letter. */
+export function lettersOf(text) {
+  const repaired = text
+    .toLowerCase()
+    .replace(/(?<=[a-z])[015](?=[a-z])|(?<=\bn)0/g, (digit) => LOOKALIKES[digit]);
+  const found = [...repaired.matchAll(/[a-z]/g)];
+  return { letters: found.map(([letter]) => letter).join(''), places: found.map(({ index }) => index) };
+}
+
+function closestWord(piece) {
+  if (EXACT.has(piece)) return { ...EXACT.get(piece), typos: 0 };
+  if (piece.length < 4) return null;
+  let best = null;
+  for (const length of [piece.length, piece.length + 1, piece.length - 1]) {
+    const limit = typosAllowed(Math.min(length, piece.length + 1));
+    if (limit === 0) continue;
+    for (const entry of WORDS_BY_LENGTH[length] ?? []) {
+      if (entry.word[0] !== piece[0] && entry.word.at(-1) !== piece.at(-1)) continue;
+      if (entry.word[1] !== piece[1] && entry.word.at(-2) !== piece.at(-2)) continue;
+      const typos = editDistance(piece, entry.word, limit);
+      if (typos <= limit && typos < (best?.typos ?? Infinity)) best = { ...entry, typos };
+    }
+  }
+  return best;
+}
+
+/**
+ * Splits text into known words, however it is spaced and despite a misread letter or two.
+ * Returns `words` (`{ word, concept, typos, start, end }`, as places in `text`) and the count of `unknown` letters.
+ */
+export function splitWords(text) {
+  const { letters, places } = lettersOf(text);
+  const best = [{ cost: 0, words: [], unknown: 0 }];
+  for (let end = 1; end <= letters.length; end++) {
+    const skipped = best[end - 1];
+    best[end] = {
+      cost: skipped.cost + COST.unknownLetter,
+      words: skipped.words,
+      unknown: skipped.unknown + 1,
+    };
+    for (let start = Math.max(0, end - 17); start <= end - 2; start++) {
+      const before = best[start];
+      if (before.cost + COST.word >= best[end].cost) continue;
+      const match = closestWord(letters.slice(start, end));
+      const cost = match ? before.cost + COST.word + COST.typo * match.typos : Infinity;
+      if (cost >= best[end].cost) continue;
+      const word = { ...match, start: places[start], end: places[end - 1] + 1 };
+      best[end] = { cost, words: [...before.words, word], unknown: before.unknown };
+    }
+  }
+  const { words, unknown } = best.at(-1);
+  // Two- and three-letter words turn up by chance inside names, so they count only where little else is unknown.
+  const trusted = words.filter(
+    ({ word }) => word.length > 3 || unknown <= 2 || /^(dms|ndc|mtd|ytd|upi|not|non)$/.test(word),
+  );
+  const doubted = words.filter((word) => !trusted.includes(word)).map(({ word }) => word);
+  return { words: trusted, unknown: unknown + doubted.join('').length, letters };
+}
