@@ -8,13 +8,13 @@ export async function runStatements(db, ...statements) {
   for (const statement of statements) await sql.raw(statement).execute(db);
 }
 
-/** Makes the database refuse an `event` on a table, or only on the rows where `when` holds. */
-async function refuse(db, table, { name, event, when = 'true', message }) {
+/** Makes the database refuse an `event` on a table. */
+async function refuse(db, table, { name, event, message }) {
   const trigger = `create trigger "${table}_${name}" before ${event} on "${table}"`;
   if (!isPostgres(db)) {
-    return runStatements(db, `${trigger} when ${when} begin select raise(abort, '${message}'); end`);
+    return runStatements(db, `${trigger} begin select raise(abort, '${message}'); end`);
   }
-  const scope = event === 'truncate' ? 'for each statement' : `for each row when (${when})`;
+  const scope = event === 'truncate' ? 'for each statement' : 'for each row';
   await runStatements(
     db,
     `create or replace function refuse() returns trigger language plpgsql as
@@ -25,7 +25,8 @@ async function refuse(db, table, { name, event, when = 'true', message }) {
 
 /**
  * Creates a table with `seq` (the order of arrival), `id`, `createdAt` and the given columns, whose types
- * are `text`, `integer` (paise, counts, 0/1 flags) or `real`. `frozen: true` refuses every update too.
+ * are `text`, `integer` (paise, counts, 0/1 flags) or `real`. `frozen` refuses updates too:
+ * all of them when true, or those of the columns that it lists.
  */
 export async function createTable(db, table, columns, { frozen = false } = {}) {
   const postgres = isPostgres(db);
@@ -44,8 +45,8 @@ export async function createTable(db, table, columns, { frozen = false } = {}) {
   const message = 'Records are never deleted';
   await refuse(db, table, { name: 'no_delete', event: 'delete', message });
   if (postgres) await refuse(db, table, { name: 'no_truncate', event: 'truncate', message });
-  if (frozen)
-    await refuse(db, table, { name: 'frozen', event: 'update', message: 'This record never changes' });
+  const event = frozen === true ? 'update' : `update of ${quoted(frozen || [])}`;
+  if (frozen) await refuse(db, table, { name: 'frozen', event, message: 'This record never changes' });
 }
 
 /** A column type that points at another table's `id`. */

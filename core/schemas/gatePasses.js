@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { chassisNo, flag, id, instant, listQuery, mediaKey, oneOf, optional, text, vin } from './fields.js';
+
+export const matchStatuses = ['matched', 'unmatched', 'conflict'];
+
+export const newGatePass = z.object({ id: id.optional(), outletId: id, fileKey: mediaKey });
+
+/** A value that is left out stays as it was read. */
+export const gatePassConfirmation = z.object({
+  vin: optional(vin),
+  chassisNo: optional(chassisNo),
+  gateOutAt: instant,
+  customerName: optional(text()),
+});
+
+export const gatePassQuery = listQuery({
+  outletId: id,
+  bookingId: id,
+  matchStatus: oneOf(matchStatuses),
+  confirmed: flag,
+});
