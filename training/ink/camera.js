@@ -35,7 +35,7 @@ export async function photograph(random, plane, unit) {
   let darkest = 0.1;
   for (let index = 0; index < data.length; index++) darkest = Math.max(darkest, data[index]);
   const gain = random.between(0.85, random.chance(0.2) ? 1.9 : 1.25) / darkest;
-  const noise = random.chance(0.5) ? random.between(0, 0.13) : 0;
+  const noise = random.chance(0.5) ? random.between(0, 0.11) : 0;
   const paper = random.weighted([
     [3, random.between(-0.2, 0)],
     [3, 0],

@@ -2,7 +2,7 @@
 const MONTHS = 'Jan Feb Mar Apr May Jun July Aug Sept Oct Nov Dec JAN MAR OCT NOV DEC'.split(' ');
 const WORDS =
   `Nos nos only Only units cars Cash Total Today MTD Date Amount Bookings NA N/A Yes No due pending Sign
-  Count NDC DMS lakh Lac approx Closed Qty UPI Card Target of the X xx * # ( )`.split(/\s+/);
+  Count NDC DMS lakh Lac approx Closed Qty UPI Card Target of the X xx * #`.split(/\s+/);
 
 const [LAKHS, THOUSANDS] = ['en-IN', 'en-US'].map((locale) => new Intl.NumberFormat(locale));
 
@@ -88,7 +88,7 @@ export const randomText = (random) =>
     [42, count],
     [42, amount],
     [6, digitRun],
-    [4, date],
+    [5, date],
     [3.5, nil],
     [1.5, () => sign('-')],
     [3, otherWord],

@@ -1,4 +1,3 @@
-import { isDigit } from './hands.js';
 import { boundsOf, moveStrokes, randomBend, tracePoints } from './paths.js';
 
 const frameOf = ({ plane, unit, top }) => [
@@ -44,7 +43,7 @@ function spacing(random, hand, { picture }, bounds, written) {
   const isTucked = /^[,/]/.test(written);
   const gap =
     (written.length > 1 ? Math.min(hand.gap, 0.15) : hand.gap) + random.normal(0.05 * hand.unevenness);
-  const room = bounds.right - bounds.left < 0.25 && (isDigit(written) || written === '.') ? 0.07 : 0;
+  const room = bounds.right - bounds.left < 0.3 && written !== ',' ? 0.07 : 0;
   const before = gap + (picture ? -0.08 : hand.nib * 0.6) + room - (isTucked ? random.between(0, 0.16) : 0);
   const overhang = /^[2457]$/.test(written) ? hand.overhang : 0;
   const overlap = written === ',' ? hand.gap / 2 : overhang;

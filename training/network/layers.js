@@ -1,8 +1,7 @@
 import { CONTRACT } from '../contract.js';
 
 /** Pixels of width that one column of the last layers stands for. */
-export const COLUMN_WIDTH = 4;
-export const FRAMES_PER_COLUMN = COLUMN_WIDTH / CONTRACT.stride;
+export const COLUMN_WIDTH = CONTRACT.stride;
 export const NORM_EPSILON = 1e-5;
 
 // Each is a convolution, batch normalisation and ReLU. The last four look along the line of writing.
@@ -39,7 +38,7 @@ export const LAYERS = PLAN.map((plan, index) => {
 
 export const HEAD = {
   inputs: LAYERS.at(-1).channels,
-  channels: FRAMES_PER_COLUMN * CONTRACT.alphabet.length,
+  channels: CONTRACT.alphabet.length,
 };
 
 /** Every trained array. Those marked `hidden` are the filters that the optimiser treats as matrices. */

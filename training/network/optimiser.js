@@ -3,9 +3,9 @@ import { PARAMETERS } from './layers.js';
 
 const MOMENTUM = 0.9;
 const SQUARE_MOMENTUM = 0.99;
-const FILTER_RATE = 0.02;
+const FILTER_RATE = 0.015;
 const FILTER_DECAY = 0.04;
-const PLAIN_RATE = 0.004;
+const PLAIN_RATE = 0.003;
 const NEWTON_SCHULZ = { rounds: 5, coefficients: [3.4445, -4.775, 2.0315] };
 
 const HIDDEN = PARAMETERS.filter(({ hidden }) => hidden);
