@@ -1,0 +1,18 @@
+import { can } from './access.js';
+
+export const violationTypes = ['booking_poaching', 'inquiry_clash', 'unauthorized_discount', 'other'];
+
+const NEXT_STATUSES = {
+  open: ['under_review'],
+  under_review: ['upheld', 'dismissed'],
+  upheld: [],
+  dismissed: [],
+};
+
+export const violationStatuses = Object.keys(NEXT_STATUSES);
+export const nextStatuses = (status) => NEXT_STATUSES[status];
+export const undecidedStatuses = violationStatuses.filter((status) => nextStatuses(status).length > 0);
+
+/** Every outlet named sees a violation, but only a TL of the one that raised it moves it. */
+export const mayMove = (user, { raisedFromId }) =>
+  can(user, 'decide') && user.outletIds.includes(raisedFromId);

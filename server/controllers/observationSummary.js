@@ -1,0 +1,60 @@
+import moment from 'moment';
+import { outcomes } from '#core/observations.js';
+import { captions } from '../models/captions.js';
+import { currentThresholds } from '../models/network.js';
+import { openTallies, resolvedTallies } from '../models/observations.js';
+import { ownOutlet } from '../models/outlets.js';
+
+const sum = (rows, column) => rows.reduce((total, row) => total + (row[column] ?? 0), 0);
+
+function figures({ open, resolved }) {
+  const count = sum(resolved, 'count');
+  const countWith = (outcome) =>
+    sum(
+      resolved.filter((row) => row.outcome === outcome),
+      'count',
+    );
+  return {
+    open: sum(open, 'count'),
+    overdue: sum(open, 'overdue'),
+    openAmount: sum(open, 'stake'),
+    resolved: count,
+    averageSecondsToResolve: count > 0 ? Math.round(sum(resolved, 'seconds') / count) : null,
+    recoveredAmount: sum(resolved, 'recovered'),
+    outcomes: {
+      ...Object.fromEntries(outcomes.map((outcome) => [outcome, countWith(outcome)])),
+      none: countWith(null),
+    },
+  };
+}
+
+/** One row of figures for each value of `column`, those with the most overdue first. */
+function breakdown({ open, resolved }, column) {
+  const rowFor = (value) => {
+    const only = (rows) => rows.filter((row) => row[column] === value);
+    return { [column]: value, ...figures({ open: only(open), resolved: only(resolved) }) };
+  };
+  const values = new Set([...open, ...resolved].map((row) => row[column]));
+  return [...values].map(rowFor).sort((one, other) => other.overdue - one.overdue || other.open - one.open);
+}
+
+/** What is open now, and what was resolved in the last `days`. */
+export async function summariseObservations(context, { outletId, days }) {
+  if (outletId) await ownOutlet(context, outletId);
+  const since = moment.utc(context.now).subtract(days, 'days').toISOString();
+  const tallies = {
+    open: await openTallies(context, await currentThresholds(context), { outletId }),
+    resolved: await resolvedTallies(context, { outletId, since }),
+  };
+  const byOutlet = breakdown(tallies, 'outletId');
+  const outlets = await captions.outlets(
+    context,
+    byOutlet.map((row) => row.outletId),
+  );
+  return {
+    days,
+    total: figures(tallies),
+    byOutlet: byOutlet.map((row) => ({ ...row, outletName: outlets.get(row.outletId).name })),
+    byRule: breakdown(tallies, 'rule'),
+  };
+}
