@@ -30,7 +30,7 @@ export async function raise(context, values) {
     openedAt: context.now,
   };
   const observation = await observations.insert(context, { ...fresh, ...values }, { action: 'raised' });
-  const data = { after: figuresOf(observation), observationId: observation.previousId };
+  const data = { after: figuresOf(observation), byAudit: observation.rule !== 'manual' };
   await addEntry(context, asThread(observation), 'raised', { data });
   return observation;
 }
@@ -38,7 +38,9 @@ export async function raise(context, values) {
 /** Notes in an observation's thread that another of the same record and rule now stands for both. */
 export async function supersede(context, observation, successor) {
   await updateQuietly(context, observation, { superseded: true, lastCheck: null });
-  await addEntry(context, asThread(observation), 'superseded', { data: { observationId: successor.id } });
+  await addEntry(context, asThread(observation), 'superseded', {
+    data: { observationId: successor.id, byAudit: true },
+  });
 }
 
 /** Brings an open observation up to date with a check: `{ facts, passing, reason }`, `facts` null if it passed. */
@@ -47,7 +49,12 @@ export async function applyCheck(context, open, { facts, passing, reason }) {
   if (!effect) return facts ? updateQuietly(context, open, facts) : open;
 
   const before = figuresOf(open);
-  const data = { before, after: facts ? figuresOf(facts) : { actual: passing ?? null }, reason };
+  const data = {
+    before,
+    after: facts ? figuresOf(facts) : { actual: passing ?? null },
+    reason,
+    byAudit: true,
+  };
   await addEntry(context, asThread(open), effect, { data });
   // A correction is the PC's answer, and a breach that returns needs a new one.
   const waitingOn = { corrected: 'tl', returned: 'pc', changed: open.waitingOn }[effect];

@@ -1,0 +1,66 @@
+import { formatInstant } from '#core/days.js';
+import { labelOf } from '#core/labels.js';
+import { violationStatuses, violationTypes } from '#core/violations.js';
+import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
+import { lastCommentRow, UnreadPill } from '../../components/thread';
+import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
+import { optionsOf } from '../../utils';
+import { useViolationPagesInfiniteQuery } from './api';
+
+function ViolationCard({ violation, onPress }) {
+  const { type, status, outletNames, description, bookingNo, customerName, raisedByName, unread } = violation;
+  const timeZone = useOutlets().byId(violation.raisedFromId)?.timeZone;
+  return (
+    <RecordCard
+      title={labelOf(type)}
+      subtitle={outletNames.join(', ')}
+      pill={<StatusPill code={status} />}
+      rows={[
+        { icon: 'notes', text: description, lines: 2 },
+        bookingNo && { icon: 'directions-car', text: `${customerName} · ${bookingNo}` },
+        { icon: 'person-outline', text: `${raisedByName} · ${formatInstant(violation.createdAt, timeZone)}` },
+        lastCommentRow(violation),
+      ]}
+      footer={unread > 0 && <UnreadPill count={unread} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ViolationListScreen({ navigation }) {
+  const [filters, setFilters] = useFilters();
+  const query = useViolationPagesInfiniteQuery(filters);
+  const outlets = useOutlets();
+  const canRecord = useCan('record');
+
+  const bar = (
+    <ListFilters
+      values={filters}
+      onChange={setFilters}
+      pills={{ name: 'status', options: [{ value: '', label: 'All' }, ...optionsOf(violationStatuses)] }}
+      filters={[
+        { name: 'type', label: 'Type', options: optionsOf(violationTypes) },
+        { name: 'outletId', label: 'Outlet', options: outlets.options },
+      ]}
+    />
+  );
+  return (
+    <PagedList
+      query={query}
+      filters={bar}
+      pending={usePending({ kind: 'violation' })}
+      empty={{
+        icon: 'gavel',
+        title: 'No violations here',
+        hint: 'Booking poaching, inquiry clashes and unauthorized discounts show here once they are raised.',
+      }}
+      add={canRecord && { label: 'Raise violation', onPress: () => navigation.navigate('ViolationForm') }}
+      renderItem={(violation) => (
+        <ViolationCard
+          violation={violation}
+          onPress={() => navigation.navigate('ViolationDetail', { id: violation.id })}
+        />
+      )}
+    />
+  );
+}
