@@ -16,11 +16,11 @@ export async function up(db) {
     note: 'text',
     submittedBy: optionalUser,
     submittedAt: 'text',
-    systemAtSubmission: 'text',
+    recordsAtSubmission: 'text',
     reviewedBy: optionalUser,
     reviewedAt: 'text',
     rejectReason: 'text',
-    systemAtApproval: 'text',
+    recordsAtApproval: 'text',
   });
   await createIndex(db, 'dsrs', ['outletId', 'reportDate'], {
     name: 'one_live',

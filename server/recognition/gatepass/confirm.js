@@ -8,7 +8,11 @@ const VIEWS = [
   { height: 40, stretch: 1.25 },
   { height: 24, stretch: 1.1 },
   { height: 48, stretch: 0.9 },
+  { height: 34, stretch: 0.8 },
+  { height: 56, stretch: 1.05 },
 ];
+// The views after these are used only while the vote is short.
+const USUAL_VIEWS = 4;
 const SPACED_VIEW = { height: 36, stretch: 1, spaced: true };
 const VOTES = 3;
 const VIN_LENGTH = 17;
@@ -16,6 +20,7 @@ const VIN_LENGTH = 17;
 /** No VIN has an O or an I. An O is a zero, but an I could be a J or a T, except in the serial number. */
 const mend = (text) => text.replaceAll('O', '0').replace(/I(?=[I\d]{0,4}$)/g, '1');
 const letters = (text) => text.toLowerCase().replace(/\P{L}/gu, '');
+const majority = (all) => all.find((one) => all.filter((other) => other === one).length >= VOTES) ?? null;
 const differences = (a, b) => [...a].filter((character, at) => character !== b[at]).length;
 
 /** The stretch of a line most like the first reading. The line may also hold an end of its label. */
@@ -29,22 +34,26 @@ function likeliest(lines, first, length) {
   return stretches.sort((a, b) => distance(a) - distance(b))[0];
 }
 
-async function readings(scan, found, length, readLines) {
+async function readings(scan, found, { length, isPossible }, readLines) {
   const first = mend(found.number);
-  const looks = [];
-  for (const view of VIEWS) looks.push(await lookCloser(scan, found, view, readLines));
-  return [first, ...looks.map((lines) => likeliest(lines, first, length))].filter(Boolean);
+  const all = [first].filter(isPossible);
+  for (const [count, view] of VIEWS.entries()) {
+    if (count >= USUAL_VIEWS && majority(all)) break;
+    const reading = likeliest(await lookCloser(scan, found, view, readLines), first, length);
+    if (reading && isPossible(reading)) all.push(reading);
+  }
+  return all;
 }
 
-/** A scanned VIN stands only if at least three of five readings give it and none gives another. */
+/** A scanned VIN stands only if at least three readings give it and none gives another. */
 async function confirmVin(scan, found, readLines) {
-  const vins = (await readings(scan, found, VIN_LENGTH, readLines)).filter(looksLikeVin);
-  return vins.length >= VOTES && new Set(vins).size === 1 ? vins[0] : null;
+  const vins = await readings(scan, found, { length: VIN_LENGTH, isPossible: looksLikeVin }, readLines);
+  // A crop may clip the maker's first letter, so that one alone is left to the majority.
+  return new Set(vins.map((vin) => vin.slice(1))).size === 1 ? majority(vins) : null;
 }
 
 async function confirmChassis(scan, found, readLines) {
-  const all = await readings(scan, found, found.number.length, readLines);
-  return all.find((number) => all.filter((other) => other === number).length >= VOTES) ?? null;
+  return majority(await readings(scan, found, { length: found.number.length, isPossible: Boolean }, readLines));
 }
 
 /** A page read whole often loses the spaces in a name, which a wider look keeps. */
@@ -59,7 +68,8 @@ async function respace(scan, found, readLines) {
       .trim(),
   );
   const spaced = again && letters(again) === letters(found.name) && again.includes(' ') ? again : found.name;
-  return spaced.replace(/(\p{Ll}{2}|\.)(?=\p{Lu})/gu, '$1 ');
+  // In many fonts a capital I and a small l are the same stroke.
+  return spaced.replace(/(\p{Ll}{2}|\.)(?=\p{Lu})/gu, '$1 ').replace(/(?<= )l/g, 'I');
 }
 
 /** Looks again at the values that came from scanned pages. `scans` holds those pages by their index. */

@@ -2,7 +2,7 @@ import { placesFor } from './values.js';
 
 const TITLE = /^(?:(?:mr|mrs|ms|miss|smt|shri|sri|dr|kum|m\/s)(?:\.\s*|\s+))+/i;
 // What follows a name: a relative, a phone number, an address, or the rest of a sentence.
-const AFTER_NAME = [/\b[sdwc]\/o\b.*/i, /[,(\d].*/, /\s(?:to|on|at|vide|is|has|against|with|for)\b.*/];
+const AFTER_NAME = [/\b[sdwc]\/o.*/i, /[,(\d].*/, /\s(?:to|on|at|vide|is|has|against|with|for)\b.*/];
 const LONGEST_NAME = 8;
 
 /** The name that a text opens with, without its title, or null. */
@@ -14,7 +14,7 @@ export function parseName(text) {
   const name = cut.replace(/[\s/-]+$/, '');
   const isName = /^\p{L}[\p{L}\p{M} .&'’-]{2,}$/u.test(name) && name.split(' ').length <= LONGEST_NAME;
   // The "BK" of "BK-26-104" is no name.
-  return isName && !/^\S*\d/.test(text) ? name : null;
+  return isName && !/^[^\s(,]*\d/.test(text) ? name : null;
 }
 
 function nameAt(label, cells) {

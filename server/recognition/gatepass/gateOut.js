@@ -8,7 +8,7 @@ const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
 const MARK = String.raw`[\s/.,'-]{0,3}`;
 const NUMBER_MARK = String.raw`\s?[/.-]\s?`;
 // A scan may lose the space before the time, so a year gives way to a time that follows it.
-const YEAR = String.raw`(?:20\d\d(?![:\d])|20\d\d(?=\d\d?[:.]?\d\d)|\d\d(?![:\d])|\d\d(?=\d\d?:\d\d))`;
+const YEAR = String.raw`(?:20\d\d(?![:\d])|20\d\d(?=\d\d?[:.]?\d\d)|\d\d(?![:\d])|\d\d(?=\d\d?[:.]\d\d))`;
 const DATE = new RegExp(
   [
     String.raw`(20\d\d)[/.-](\d\d?)[/.-](\d\d?)`,
@@ -34,9 +34,7 @@ function parseTime(text) {
 }
 
 /** The day and the time in a text, each null if it has none, and both if the day is impossible. A time in UTC ends in Z. */
-export function parseWhen(written) {
-  // A scan may read the O of a month as a zero.
-  const text = written.replace(/0ct/i, 'oct').replace(/n0v/i, 'nov');
+export function parseWhen(text) {
   const date = text.match(DATE);
   const day = date && parseDay(date.slice(1).filter(Boolean).join(' '));
   if (date && !day) return { day: null, time: null };

@@ -5,6 +5,11 @@ const MAX_FRAGMENTS = 3000;
 const MAX_FRAGMENT_LENGTH = 300;
 const INVISIBLE = 3;
 
+// Node 20 lacks this, and without it pdf.js silently stops drawing a page at its first font.
+ArrayBuffer.prototype.transferToFixedLength ??= function shortened(length) {
+  return this.slice(0, length);
+};
+
 const canvasImport = () => import('@napi-rs/canvas');
 
 export async function openPdf(bytes) {

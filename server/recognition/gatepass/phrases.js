@@ -1,4 +1,5 @@
 import { boxAround, gapBetween, middleY } from './geometry.js';
+import { labelWords } from './labels.js';
 
 // Gaps, in text heights.
 const WITHIN_WORD = 0.12;
@@ -45,10 +46,19 @@ function joinWords(fragments) {
   return words;
 }
 
-/** Blanks out fill-in lines. A font's raised colon or dash may come with no character: a dot reads as either. */
+/**
+ * Blanks out fill-in lines. A font's special shapes may come with no character: a dot stands in for a raised
+ * colon or dash, and "ti" for the ligature in a label.
+ */
 function tidy(text) {
-  const dotted = text.normalize('NFKC').replace(/(?<=\d)\p{C}(?=\d)/gu, '.');
-  return dotted.replace(/[_.]{3,}|\p{C}/gu, (filler) => ' '.repeat(filler.length));
+  return text
+    .normalize('NFKC')
+    .replace(/(?<=\d)\p{C}(?=\d)/gu, '.')
+    .replace(/\S+/g, (word) => {
+      const mended = word.replace(/(?<=[a-z])\p{C}(?=[a-z])/gu, 'ti');
+      return labelWords(mended) ? mended : word;
+    })
+    .replace(/[_.]{2,}|\p{C}/gu, (filler) => ' '.repeat(filler.length));
 }
 
 /** Gathers fragments, drawn in any order, into phrases: lists of words that lie close on one line. */

@@ -1,13 +1,14 @@
 import sharp from 'sharp';
-import { grow } from '../image/boxes.js';
+import { grow, overlapY } from '../image/boxes.js';
 import { hasLabels } from './parse.js';
+import { restoreSpaces } from './spacing.js';
 
 /** The longer side, in pixels, at which a scan is kept for close looks, and at which it is read whole. */
 export const CLOSE_SIDE = 3000;
 const PAGE_SIDE = 1900;
 const SKEW_SIDE = 700;
 const MAX_SLOPE = 0.09;
-const WORD_GAP = 0.24;
+const WORD_GAP = 0.2;
 const TURNS = [0, 90, 270, 180];
 const WHITE = '#ffffff';
 
@@ -44,7 +45,11 @@ async function readLevelled(turned, readLines) {
     const [x0, y0, x1, y1] = box.map((edge) => edge / scale);
     // A detected line's box has a margin that its text does not fill.
     const margin = 0.12 * (y1 - y0);
-    return { text, box: [x0 + margin, y0 + margin, x1 - margin, y1 - margin], whole: true };
+    return {
+      text: restoreSpaces(text),
+      box: [x0 + margin, y0 + margin, x1 - margin, y1 - margin],
+      whole: true,
+    };
   });
   return { plane, fragments };
 }
@@ -66,7 +71,7 @@ function widenSpaces({ data, info: { width, height } }, textHeight) {
     Array.from({ length: height }, (_, y) => data[y * width + x]),
   );
   const isBlank = columns.map((column) =>
-    column.slice(height * 0.25, height * 0.75).every((grey) => grey > 150),
+    column.slice(height * 0.25, height * 0.75).every((grey) => grey > 120),
   );
   const space = Math.ceil(WORD_GAP * textHeight);
   const widened = columns.flatMap((column, x) => {
@@ -103,5 +108,7 @@ export async function lookCloser({ plane }, { box, size }, { height, stretch, sp
     .png()
     .toBuffer();
   const lines = await readLines(crop);
-  return lines.sort((a, b) => a.box[0] - b.box[0]);
+  return lines.sort((a, b) =>
+    overlapY(a.box, b.box) > height / 2 ? a.box[0] - b.box[0] : a.box[1] - b.box[1],
+  );
 }

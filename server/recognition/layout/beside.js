@@ -1,7 +1,7 @@
 import { holdsCentreOf, midX, midY, overlapX, widthOf } from '../image/boxes.js';
 import { maxBy } from '../statistics.js';
 import { entriesIn } from './entries.js';
-import { cellAround, wallsAlong } from './grid.js';
+import { cellAround, floorsAlong, wallsAlong } from './grid.js';
 import { headingFit, isQualifier } from './meaning.js';
 import { labelsRightOf, rowAt } from './rows.js';
 
@@ -31,20 +31,27 @@ function stretchesOf(sheet, label, end) {
   for (let i = 0; i + 1 < edges.length; i++) {
     const [from, to] = [edges[i], edges[i + 1]];
     const walled = i > 0 && i < walls.length;
-    const narrow = walled && to - from < COMB_WIDTH * sheet.unit;
+    const narrow = walled && to - from < COMB_WIDTH * sheet.unit && to - from > 1.4 * sheet.unit;
     const last = stretches.at(-1);
     if (narrow && last?.narrow) last.to = to;
     else stretches.push({ from, to, walled, narrow, first: i === 0, open: i === walls.length });
   }
-  return stretches.filter(({ from, to }) => to - from > sheet.unit);
+  // Two walls with no floor between them are the gap between two tables.
+const isGap = ({ from, to, walled }, i) => {
+  const [y, x] = [midY(label.box), (from + to) / 2];
+  const sides = wallsAlong(sheet, y).filter(({ at }) => at === from || at === to);
+  const floors = floorsAlong(sheet, x).filter(({ at }) => sides.every(({ rule }) => at > rule.from - 8 && at < rule.to + 8));
+  return walled && to - from > 8 && stretches[i - 1].walled && floors.length === 0;
+};
+const gap = stretches.findIndex(isGap);
+return stretches.slice(0, gap < 0 ? undefined : gap).filter(({ from, to }) => to - from > sheet.unit);
 }
 
 /** The nearest row of column headings above a stretch. */
 function headingsOver(sheet, label, { from, to }) {
   const over = sheet.labels.filter(
     ({ box, sense }) =>
-      box[3] < label.box[1] &&
-      midX(box) > from &&
+      box[3] < label.box[1] && box[0] > from - sheet.unit &&
       midX(box) < to &&
       (isQualifier(sense) || (headingFit(sense) < 0 && sense.has('heading'))),
   );

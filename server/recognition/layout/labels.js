@@ -1,4 +1,5 @@
 import { heightOf, holdsCentreOf, midX, midY, overlapX, union } from '../image/boxes.js';
+import { quantile } from '../statistics.js';
 import { cellAround, ruleBetween } from './grid.js';
 import { understand } from './meaning.js';
 
@@ -6,16 +7,19 @@ const SERIAL = /^\s*\(?(\d{1,2}|[a-z]|[ivx]{1,4})[.)]\s*$/i;
 const WRITTEN_VALUE =
   /^\W*(rs|inr|re)?\W*(n[il1|/]{1,2}[lec]?|[\d\W]*\d[\d\Wolisbqz]*(nos?|only|units?|cars?)?)\W*$/i;
 const WRITTEN_DATE = /\d\W*(st|nd|rd|th)?\W*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d/i;
+const RUPEE_SIGN = /^\W*r[se5]\W*($|\d)/i;
 const TRAILING_VALUE = /(\b(rs|inr)\W*)?\d[\d\W]*$|nil\W*$/i;
 
 /** Whether text is words, as against a figure that the recogniser took for letters. */
 function isWording(text, sense, confidence) {
   if (WRITTEN_VALUE.test(text) || (WRITTEN_DATE.test(text) && sense.letters.length < 12)) return false;
-  const digits = text.replace(/\D/g, '').length;
+  const digits = text.replace(/^\W*\d\d?[.)]|\D/g, '').length;
+ if (RUPEE_SIGN.test(text)) return false;
   const known = sense.letters.length - sense.unknown;
   if (known >= 4 && known > digits) return true;
   if (known >= 2 && sense.unknown === 0 && digits === 0 && confidence > 0.7) return true;
-  return sense.letters.length >= 4 && sense.letters.length > 2 * digits && confidence > 0.85;
+  if (/^[A-Z]{3}$/.test(text) && !/^N|L$/.test(text)) return confidence > 0.93;
+return sense.letters.length >= 4 && sense.letters.length > 2 * digits && confidence > 0.85;
 }
 
 /** The span of `text` that is the label proper, without a figure before or after it. */
@@ -60,6 +64,8 @@ function labelsIn(phrase, unit) {
   return labels;
 }
 
+const letterHeight = ({ marks }) => quantile(marks.map(({ box }) => heightOf(box)), 0.85);
+
 /** Whether `lower` carries on the wording of `upper`. */
 function isWrapped(page, upper, lower, labels) {
   const { unit } = page;
@@ -84,7 +90,8 @@ export function findLabels(page, phrases) {
       labels.push({ ...line });
       continue;
     }
-    upper.text = `${upper.text} ${line.text}`;
+    // Smaller print under a label is a hint for the writer, and no part of its meaning.
+if (letterHeight(line) > 0.72 * letterHeight(upper) || /^\(/.test(line.text)) upper.text = `${upper.text} ${line.text}`;
     upper.sense = understand(upper.text);
     upper.box = union([upper.box, line.box]);
     upper.marks = [...upper.marks, ...line.marks];

@@ -77,7 +77,7 @@ function bySubject(sense) {
   if (has('dms')) return { field: 'dmsBookings', strength: 0.6 };
   if (has('date') && !has('otherSubject'))
     return { field: 'reportDate', strength: has('report', 'title') ? 1 : 0.9 };
-  if (has('report', 'title') && sense.words.at(-1).word === 'for')
+  if (/^((dsr|report)for|fortheday(of)?|ason)$/.test(sense.letters))
     return { field: 'reportDate', strength: 0.8 };
   return null;
 }

@@ -2,14 +2,14 @@ import { heightOf, widthOf } from '../image/boxes.js';
 import { findComponents } from '../image/components.js';
 import { createPlane, sample, transpose } from '../image/plane.js';
 
-const BLOCK = 4;
+export const BLOCK = 4;
 const STROKE_REACH = 3;
 const BLOT_REACH = 12;
-const BLOT_DARKNESS = 0.6;
-const MAX_BLOT = { width: 80, height: 30 };
+const BLOT_DARKNESS = 0.55;
+const MAX_BLOT = { width: 160, height: 30 };
 const DIMMEST_PAPER = 50;
 
-function blockMeans({ data, width, height }) {
+export function blockMeans({ data, width, height }) {
   const out = createPlane(Math.ceil(width / BLOCK), Math.ceil(height / BLOCK));
   for (let y = 0; y < out.height; y++) {
     for (let x = 0; x < out.width; x++) {
@@ -38,7 +38,7 @@ function spreadRows({ data, width, height }, reach, sign) {
 }
 
 /** Morphological closing: fills in whatever is dark and narrower than twice `reach`. */
-function close(plane, reach) {
+export function close(plane, reach) {
   const brightest = spreadRows(transpose(spreadRows(plane, reach, 1)), reach, 1);
   return spreadRows(transpose(spreadRows(brightest, reach, -1)), reach, -1);
 }

@@ -1,11 +1,9 @@
-import { createPlane, transpose } from '../image/plane.js';
+import { transpose } from '../image/plane.js';
 import { quantile } from '../statistics.js';
+import { eraseLines } from './eraseLines.js';
 import { traceLines } from './traceLines.js';
 
 const JOINT = 7;
-const BAND = 6;
-const STRETCH = 96;
-const INKED = 40;
 const FAINT = 0.5;
 const STEP = 0.035;
 const LONG_LINE = 700;
@@ -43,65 +41,18 @@ function isCrease(line, parallel, crossing, doubtful) {
   return lengthOf(line) > LONG_LINE && !line.dotted && !anchored('from') && !anchored('to');
 }
 
-/** The line's own ink, row by row across it, over a stretch. A low quantile leaves out the writing on it. */
-function crossSection({ data, width }, line, start, end) {
-  return Array.from({ length: 2 * BAND + 1 }, (_, row) => {
-    const tones = [];
-    for (let x = start; x <= end; x += 2)
-      tones.push(data[(Math.round(line.at(x)) + row - BAND) * width + x] ?? 0);
-    return quantile(tones, line.dotted ? 0.65 : 0.4);
-  });
-}
-
-/** Clears a line from `out`, but keeps the strokes that cross it, touch it or are darker than it. */
-function erase(ink, out, line) {
-  const { data, width } = ink;
-  for (let start = line.from - 1; start <= line.to; start += STRETCH) {
-    const end = Math.min(line.to + 1, start + STRETCH - 1);
-    const section = crossSection(ink, line, Math.max(line.from, end - 1.5 * STRETCH), end);
-    const level = Math.max(...section.slice(BAND - 1, BAND + 2));
-    let [up, down] = [2, 2];
-    while (up < BAND && section[BAND - up] > 0.25 * level + 4) up++;
-    while (down < BAND && section[BAND + down] > 0.25 * level + 4) down++;
-    const darkest = level * (line.dotted ? 1.6 : 1.3) + 14;
-
-    for (let x = start; x <= end; x++) {
-      const centre = Math.round(line.at(x)) * width + x;
-      const beside = (offset) =>
-        Math.min(data[centre + offset * width], data[centre + (offset + Math.sign(offset)) * width] * 2);
-      const [above, below] = [beside(-up - 1) || 0, beside(down + 1) || 0];
-      for (let row = -up; row <= down; row++) {
-        const i = centre + row * width;
-        const nearer = row < 0 ? above : row > 0 ? below : Math.max(above, below);
-        const touching = nearer > INKED ? nearer : 0;
-        const darker = data[i] > darkest ? data[i] : 0;
-        out.data[i] = Math.min(out.data[i], Math.max(touching, darker));
-      }
-    }
-  }
-}
-
-function withoutLines(ink, lines) {
-  const out = createPlane(ink.width, ink.height);
-  out.data.set(ink.data);
-  for (const line of lines) erase(ink, out, line);
-  return out;
-}
 
 /**
  * Finds the form's ruling, and returns it with the ink that is left without it. `unit` is the height of its print.
- * A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.
+ * `level` are its traced level lines. A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.
  */
-export function separateRules({ ink, paperAt, unit }) {
-  const level = traceLines(ink, { stripWidth: 20, maxGap: 7 }).filter(
-    (line) => line.clear > 0.25 * lengthOf(line),
-  );
+export function separateRules({ ink, paperAt, unit }, level) {
   const upright = traceLines(transpose(ink), { stripWidth: 10, maxGap: 4 }).filter(
     (line) => line.clear > 0.4 * lengthOf(line) && lengthOf(line) > 1.3 * unit,
   );
   const vertical = upright.filter((line) => line.clear > 5 * unit || joinedAtBothEnds(line, level));
   const horizontal = level.filter((line) => line.clear > 3.6 * unit || joinedAtBothEnds(line, vertical));
-  const writing = transpose(withoutLines(transpose(withoutLines(ink, horizontal)), vertical));
+  const writing = transpose(eraseLines(transpose(eraseLines(ink, horizontal)), vertical));
   const solid = [...horizontal, ...vertical].filter((line) => !line.dotted && lengthOf(line) > 8 * unit);
   const usualLevel = quantile(
     solid.map((line) => line.level),

@@ -65,15 +65,29 @@ function chainRidges(profiles) {
   return chains;
 }
 
-/** Follows the line's ink from `start` in steps of `step`, across the gaps of a dotted line, and returns its last x. */
-function followInk({ data, width }, { start, step, y, level, maxGap }) {
+/**
+ * Follows the line's ink from `start` in steps of `step`, and returns its last x.
+ * A dotted line is followed across its gaps, but not into the letters of its label.
+ */
+function followInk({ data, width }, { start, step, y, level, dotted, maxGap }) {
   const row = Math.round(y) * width;
+  const floor = Math.max(16, 0.55 * level);
   let last = start;
-  for (let x = start; x >= 0 && x < width && Math.abs(x - last) <= maxGap; x += step) {
+  for (let x = start; x >= 0 && x < width && Math.abs(x - last) <= (dotted ? maxGap : 2); x += step) {
     const i = row + x;
-    if (Math.max(data[i - width], data[i], data[i + width]) > Math.max(16, 0.55 * level)) last = x;
+    if (dotted && data[i - SIDE * width] > 2 * floor) break;
+    if (Math.max(data[i - width], data[i], data[i + width]) > floor) last = x;
   }
   return last;
+}
+
+/** Drops a chain's stray first and last points: the foot of a letter that happens to be in line with it. */
+function trimStrays(points) {
+  const level = median(points.map((point) => point.level));
+  const isSteady = (point, next) => next && Math.abs(next.strip - point.strip) === 1 && point.level < 1.6 * level && Math.abs(next.y - point.y) < 1.2;
+  const first = points.findIndex((point, i) => isSteady(point, points[i + 1]));
+  const last = points.findLastIndex((point, i) => isSteady(point, points[i - 1]));
+  return first < 0 ? [] : points.slice(first, last + 1);
 }
 
 /** The share of the line's length that is not a gap between dots or dashes. */
@@ -95,7 +109,7 @@ function solidity({ data, width }, from, to, at) {
  */
 export function traceLines(ink, { stripWidth, maxGap }) {
   return chainRidges(stripProfiles(ink, stripWidth))
-    .filter((points) => points.length >= 2)
+    .map(trimStrays).filter((points) => points.length >= 2)
     .map((points) => {
       const xs = points.map(({ strip }) => Math.round((strip + 0.5) * stripWidth));
       const ys = points.map((point, i) =>
@@ -110,7 +124,7 @@ export function traceLines(ink, { stripWidth, maxGap }) {
       const at = (x) => course[Math.max(0, Math.min(ink.width - 1, Math.round(x)))];
       const level = median(points.map((point) => point.level));
       const dotted = solidity(ink, xs[0], xs.at(-1), at) < 0.8;
-      const trail = { level, maxGap: dotted ? maxGap : 2 };
+      const trail = { level, dotted, maxGap };
       return {
         from: followInk(ink, { ...trail, start: xs[0], step: -1, y: ys[0] }),
         to: followInk(ink, { ...trail, start: xs.at(-1), step: 1, y: ys.at(-1) }),
@@ -121,3 +135,6 @@ export function traceLines(ink, { stripWidth, maxGap }) {
       };
     });
 }
+
+export const traceLevelLines = (ink) =>
+  traceLines(ink, { stripWidth: 20, maxGap: 7 }).filter(({ from, to, clear }) => clear > 0.25 * (to - from));

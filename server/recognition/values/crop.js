@@ -30,10 +30,12 @@ export function cropEntry({ writing }, { marks, box }) {
  * Fits a crop into a line `height` px high, with its ink `inkHeight` px high, widened by `stretch`.
  * Ink lower than `minHeight`, such as a dash, stays small.
  */
-export function fitLine(crop, { height, inkHeight, stretch, minHeight, padding, step }) {
+export function fitLine(crop, { height, inkHeight, stretch, minHeight, padding, step, minWidth = 0 }) {
   const ink = grow([0, 0, crop.width, crop.height], -MARGIN);
   const scale = inkHeight / Math.max(heightOf(ink), minHeight);
   const width = Math.min(1280, Math.ceil((widthOf(ink) * scale * stretch + 2 * padding) / step) * step);
   const spareX = Math.max(0, (width / (scale * stretch) - widthOf(ink)) / 2);
-  return resample(crop, frameOf(grow(ink, spareX, (height / scale - heightOf(ink)) / 2)), width, height);
+  const frame = frameOf(grow(ink, spareX, (height / scale - heightOf(ink)) / 2));
+const lineWidth = Math.max(width, minWidth);
+return resample(crop, { ...frame, across: [(frame.across[0] * lineWidth) / width, 0] }, lineWidth, height);
 }

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { LINE_HEIGHT, lineProbabilities } from '../ocr/recognise.js';
 import { runModel } from '../ocr/sessions.js';
@@ -40,7 +40,7 @@ export async function readWithGeneralModel(crop, unit) {
       ...view,
       height: LINE_HEIGHT,
       minHeight: 0.85 * unit,
-      padding: 20,
+      padding: Number(process.env.PAD??20), minWidth: Number(process.env.MW??160),
       step: 8,
     });
     views.push(likelyTexts(await lineProbabilities({ ...line, data: line.data.map((ink) => 255 - ink) })));

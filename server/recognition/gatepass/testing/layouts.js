@@ -8,11 +8,11 @@ export const PASS = {
 };
 export const OLD_VIN = 'MALA351ALFM204417';
 // As long as a VIN, and as valid.
-const ENGINE = 'K15CN9920317A4410';
+export const ENGINE = 'K15CN9920317A4410';
 
-const lines = (texts, x, y, pitch = 20) => texts.map((text, row) => [text, x, y + row * pitch]);
-const row = (texts, xs, y) => texts.map((text, column) => [text, xs[column], y]);
-const rows = (table, xs, y, pitch = 20) => table.flatMap((texts, index) => row(texts, xs, y + index * pitch));
+export const lines = (texts, x, y, pitch = 20) => texts.map((text, row) => [text, x, y + row * pitch]);
+export const row = (texts, xs, y) => texts.map((text, column) => [text, xs[column], y]);
+export const rows = (table, xs, y, pitch = 20) => table.flatMap((texts, index) => row(texts, xs, y + index * pitch));
 
 export const LAYOUTS = {
   'values before labels, the VIN in three pieces beside an engine number': ({

@@ -1,0 +1,33 @@
+import { oneRecord, onlineWrite, pagedList, serverApi, wholeList } from '../../store';
+
+const action = (build, name) => onlineWrite(build, ({ id, ...body }) => ({ url: `/dsrs/${id}/${name}`, body }));
+
+export const dsrApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    dsrPages: pagedList(build, '/dsrs'),
+    firstDsrs: oneRecord(build, '/dsrs'),
+    dsr: oneRecord(build, (id) => `/dsrs/${id}`),
+    dsrGrid: oneRecord(build, '/dsrs/grid'),
+    dsrAccuracy: oneRecord(build, '/dsrs/accuracy'),
+    dsrWordings: wholeList(build, '/dsr-wordings'),
+    readDsr: action(build, 'extract'),
+    approveDsr: action(build, 'approve'),
+    rejectDsr: action(build, 'reject'),
+    changeDsrDate: onlineWrite(build, ({ id, ...body }) => ({ method: 'PATCH', url: `/dsrs/${id}`, body })),
+    addDsrWording: onlineWrite(build, (body) => ({ url: '/dsr-wordings', body })),
+    endDsrWording: onlineWrite(build, (id) => ({ url: `/dsr-wordings/${id}/end` })),
+  }),
+});
+
+export const {
+  useAddDsrWordingMutation, useApproveDsrMutation, useChangeDsrDateMutation, useDsrAccuracyQuery, useDsrGridQuery,
+  useDsrPagesInfiniteQuery, useDsrQuery, useDsrWordingsQuery, useEndDsrWordingMutation, useFirstDsrsQuery,
+  useLazyFirstDsrsQuery, useReadDsrMutation, useRejectDsrMutation,
+} = dsrApi;
+
+/** Lets the DSR's screen open on a reply that is already here. */
+export const cacheDsr = (dsr) =>
+  dsrApi.util.upsertQueryEntries([{ endpointName: 'dsr', arg: dsr.id, value: dsr }]);
+
+/** The kinds of item that these screens put in the offline queue. */
+export const QUEUED = { photo: 'dsr_photo', submission: 'dsr_submission' };

@@ -1,0 +1,99 @@
+import { isConfident, wasRead } from '#core/dsr.js';
+import { labelOf } from '#core/labels.js';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, IconRow, Row, Stack, Text } from '../../../components';
+import { palette, radius, sizes, space, tones } from '../../../constants/tokens';
+import { FieldCrop } from '../sheet/FieldCrop';
+import { figure } from '../wording';
+
+function Verdict({ field, submitted, system }) {
+  if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches the system" />;
+  const gap = figure(field, Math.abs(submitted - system));
+  return <IconRow icon="error" tone="danger" text={`Sheet is ${gap} ${submitted > system ? 'over' : 'under'}`} />;
+}
+
+function Value({ caption, text, tone, children }) {
+  return (
+    <>
+      <Row gap="xs">
+        <Text variant="caption" tone={tone ?? 'muted'}>{caption}</Text>
+        {children}
+      </Row>
+      <Text variant="label" tone={tone}>{text}</Text>
+    </>
+  );
+}
+
+/** What the PC did with the reading, where the TL should know. */
+function remarkOn({ reading, edited, note }, field) {
+  if (!wasRead(reading, field)) return { icon: 'keyboard', tone: 'info', text: 'Not read. Typed by the PC.' };
+  const confident = isConfident(reading, field);
+  if (edited.includes(field)) {
+    const text = `PC changed a ${confident ? 'clear' : 'doubtful'} reading${note ? `: “${note}”` : '.'}`;
+    return { icon: 'edit', tone: confident ? 'warning' : 'info', text };
+  }
+  return confident ? null : { icon: 'done', tone: 'info', text: 'Doubtful reading, confirmed by the PC.' };
+}
+
+/** One figure as written, read, submitted and recorded. */
+export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
+  const [submitted, system] = [dsr.extracted[field], dsr.system[field]];
+  const differs = dsr.differences.includes(field);
+  const tone = differs ? 'danger' : undefined;
+  const remark = remarkOn(dsr, field);
+
+  return (
+    <View role="group" aria-label={labelOf(field)} style={[styles.card, differs && styles.differs]}>
+      <Row spread>
+        <Stack gap="xs" grow>
+          <Text variant="strong">{labelOf(field)}</Text>
+          <Verdict field={field} submitted={submitted} system={system} />
+        </Stack>
+        <FieldCrop dsr={dsr} field={field} height={sizes.touch} onPress={onShow} />
+      </Row>
+      <Row gap="xs" align="stretch" wrap>
+        <View style={styles.value}>
+          <Value caption="Read" text={figure(field, dsr.reading?.[field])} />
+        </View>
+        <View style={[styles.value, differs && styles.highlighted]}>
+          <Value caption="Submitted" text={figure(field, submitted)} tone={tone} />
+        </View>
+        <Pressable
+          role="button"
+          aria-label={`System ${labelOf(field)}: ${figure(field, system)}. Show the records`}
+          onPress={() => onOpenRecords(field)}
+          style={({ pressed }) => [styles.value, differs && styles.highlighted, pressed && styles.pressed]}
+        >
+          <Value caption="System" text={figure(field, system)} tone={tone}>
+            <Icon name="chevron-right" size={sizes.iconSmall} tone="brand" />
+          </Value>
+        </Pressable>
+      </Row>
+      {remark && <IconRow {...remark} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    padding: space.ms,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  differs: { borderColor: tones.danger.solid },
+  value: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: palette.page,
+  },
+  highlighted: { backgroundColor: tones.danger.tint },
+  pressed: { opacity: 0.6 },
+});

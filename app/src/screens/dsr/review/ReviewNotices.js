@@ -1,0 +1,59 @@
+import { formatDay, formatInstant } from '#core/days.js';
+import { DSR_FIELDS } from '#core/dsr.js';
+import { labelOf } from '#core/labels.js';
+import { useNavigation } from '@react-navigation/native';
+import { LinkRow, Notice } from '../../../components';
+import { figure, photoProblems } from '../wording';
+
+function Decision({ dsr, timeZone }) {
+  if (!dsr.reviewedAt) return null;
+  const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}, ${formatInstant(dsr.reviewedAt, timeZone, 'D MMM, h:mm a')}`;
+  if (dsr.status === 'rejected') return <Notice tone="danger" icon="cancel" title={title} message={dsr.rejectReason} />;
+  const own = dsr.reviewedBy === dsr.submittedBy ? 'They also submitted it. ' : '';
+  return <Notice tone="success" title={title} message={`${own}The system values are frozen as they stood then.`} />;
+}
+
+function ChangedRecords({ dsr, onOpenRecords }) {
+  const changesTo = (field) => dsr.changesSinceSubmission.filter((record) => record.field === field);
+  const fields = DSR_FIELDS.filter((field) => changesTo(field).length > 0);
+  if (fields.length === 0) return null;
+
+  function describe(field) {
+    const [before, after] = [dsr.systemAtSubmission, dsr.system].map((values) => figure(field, values[field]));
+    return `${labelOf(field)}: ${before === after ? `still ${after}` : `was ${before}, now ${after}`}`;
+  }
+  return (
+    <Notice tone="warning" icon="update" title="Records changed after submission">
+      {fields.map((field) => (
+        <LinkRow key={field} title={describe(field)} onPress={() => onOpenRecords(field)} />
+      ))}
+    </Notice>
+  );
+}
+
+/** The decision, and whatever should give a reviewer pause. */
+export function ReviewNotices({ dsr, timeZone, onOpenRecords }) {
+  const navigation = useNavigation();
+  const { warnings, reading, samePhoto } = dsr;
+  return (
+    <>
+      <Decision dsr={dsr} timeZone={timeZone} />
+      {warnings.includes('date_mismatch') && (
+        <Notice tone="warning" icon="event-busy" title={`The sheet seems to be dated ${formatDay(reading.reportDate)}`} />
+      )}
+      {samePhoto.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="content-copy"
+          title={`The same photo was used for ${samePhoto.map(({ reportDate }) => formatDay(reportDate)).join(', ')}`}
+          action={{ label: 'Open that DSR', onPress: () => navigation.navigate('DsrDetail', { id: samePhoto[0].id }) }}
+        />
+      )}
+      {photoProblems(warnings).map(({ title }) => (
+        <Notice key={title} tone="warning" title={title} />
+      ))}
+      <ChangedRecords dsr={dsr} onOpenRecords={onOpenRecords} />
+      {dsr.note && dsr.edited.length === 0 && <Notice icon="notes" title={`Note from ${dsr.submittedByName}`} message={dsr.note} />}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { sumAmounts } from '../money.js';
+import { atStage, stageOf, total } from '../sale.js';
+
+export const livePayments = ({ payments = [] }) => payments.filter((payment) => !payment.voidedAt);
+
+/** Due is the price lines plus billed VAS, less discounts and a confirmed trade-in. */
+export function dues(sale, stage = stageOf(sale)) {
+  const priceAmount = total(sale.priceLines, stage);
+  const vasAmount = sumAmounts(atStage(sale.vasLines, stage).filter((line) => line.billed && !line.dropped));
+  const discountAmount = total(sale.discountLines, stage);
+  const isTradedIn = stage === 'delivery' && sale.exchange?.status === 'confirmed';
+  const tradeInAmount = isTradedIn ? sale.exchange.finalValuation : 0;
+  const due = priceAmount + vasAmount - discountAmount - tradeInAmount;
+  const paid = livePayments(sale).reduce((sum, { amount, refund }) => sum + (refund ? -amount : amount), 0);
+  return { priceAmount, vasAmount, discountAmount, tradeInAmount, due, paid, balance: due - paid };
+}

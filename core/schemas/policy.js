@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { anyText, day, flag, id, listQuery, money, oneOf, optional, text } from './fields.js';
+
+export const SCHEME_KINDS = ['sales', 'corporate', 'loyalty', 'buffer'];
+
+const endsAfterItStarts = [
+  ({ validFrom, validTo }) => !validFrom || !validTo || validFrom <= validTo,
+  { path: ['validTo'], message: 'The last day cannot be before the first' },
+];
+
+export const newScheme = z
+  .object({
+    id: id.optional(),
+    kind: oneOf(SCHEME_KINDS),
+    maxAmount: money,
+    validFrom: day,
+    validTo: optional(day),
+    model: optional(text()),
+    variant: optional(text()),
+    outletId: optional(id),
+    needsProof: optional(z.boolean('Answer yes or no')),
+  })
+  .refine(...endsAfterItStarts);
+
+export const newApprover = z
+  .object({
+    id: id.optional(),
+    name: text(),
+    title: text(),
+    outletIds: z.array(id, 'Choose at least one outlet').min(1, 'Choose at least one outlet').max(1000),
+    limit: money,
+    validFrom: optional(day),
+    validTo: optional(day),
+  })
+  .refine(...endsAfterItStarts);
+
+export const newPrice = z.object({
+  id: id.optional(),
+  model: text(),
+  variant: text(),
+  exShowroom: money,
+  validFrom: day,
+});
+
+export const ending = z.object({ validTo: day });
+
+export const month = z.string('Choose a month').regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
+
+export const carryForward = z.object({ month });
+
+export const previewQuery = z.object({ preview: flag.default(false) });
+export const templateQuery = z.object({ format: oneOf(['xlsx', 'csv']).default('xlsx') });
+export const policyQuery = z.object({ outletId: id });
+
+const listFilters = { q: anyText(), status: oneOf(['in_force', 'upcoming', 'ended', 'superseded']) };
+
+export const schemeQuery = listQuery({ ...listFilters, kind: oneOf(SCHEME_KINDS), outletId: id });
+export const approverQuery = listQuery({ ...listFilters, outletId: id });
+export const priceQuery = listQuery(listFilters);

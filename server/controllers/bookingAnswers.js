@@ -1,0 +1,62 @@
+/** How a booking is answered, alone or in a list. */
+import { dues } from '#core/rules/dues.js';
+import { isPastThreshold, varianceOf } from '#core/rules/exchangeVariance.js';
+import { isVerificationMissing, LINE_LISTS } from '#core/sale.js';
+import { bookingPage, bookings } from '../models/bookings.js';
+import { revisionPage } from '../models/bookingRevisions.js';
+import { paymentsOf } from '../models/payments.js';
+import { timelinePage } from '../models/timeline.js';
+import { openObservations } from './findings.js';
+
+function linesOf(booking, name) {
+  const idOf = (place) => `${booking.id}:${booking.revision}:${name}:${place}`;
+  return booking[name].map((line, place) => ({ id: idOf(place), bookingId: booking.id, ...line }));
+}
+
+const exchangeOf = ({ id, exchange, audit }) =>
+  exchange && {
+    bookingId: id,
+    ...exchange,
+    ...varianceOf(exchange),
+    pastThreshold: isPastThreshold(exchange, audit.exchangeVariancePct),
+  };
+
+function present(booking, payments) {
+  const { seq, bookingKey, modelKey, searchText, hiddenAmount, audit, ...shown } = booking;
+  const { due, paid, balance } = dues({ ...booking, payments });
+  return {
+    ...shown,
+    ...Object.fromEntries(LINE_LISTS.map((name) => [name, linesOf(booking, name)])),
+    exchange: exchangeOf(booking),
+    verificationMissing: isVerificationMissing(booking),
+    due,
+    paid,
+    balance,
+  };
+}
+
+/** The booking as it now stands, with its payments, open observations and the figures of its last audit. */
+export async function showBooking(context, { bookingId }) {
+  const booking = await bookings.get(context, bookingId);
+  const payments = await paymentsOf(context, [bookingId]);
+  const observations = await openObservations(context, { bookingId });
+  return { ...present(booking, payments), audit: booking.audit, payments, observations };
+}
+
+export async function listBookings(context, query) {
+  const { items, next } = await bookingPage(context, query);
+  const ids = items.map((booking) => booking.id);
+  const payments = await paymentsOf(context, ids);
+  const own = ({ id }) => payments.filter((payment) => payment.bookingId === id);
+  return { items: items.map((booking) => present(booking, own(booking))), next };
+}
+
+export async function listRevisions(context, query) {
+  await bookings.get(context, query.bookingId);
+  return revisionPage(context, query);
+}
+
+export async function listBookingTimeline(context, query) {
+  await bookings.get(context, query.bookingId);
+  return timelinePage(context, query);
+}

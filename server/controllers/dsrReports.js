@@ -1,0 +1,64 @@
+import { addDays, dayOf } from '#core/days.js';
+import { byField, editedFields, overruledFields, wasRead } from '#core/dsr.js';
+import { dsrStatuses, submittedReadings } from '../models/dsrs.js';
+import { ownOutlet, ownOutlets } from '../models/outlets.js';
+
+const NOT_HANDED_IN = ['missing', 'draft', 'rejected'];
+
+/** Outlets in different time zones may be on different days. */
+const latestToday = ({ now }, outlets) =>
+  outlets
+    .map(({ timeZone }) => dayOf(now, timeZone))
+    .sort()
+    .at(-1) ?? dayOf(now);
+
+function gridRow({ now }, outlet, days, latest) {
+  const today = dayOf(now, outlet.timeZone);
+  const opened = dayOf(outlet.createdAt, outlet.timeZone);
+  const cells = days.map((day) => {
+    const dsr = latest.get(`${outlet.id} ${day}`);
+    if (dsr) return { day, status: dsr.status, dsrId: dsr.id };
+    if (day < opened || day > today) return { day, status: 'not_expected' };
+    return { day, status: day === today ? 'due_today' : 'missing' };
+  });
+  const missing = cells.filter(({ day, status }) => day < today && NOT_HANDED_IN.includes(status)).length;
+  return { outletId: outlet.id, outletName: outlet.name, missing, cells };
+}
+
+/** Each outlet's DSR, or the lack of one, on each of `days` days up to `to`. */
+export async function showDsrGrid(context, { outletId, days: length, to }) {
+  const outlets = outletId ? [await ownOutlet(context, outletId)] : await ownOutlets(context);
+  const last = to ?? latestToday(context, outlets);
+  const days = Array.from({ length }, (_, index) => addDays(last, index + 1 - length));
+
+  const latest = new Map();
+  for (const dsr of await dsrStatuses(context, { from: days[0], to: last })) {
+    const key = `${dsr.outletId} ${dsr.reportDate}`;
+    if (dsr.status !== 'rejected' || (latest.get(key) ?? dsr).status === 'rejected') latest.set(key, dsr);
+  }
+  return { days, items: outlets.map((outlet) => gridRow(context, outlet, days, latest)) };
+}
+
+function tally(sheets) {
+  const countWhere = (holds) => sheets.filter(holds).length;
+  const fields = byField((field) => ({
+    read: countWhere(({ reading }) => wasRead(reading, field)),
+    changed: countWhere(({ reading, extracted }) => editedFields(reading, extracted).includes(field)),
+    overruled: countWhere(({ reading, extracted }) => overruledFields(reading, extracted).includes(field)),
+  }));
+  return { sheets: sheets.length, fields };
+}
+
+/** How often PCs changed each field's reading: the reader's record on real paper. */
+export async function showReadingAccuracy(context, { days }) {
+  const outlets = await ownOutlets(context);
+  const to = latestToday(context, outlets);
+  const from = addDays(to, 1 - days);
+  const sheets = await submittedReadings(context, { from, to });
+  const items = outlets.map(({ id, name }) => ({
+    outletId: id,
+    outletName: name,
+    ...tally(sheets.filter(({ outletId }) => outletId === id)),
+  }));
+  return { from, to, overall: tally(sheets), items };
+}

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { characterCount, matchKey } from '#core/text.js';
+import { isPostgres } from '../database/dialect.js';
+import { encode, table } from './table.js';
+
+const TRIGRAM = 3;
+
+export const bookings = table('bookings', {
+  entity: 'booking',
+  json: ['priceLines', 'discountLines', 'vasLines', 'exchange', 'audit'],
+  flags: ['verified'],
+  unlogged: ['bookingKey', 'modelKey', 'searchText', 'updatedAt', 'cancelReason'],
+  belongsTo: ({ outletId, id }) => ({ outletId, bookingId: id }),
+});
+
+/** Folded here because the two databases fold letters beyond ASCII differently. */
+const folded = (text) => text.normalize('NFC').toLowerCase().replaceAll('\n', ' ');
+
+/** The columns that a booking is looked up by, derived from what was typed. */
+export const lookupKeys = ({ bookingNo, customerName, model, vin }) => ({
+  bookingKey: matchKey(bookingNo),
+  modelKey: matchKey(model),
+  searchText: [bookingNo, customerName, vin ?? ''].map(folded).join('\n'),
+});
+
+function containing(db, text) {
+  if (isPostgres(db)) return sql`"searchText" like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+  const phrase = `"${text.replaceAll('"', '""')}"`;
+  // Text too short for a trigram is looked for in a narrow index, not in the wide rows.
+  return characterCount(text) < TRIGRAM
+    ? sql`seq in (select seq from bookings indexed by bookings_search where instr(searchText, ${text}))`
+    : sql`seq in (select rowid from bookingSearch where bookingSearch match ${phrase})`;
+}
+
+export function bookingPage(context, { after, limit, q, from, to, model, ...filters }) {
+  const query = bookings
+    .visible(context, { ...filters, modelKey: model && matchKey(model) })
+    .$if(Boolean(from), (narrowed) => narrowed.where('bookingDate', '>=', from))
+    .$if(Boolean(to), (narrowed) => narrowed.where('bookingDate', '<=', to))
+    .$if(Boolean(q), (narrowed) => narrowed.where(containing(context.db, folded(q))));
+  return bookings.page(query, { after, limit });
+}
+
+export const bookingNumbered = (context, outletId, bookingNo) =>
+  bookings.first(bookings.visible(context, { outletId, bookingKey: matchKey(bookingNo) }));
+
+/** Whether any payment, observation or other record hangs on the booking. Each writes to its Timeline. */
+export async function hasDependents({ db }, bookingId) {
+  const others = db
+    .selectFrom('timeline')
+    .where('bookingId', '=', bookingId)
+    .where('entity', '!=', 'booking');
+  return Boolean(await others.select('id').limit(1).executeTakeFirst());
+}
+
+/** What the audit worked out is derived, not a change that someone made, so it has no Timeline entry. */
+export const keepAudit = ({ db }, bookingId, values) =>
+  db.updateTable('bookings').set(encode(values)).where('id', '=', bookingId).execute();
+
+/** Yields the bookings that have an open observation under one of `rules`, a page at a time. */
+export async function* bookingsObserved(context, rules) {
+  const observed = context.db
+    .selectFrom('observations')
+    .select('bookingId')
+    .where('status', '=', 'open')
+    .where('rule', 'in', rules);
+  let after;
+  do {
+    const query = bookings.visible(context).where('bookings.id', 'in', observed);
+    const { items, next } = await bookings.page(query, { after, limit: 500 });
+    yield* items;
+    after = next;
+  } while (after);
+}

@@ -1,0 +1,76 @@
+import { inOutletsOf, table } from './table.js';
+
+const NOTED_RECORDS = ['recordsAtSubmission', 'recordsAtApproval'];
+
+export const dsrs = table('dsrs', {
+  entity: 'dsr',
+  noun: 'DSR',
+  json: ['extracted', 'confirmed', 'reading', ...NOTED_RECORDS],
+  unlogged: ['photoHash', ...NOTED_RECORDS],
+});
+
+export const dsrReadings = table('dsrReadings', { noun: 'reading', json: ['answer'] });
+
+export const dsrWordings = table('dsrWordings', { entity: 'dsr_wording', noun: 'wording' });
+
+function between(query, { from, to }) {
+  const started = from ? query.where('dsrs.reportDate', '>=', from) : query;
+  return to ? started.where('dsrs.reportDate', '<=', to) : started;
+}
+
+/** DSRs with their current reading, the names that go with them, and what took a rejected one's place. */
+const described = (context, filters) =>
+  dsrs
+    .visible(context, filters)
+    .innerJoin('outlets', 'outlets.id', 'dsrs.outletId')
+    .leftJoin('dsrReadings', 'dsrReadings.id', 'dsrs.readingId')
+    .leftJoin('users as submitter', 'submitter.id', 'dsrs.submittedBy')
+    .leftJoin('users as reviewer', 'reviewer.id', 'dsrs.reviewedBy')
+    .select([
+      'outlets.name as outletName',
+      'dsrReadings.answer as reading',
+      'submitter.name as submittedByName',
+      'reviewer.name as reviewedByName',
+    ])
+    .select((eb) =>
+      eb
+        .selectFrom('dsrs as live')
+        .select('live.id')
+        .whereRef('live.outletId', '=', 'dsrs.outletId')
+        .whereRef('live.reportDate', '=', 'dsrs.reportDate')
+        .whereRef('live.id', '<>', 'dsrs.id')
+        .where('live.status', '<>', 'rejected')
+        .as('replacedById'),
+    );
+
+export const findDsr = (context, id) => dsrs.first(described(context, { id }));
+
+export const findDsrs = (context, filters) => dsrs.all(described(context, filters).orderBy('dsrs.seq', 'desc'));
+
+export const dsrPage = (context, { from, to, after, limit, direction, ...filters }) =>
+  dsrs.page(between(described(context, filters), { from, to }), { after, limit, direction, by: ['reportDate'] });
+
+export const liveDsr = (context, { outletId, reportDate }) =>
+  dsrs.first(dsrs.visible(context, { outletId, reportDate }).where('status', '<>', 'rejected'));
+
+const inPeriod = ({ db, user }, period) =>
+  between(inOutletsOf(user, db.selectFrom('dsrs'), 'dsrs.outletId'), period);
+
+/** The status of each DSR of a period, in order of arrival. */
+export const dsrStatuses = (context, period) =>
+  inPeriod(context, period).select(['id', 'outletId', 'reportDate', 'status']).orderBy('seq').execute();
+
+/** What was read and what was submitted, for each submitted DSR of a period. */
+export const submittedReadings = (context, period) =>
+  dsrs.all(
+    inPeriod(context, period)
+      .leftJoin('dsrReadings', 'dsrReadings.id', 'dsrs.readingId')
+      .select(['dsrs.outletId', 'dsrs.extracted', 'dsrReadings.answer as reading'])
+      .where('dsrs.status', '<>', 'draft'),
+  );
+
+export const readingsOf = (context, dsrId) =>
+  dsrReadings.all(dsrReadings.visible(context, { dsrId }).orderBy('seq', 'desc'));
+
+export const wordingsInUse = (context, outletId) =>
+  dsrWordings.all(dsrWordings.visible(context, { outletId, endedAt: null }).orderBy('seq'));

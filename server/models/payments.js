@@ -1,0 +1,24 @@
+import { table } from './table.js';
+
+export const payments = table('payments', {
+  entity: 'payment',
+  flags: ['thirdParty', 'refund'],
+  unlogged: ['recordedBy', 'voidedBy', 'voidReason'],
+});
+
+/** Every payment of these bookings, voided ones too, oldest first. */
+export const paymentsOf = async (context, bookingIds) =>
+  bookingIds.length
+    ? payments.all(
+        context.db.selectFrom('payments').selectAll().where('bookingId', 'in', bookingIds).orderBy('seq'),
+      )
+    : [];
+
+export function paymentPage(context, { after, limit, voided, ...filters }) {
+  const query = payments
+    .visible(context, filters)
+    .innerJoin('bookings', 'bookings.id', 'payments.bookingId')
+    .select(['bookings.bookingNo', 'bookings.customerName'])
+    .$if(voided !== undefined, (narrowed) => narrowed.where('voidedAt', voided ? 'is not' : 'is', null));
+  return payments.page(query, { after, limit });
+}
