@@ -43,7 +43,8 @@ export const differingFields = (values, system) =>
 export function submissionProblems(reading, { extracted, confirmed, note }) {
   const problems = {};
   for (const field of doubtfulFields(reading)) {
-    if (!confirmed.includes(field)) problems[`confirmed.${field}`] = 'Check this against the sheet and confirm it';
+    if (!confirmed.includes(field))
+      problems[`confirmed.${field}`] = 'Check this against the sheet and confirm it';
   }
   if (overruledFields(reading, extracted).length > 0 && !note?.trim()) {
     problems.note = 'Say why you changed a value that was read clearly';

@@ -1,7 +1,19 @@
 import { z } from 'zod';
-import { byField, DSR_FIELDS, DSR_STATUSES, READ_FIELDS } from '../dsr.js';
+import { byField, DSR_STATUSES, READ_FIELDS } from '../dsr.js';
 import { inPaise } from '../money.js';
-import { count, day, id, listQuery, longText, mediaKey, money, oneOf, optional, reason, text } from './fields.js';
+import {
+  count,
+  day,
+  id,
+  listQuery,
+  longText,
+  mediaKey,
+  money,
+  oneOf,
+  optional,
+  reason,
+  text,
+} from './fields.js';
 
 export const newDsr = z.object({ id: id.optional(), outletId: id, reportDate: day, imageKey: mediaKey });
 export const dsrCapture = newDsr.omit({ id: true });

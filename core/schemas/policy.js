@@ -44,7 +44,9 @@ export const newPrice = z.object({
 
 export const ending = z.object({ validTo: day });
 
-export const month = z.string('Choose a month').regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
+export const month = z
+  .string('Choose a month')
+  .regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
 
 export const carryForward = z.object({ month });
 

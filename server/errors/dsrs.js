@@ -24,7 +24,10 @@ export const errors = catalogue({
   ],
   photoRetaken: [409, 'The photo was taken again in the meantime. Open the DSR and check the new one'],
   systemChanged: [409, 'The system values have just changed. Check them again before you approve'],
-  wordingTaken: [409, (field) => atField('text', `This outlet already has this wording, for ${labelOf(field)}`)],
+  wordingTaken: [
+    409,
+    (field) => atField('text', `This outlet already has this wording, for ${labelOf(field)}`),
+  ],
   tooManyWordings: [409, (most) => `An outlet can have at most ${most} wordings. End one first`],
   wordingEnded: [409, 'This wording has already been ended'],
   readerBusy: [503, 'Too many photos are waiting to be read. Try again in a moment'],

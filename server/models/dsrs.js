@@ -45,10 +45,16 @@ const described = (context, filters) =>
 
 export const findDsr = (context, id) => dsrs.first(described(context, { id }));
 
-export const findDsrs = (context, filters) => dsrs.all(described(context, filters).orderBy('dsrs.seq', 'desc'));
+export const findDsrs = (context, filters) =>
+  dsrs.all(described(context, filters).orderBy('dsrs.seq', 'desc'));
 
 export const dsrPage = (context, { from, to, after, limit, direction, ...filters }) =>
-  dsrs.page(between(described(context, filters), { from, to }), { after, limit, direction, by: ['reportDate'] });
+  dsrs.page(between(described(context, filters), { from, to }), {
+    after,
+    limit,
+    direction,
+    by: ['reportDate'],
+  });
 
 export const liveDsr = (context, { outletId, reportDate }) =>
   dsrs.first(dsrs.visible(context, { outletId, reportDate }).where('status', '<>', 'rejected'));

@@ -7,7 +7,9 @@ import { networkWide, table } from './table.js';
 const unlogged = ['modelKey', 'variantKey', 'searchKey'];
 
 export const ofOutlets = (query, outletIds) =>
-  query.where((where) => where.or([where('outletId', 'is', null), where('outletId', 'in', ['', ...outletIds])]));
+  query.where((where) =>
+    where.or([where('outletId', 'is', null), where('outletId', 'in', ['', ...outletIds])]),
+  );
 
 /** `outletIds` is a JSON list of UUIDs, so a substring finds one on either database. */
 export const approvingAt = (query, outletIds) =>
@@ -30,13 +32,27 @@ export const approvers = table('approvers', {
   scope: scopedBy(approvingAt),
 });
 
-export const prices = table('prices', { entity: 'price', flags: ['superseded'], unlogged, scope: networkWide });
+export const prices = table('prices', {
+  entity: 'price',
+  flags: ['superseded'],
+  unlogged,
+  scope: networkWide,
+});
 
 export const withoutKeys = ({ modelKey, variantKey, searchKey, ...row }) => row;
 
 const standing = ({ db }, name) => db.selectFrom(name).where('superseded', '=', 0).orderBy('seq');
 
-const SCHEME_FIELDS = ['kind', 'maxAmount', 'validFrom', 'validTo', 'model', 'variant', 'outletId', 'needsProof'];
+const SCHEME_FIELDS = [
+  'kind',
+  'maxAmount',
+  'validFrom',
+  'validTo',
+  'model',
+  'variant',
+  'outletId',
+  'needsProof',
+];
 const APPROVER_FIELDS = ['name', 'title', 'outletIds', 'limit', 'validFrom', 'validTo'];
 const PRICE_FIELDS = ['model', 'variant', 'exShowroom', 'validFrom'];
 
@@ -52,7 +68,8 @@ function asKnownTo(user, approver) {
  */
 export async function auditPolicy(context, outletId, { models } = {}) {
   const rowsOf = (name, fields) => standing(context, name).select(['id', 'seq', ...fields]);
-  const forModels = (query) => (models ? query.where('modelKey', 'in', ['', ...models.map(matchKey)]) : query);
+  const forModels = (query) =>
+    models ? query.where('modelKey', 'in', ['', ...models.map(matchKey)]) : query;
   const { seq, id, createdAt, ...thresholds } = await currentThresholds(context);
   const kinds = await context.db.selectFrom('schemes').select('kind').distinct().execute();
   const everyApprover = await approvers.all(rowsOf('approvers', APPROVER_FIELDS));

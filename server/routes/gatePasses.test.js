@@ -11,7 +11,10 @@ const OTHER_VIN = 'MA3EWDE1S00654321';
 const GATE_OUT = '2026-01-05T10:30:00.000Z';
 
 /** Reads the values that `uploadPass` wrote after the PDF's first line. */
-const reader = { ...fixedReader, readGatePass: async (path) => JSON.parse(readFileSync(path, 'utf8').split('\n')[1]) };
+const reader = {
+  ...fixedReader,
+  readGatePass: async (path) => JSON.parse(readFileSync(path, 'utf8').split('\n')[1]),
+};
 
 async function uploadPass(user, printed, serial = randomUUID()) {
   const values = JSON.stringify({ gateOutAt: GATE_OUT, ...printed });
@@ -19,14 +22,17 @@ async function uploadPass(user, printed, serial = randomUUID()) {
   return user.post('/gatepasses', { outletId: user.outletIds[0], fileKey });
 }
 
-const confirm = (user, pass, changes) => user.post(`/gatepasses/${pass.id}/confirm`, { gateOutAt: GATE_OUT, ...changes });
+const confirm = (user, pass, changes) =>
+  user.post(`/gatepasses/${pass.id}/confirm`, { gateOutAt: GATE_OUT, ...changes });
 const gateOut = async (user, printed) => confirm(user, await uploadPass(user, printed));
 const statusOf = async (user, booking) => (await user.get(`/bookings/${booking.id}`)).status;
 const rulesOf = ({ observations }) => observations.map(({ rule, priority }) => `${rule} ${priority}`);
 
 test('a real PDF is read, and gates its delivered booking out once confirmed', async (t) => {
   const { pc, tl, otherTl, outlet } = await startTestServer({ t, reader: createReader({ threads: 1 }) });
-  const truth = JSON.parse(readFileSync(fixture('gatepass/truth.json'))).find(({ file }) => file === 'ruled-table.pdf');
+  const truth = JSON.parse(readFileSync(fixture('gatepass/truth.json'))).find(
+    ({ file }) => file === 'ruled-table.pdf',
+  );
   const booking = await deliver(pc, await book(pc, { vin: truth.vin }));
   const { fileKey } = await pc.upload(fixture('gatepass/ruled-table.pdf'));
 
@@ -34,7 +40,10 @@ test('a real PDF is read, and gates its delivered booking out once confirmed', a
   assert.deepEqual([pass.vin, pass.matchStatus, await statusOf(pc, booking)], [truth.vin, null, 'delivered']);
 
   const result = await confirm(pc, pass, { vin: pass.vin, gateOutAt: pass.gateOutAt });
-  assert.deepEqual([result.matchStatus, result.bookingNo, result.manual], ['matched', booking.bookingNo, false]);
+  assert.deepEqual(
+    [result.matchStatus, result.bookingNo, result.manual],
+    ['matched', booking.bookingNo, false],
+  );
   assert.deepEqual([result.observations, result.verificationMissing], [[], true]);
   assert.equal(await statusOf(pc, booking), 'gated_out');
   await tl.get(`/media/${fileKey}`);
@@ -65,10 +74,13 @@ test('gating out with no delivery raises a priority observation, which a late de
 });
 
 const CONFLICTS = {
-  'two live bookings share the VIN': ({ pc }) => Promise.all([book(pc, { vin: VIN }), book(pc, { vin: VIN })]),
-  "the chassis number's booking has another VIN": ({ pc }) => book(pc, { vin: OTHER_VIN, chassisNo: '123456' }),
+  'two live bookings share the VIN': ({ pc }) =>
+    Promise.all([book(pc, { vin: VIN }), book(pc, { vin: VIN })]),
+  "the chassis number's booking has another VIN": ({ pc }) =>
+    book(pc, { vin: OTHER_VIN, chassisNo: '123456' }),
   'another outlet has booked the VIN': ({ otherPc }) => book(otherPc, { vin: VIN, bookingNo: 'THEIRS' }),
-  'the booking has already gone out': ({ pc }) => book(pc, { vin: VIN }).then(() => gateOut(pc, { vin: VIN })),
+  'the booking has already gone out': ({ pc }) =>
+    book(pc, { vin: VIN }).then(() => gateOut(pc, { vin: VIN })),
   'the VIN has gone out against another booking': async ({ pc }) => {
     await book(pc, { chassisNo: '999' });
     await gateOut(pc, { vin: VIN, chassisNo: '999' });
@@ -83,9 +95,15 @@ for (const [situation, arrange] of Object.entries(CONFLICTS)) {
     const gatedOut = () => server.admin.get('/bookings?status=gated_out');
     const before = await gatedOut();
     const pass = await gateOut(server.pc, { vin: VIN, chassisNo: '123456' });
-    assert.deepEqual([pass.matchStatus, pass.bookingId, ...rulesOf(pass)], ['conflict', null, 'gate_pass_conflict priority']);
+    assert.deepEqual(
+      [pass.matchStatus, pass.bookingId, ...rulesOf(pass)],
+      ['conflict', null, 'gate_pass_conflict priority'],
+    );
     assert.doesNotMatch(JSON.stringify(pass), /THEIRS|South/);
-    assert.deepEqual((await gatedOut()).items.map(({ id }) => id), before.items.map(({ id }) => id));
+    assert.deepEqual(
+      (await gatedOut()).items.map(({ id }) => id),
+      before.items.map(({ id }) => id),
+    );
   });
 }
 

@@ -10,7 +10,13 @@ async function begin(t) {
   const { id } = await server.pc.post('/verifications', { bookingId: booking.id });
   const { imageKey } = await server.pc.upload(fixture('dsr/printed.jpg'));
   const place = { lat: 18.52, lng: 73.85, accuracyM: 100, takenAt: new Date().toISOString() };
-  return { ...server, booking, id, path: `/verifications/${id}`, photo: (step) => ({ step, imageKey, ...place }) };
+  return {
+    ...server,
+    booking,
+    id,
+    path: `/verifications/${id}`,
+    photo: (step) => ({ step, imageKey, ...place }),
+  };
 }
 
 test('seven photos in order, each placed, timed and labelled, verify a booking', async (t) => {
@@ -21,7 +27,15 @@ test('seven photos in order, each placed, timed and labelled, verify a booking',
 
   assert.equal(status, 'submitted');
   assert.deepEqual(
-    photos.map(({ step, imageKey, lat, lng, accuracyM, takenAt, label }) => ({ step, imageKey, lat, lng, accuracyM, takenAt, label })),
+    photos.map(({ step, imageKey, lat, lng, accuracyM, takenAt, label }) => ({
+      step,
+      imageKey,
+      lat,
+      lng,
+      accuracyM,
+      takenAt,
+      label,
+    })),
     verificationSteps.map((step) => ({ ...photo(step), label: `VERIFIED-${step}-${booking.bookingNo}` })),
   );
   assert.equal((await tl.get(`/bookings/${booking.id}`)).verificationMissing, false);

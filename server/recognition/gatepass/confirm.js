@@ -53,7 +53,9 @@ async function confirmVin(scan, found, readLines) {
 }
 
 async function confirmChassis(scan, found, readLines) {
-  return majority(await readings(scan, found, { length: found.number.length, isPossible: Boolean }, readLines));
+  return majority(
+    await readings(scan, found, { length: found.number.length, isPossible: Boolean }, readLines),
+  );
 }
 
 /** A page read whole often loses the spaces in a name, which a wider look keeps. */

@@ -37,21 +37,24 @@ function stretchesOf(sheet, label, end) {
     else stretches.push({ from, to, walled, narrow, first: i === 0, open: i === walls.length });
   }
   // Two walls with no floor between them are the gap between two tables.
-const isGap = ({ from, to, walled }, i) => {
-  const [y, x] = [midY(label.box), (from + to) / 2];
-  const sides = wallsAlong(sheet, y).filter(({ at }) => at === from || at === to);
-  const floors = floorsAlong(sheet, x).filter(({ at }) => sides.every(({ rule }) => at > rule.from - 8 && at < rule.to + 8));
-  return walled && to - from > 8 && stretches[i - 1].walled && floors.length === 0;
-};
-const gap = stretches.findIndex(isGap);
-return stretches.slice(0, gap < 0 ? undefined : gap).filter(({ from, to }) => to - from > sheet.unit);
+  const isGap = ({ from, to, walled }, i) => {
+    const [y, x] = [midY(label.box), (from + to) / 2];
+    const sides = wallsAlong(sheet, y).filter(({ at }) => at === from || at === to);
+    const floors = floorsAlong(sheet, x).filter(({ at }) =>
+      sides.every(({ rule }) => at > rule.from - 8 && at < rule.to + 8),
+    );
+    return walled && to - from > 8 && stretches[i - 1].walled && floors.length === 0;
+  };
+  const gap = stretches.findIndex(isGap);
+  return stretches.slice(0, gap < 0 ? undefined : gap).filter(({ from, to }) => to - from > sheet.unit);
 }
 
 /** The nearest row of column headings above a stretch. */
 function headingsOver(sheet, label, { from, to }) {
   const over = sheet.labels.filter(
     ({ box, sense }) =>
-      box[3] < label.box[1] && box[0] > from - sheet.unit &&
+      box[3] < label.box[1] &&
+      box[0] > from - sheet.unit &&
       midX(box) < to &&
       (isQualifier(sense) || (headingFit(sense) < 0 && sense.has('heading'))),
   );

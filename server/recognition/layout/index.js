@@ -48,7 +48,7 @@ function totalCandidate(sheet, label, wordings) {
       : fieldOf(above.sense, wordings);
     if (!named && !namesSubject(above.sense)) continue;
     const isRow = !above.sense.has('denomination') && isFilled(placeBeside(sheet, above, 'cashTally'));
-if (above.box[0] > row.box[0] - sheet.unit && !above.sense.has('denomination')) continue;
+    if (above.box[0] > row.box[0] - sheet.unit && !above.sense.has('denomination')) continue;
     if (named?.field === 'reportDate' || !named || isRow) break;
     const place = placeBeside(sheet, label, named.field);
     return [{ label, place, field: named.field, strength: named.strength - 0.02 }];
@@ -66,7 +66,7 @@ function addendsAbove(sheet, { box }) {
 
 /** Whether the label stands in a section for another period, such as "Month to date". */
 function inOtherPeriod(sheet, { label, place }) {
-if (place.headings?.some(({ sense }) => sense.has('today'))) return false;
+  if (place.headings?.some(({ sense }) => sense.has('today'))) return false;
   const section = labelsAbove(sheet, label, place).find(
     (above) =>
       above.box[0] < place.box[0] &&

@@ -14,12 +14,12 @@ const TRAILING_VALUE = /(\b(rs|inr)\W*)?\d[\d\W]*$|nil\W*$/i;
 function isWording(text, sense, confidence) {
   if (WRITTEN_VALUE.test(text) || (WRITTEN_DATE.test(text) && sense.letters.length < 12)) return false;
   const digits = text.replace(/^\W*\d\d?[.)]|\D/g, '').length;
- if (RUPEE_SIGN.test(text)) return false;
+  if (RUPEE_SIGN.test(text)) return false;
   const known = sense.letters.length - sense.unknown;
   if (known >= 4 && known > digits) return true;
   if (known >= 2 && sense.unknown === 0 && digits === 0 && confidence > 0.7) return true;
   if (/^[A-Z]{3}$/.test(text) && !/^N|L$/.test(text)) return confidence > 0.93;
-return sense.letters.length >= 4 && sense.letters.length > 2 * digits && confidence > 0.85;
+  return sense.letters.length >= 4 && sense.letters.length > 2 * digits && confidence > 0.85;
 }
 
 /** The span of `text` that is the label proper, without a figure before or after it. */
@@ -64,7 +64,11 @@ function labelsIn(phrase, unit) {
   return labels;
 }
 
-const letterHeight = ({ marks }) => quantile(marks.map(({ box }) => heightOf(box)), 0.85);
+const letterHeight = ({ marks }) =>
+  quantile(
+    marks.map(({ box }) => heightOf(box)),
+    0.85,
+  );
 
 /** Whether `lower` carries on the wording of `upper`. */
 function isWrapped(page, upper, lower, labels) {
@@ -91,7 +95,8 @@ export function findLabels(page, phrases) {
       continue;
     }
     // Smaller print under a label is a hint for the writer, and no part of its meaning.
-if (letterHeight(line) > 0.72 * letterHeight(upper) || /^\(/.test(line.text)) upper.text = `${upper.text} ${line.text}`;
+    if (letterHeight(line) > 0.72 * letterHeight(upper) || /^\(/.test(line.text))
+      upper.text = `${upper.text} ${line.text}`;
     upper.sense = understand(upper.text);
     upper.box = union([upper.box, line.box]);
     upper.marks = [...upper.marks, ...line.marks];

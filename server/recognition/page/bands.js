@@ -42,7 +42,12 @@ export function invertDarkBands(grey) {
   const paper = close(blocks, BAND_HEIGHT.max / 2);
   const dark = { ...blocks, data: blocks.data.map((tone, i) => tone < DARKNESS * paper.data[i]) };
   for (const { pixels, box } of findComponents(slabsOf(dark), 1)) {
-    if (heightOf(box) < BAND_HEIGHT.min || heightOf(box) > BAND_HEIGHT.max || widthOf(box) < 2 * heightOf(box)) continue;
+    if (
+      heightOf(box) < BAND_HEIGHT.min ||
+      heightOf(box) > BAND_HEIGHT.max ||
+      widthOf(box) < 2 * heightOf(box)
+    )
+      continue;
     const columns = new Map();
     for (const i of pixels) {
       const [x, y] = [i % blocks.width, Math.floor(i / blocks.width)];
@@ -53,7 +58,8 @@ export function invertDarkBands(grey) {
     // A blot has no lettering in it, and ragged sides.
     if (pixels.length > 0.97 * enclosed || enclosed < 0.6 * widthOf(box) * heightOf(box)) continue;
     const usual = [0, 1].map((side) => median([...columns.values()].map((rows) => rows[side])));
-    for (const [x, rows] of columns) if (rows[1] - rows[0] < 0.7 * (usual[1] - usual[0])) columns.set(x, usual);
+    for (const [x, rows] of columns)
+      if (rows[1] - rows[0] < 0.7 * (usual[1] - usual[0])) columns.set(x, usual);
     const toneIn = (plane) => median(pixels.map((i) => plane.data[i]));
     redraw(grey, columns, { fill: toneIn(blocks), paper: toneIn(paper) });
   }

@@ -35,12 +35,18 @@ function unbrokenInk(data, i) {
 
 function eraseStretch(ink, out, line, start, end) {
   const { data, width } = ink;
-  const section = crossSection(ink, line, Math.max(line.from, start - STRETCH), Math.min(line.to, end + STRETCH));
+  const section = crossSection(
+    ink,
+    line,
+    Math.max(line.from, start - STRETCH),
+    Math.min(line.to, end + STRETCH),
+  );
   const [up, down] = [reachOf(section, -1), reachOf(section, 1)];
   for (let x = start; x <= end; x++) {
     const y = Math.round(line.at(x));
     const centre = y * width + x;
-    const beside = (rows, away) => Math.min(data[centre + rows * width], 2 * data[centre + (rows + away) * width]) || 0;
+    const beside = (rows, away) =>
+      Math.min(data[centre + rows * width], 2 * data[centre + (rows + away) * width]) || 0;
     const [above, below] = [beside(-up - 1, -1), beside(down + 1, 1)];
     for (let row = -up; row <= down; row++) {
       const i = centre + row * width;

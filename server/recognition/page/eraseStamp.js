@@ -23,7 +23,12 @@ function pixelsAround({ writing }, { centre: [cx, cy], radius, radiusAt }) {
       const offset = y * writing.width + x;
       if (writing.data[offset] < 12) continue;
       const depth = radiusAt(Math.atan2(y - cy, x - cx)) - Math.hypot(x - cx, y - cy);
-      pixels.push({ offset, depth, ink: writing.data[offset], local: (y - box[1]) * area.width + x - box[0] });
+      pixels.push({
+        offset,
+        depth,
+        ink: writing.data[offset],
+        local: (y - box[1]) * area.width + x - box[0],
+      });
     }
   }
   return { box, area, pixels };
@@ -35,17 +40,28 @@ export function eraseStamp(page, stamp) {
   const tintAt = tintReader(page, box);
   const ring = pixels.filter(({ depth, ink }) => Math.abs(depth) <= 1 && ink > INKED);
   if (ring.length === 0) return;
-  const level = quantile(ring.map(({ ink }) => ink), 0.85);
+  const level = quantile(
+    ring.map(({ ink }) => ink),
+    0.85,
+  );
   const tints = ring.map(({ offset }) => tintAt(offset));
   const tint = typicalTint(tints);
-  const gap = Math.max(MIN_TINT_GAP, 1.5 * quantile(tints.map((other) => tintDistance(tint, other)), 0.8));
+  const gap = Math.max(
+    MIN_TINT_GAP,
+    1.5 *
+      quantile(
+        tints.map((other) => tintDistance(tint, other)),
+        0.8,
+      ),
+  );
 
   const covered = pixels.filter(({ depth }) => depth > -RING_HALF_WIDTH);
   for (const { offset, ink, local } of covered) {
     const foreign = ink > 1.17 * level + 4 || (ink > 0.6 * level && tintDistance(tint, tintAt(offset)) > gap);
     area.data[local] = foreign ? 1 : 0;
   }
-  for (const { depth, ink, local } of pixels) if (depth <= -RING_HALF_WIDTH && ink > 0.6 * level) area.data[local] = 1;
+  for (const { depth, ink, local } of pixels)
+    if (depth <= -RING_HALF_WIDTH && ink > 0.6 * level) area.data[local] = 1;
 
   const kept = new Set(findComponents(area, 1, 0.8 * page.unit).flatMap((stroke) => stroke.pixels));
   const besideKept = (local) => [0, 1, -1, area.width, -area.width].some((step) => kept.has(local + step));

@@ -14,7 +14,10 @@ function centreVotes(writing, unit) {
   votes.data = new Uint16Array(votes.width * votes.height);
   for (let i = width + 1; i < data.length - width - 1; i++) {
     if (data[i] < 12) continue;
-    const [falling, rising] = [data[i + width + 1] - data[i - width - 1], data[i - width + 1] - data[i + width - 1]];
+    const [falling, rising] = [
+      data[i + width + 1] - data[i - width - 1],
+      data[i - width + 1] - data[i + width - 1],
+    ];
     const dx = 2 * (data[i + 1] - data[i - 1]) + falling + rising;
     const dy = 2 * (data[i + width] - data[i - width]) + falling - rising;
     const strength = Math.sqrt(dx * dx + dy * dy);
@@ -23,7 +26,8 @@ function centreVotes(writing, unit) {
     for (let reach = (RADIUS.min * unit) / 2 / CELL; reach < (RADIUS.max * unit) / 2 / CELL; reach++) {
       for (let sign = -1; sign <= 1; sign += 2) {
         const [cx, cy] = [x + (sign * reach * dx) / strength, y + (sign * reach * dy) / strength];
-        if (cx >= 0 && cy >= 0 && cx < votes.width && cy < votes.height) votes.data[(cy | 0) * votes.width + (cx | 0)]++;
+        if (cx >= 0 && cy >= 0 && cx < votes.width && cy < votes.height)
+          votes.data[(cy | 0) * votes.width + (cx | 0)]++;
       }
     }
   }
@@ -39,7 +43,11 @@ function unroll(ink, [x, y], rows) {
   const polar = createPlane(SPOKES, rows);
   for (let radius = 0; radius < rows; radius++) {
     for (let spoke = 0; spoke < SPOKES; spoke++) {
-      polar.data[radius * SPOKES + spoke] = sample(ink, x + radius * SPOKE_COS[spoke], y + radius * SPOKE_SIN[spoke]);
+      polar.data[radius * SPOKES + spoke] = sample(
+        ink,
+        x + radius * SPOKE_COS[spoke],
+        y + radius * SPOKE_SIN[spoke],
+      );
     }
   }
   return polar;
@@ -48,8 +56,13 @@ function unroll(ink, [x, y], rows) {
 /** The most inked way round the centre that starts near `radius`, drifting by a pixel a spoke at most. */
 function traceRing(polar, radius) {
   const drift = Math.ceil(0.07 * radius + 4);
-  const inkAt = (r, spoke) => Math.min(2 * RING_INK, polar.data[r * SPOKES + spoke] ?? 0) + (polar.data[r * SPOKES + spoke] ?? 0) / 16;
-  let paths = Array.from({ length: 2 * drift + 1 }, (_, i) => ({ r: radius - drift + i, score: 0, before: null }));
+  const inkAt = (r, spoke) =>
+    Math.min(2 * RING_INK, polar.data[r * SPOKES + spoke] ?? 0) + (polar.data[r * SPOKES + spoke] ?? 0) / 16;
+  let paths = Array.from({ length: 2 * drift + 1 }, (_, i) => ({
+    r: radius - drift + i,
+    score: 0,
+    before: null,
+  }));
   for (let spoke = 0; spoke < SPOKES; spoke++) {
     const previous = paths;
     paths = previous.map(({ r }, i) => {
@@ -68,7 +81,9 @@ function outerRing(ink, centre, unit) {
   const polar = unroll(ink, centre, Math.ceil(RADIUS.max * unit * 1.1));
   for (let radius = Math.floor(RADIUS.max * unit); radius > RADIUS.min * unit; radius -= 6) {
     const near = polar.data.subarray((radius - 8) * SPOKES, (radius + 9) * SPOKES);
-    const touched = SPOKE_COS.filter((_, spoke) => near.some((tone, i) => i % SPOKES === spoke && tone > RING_INK));
+    const touched = SPOKE_COS.filter((_, spoke) =>
+      near.some((tone, i) => i % SPOKES === spoke && tone > RING_INK),
+    );
     if (touched.length < 0.8 * SPOKES) continue;
     const ring = traceRing(polar, radius);
     if (ring.inked > 0.8 && ring.closed) return ring;
@@ -83,12 +98,20 @@ export function findStamps({ writing, ink, unit }) {
   const peaks = [];
   votes.data.forEach((count, i) => {
     if (count < 3 * unit || around(i).some((near) => votes.data[near] > count)) return;
-    peaks.push({ count, centre: [(i % votes.width) + 0.5, Math.floor(i / votes.width) + 0.5].map((cell) => cell * 2 * CELL) });
+    peaks.push({
+      count,
+      centre: [(i % votes.width) + 0.5, Math.floor(i / votes.width) + 0.5].map((cell) => cell * 2 * CELL),
+    });
   });
 
   const stamps = [];
   for (const { centre } of peaks.sort((a, b) => b.count - a.count).slice(0, MAX_STAMPS)) {
-    if (stamps.some((stamp) => Math.hypot(centre[0] - stamp.centre[0], centre[1] - stamp.centre[1]) < stamp.radius)) continue;
+    if (
+      stamps.some(
+        (stamp) => Math.hypot(centre[0] - stamp.centre[0], centre[1] - stamp.centre[1]) < stamp.radius,
+      )
+    )
+      continue;
     const ring = outerRing(ink, centre, unit);
     if (!ring) continue;
     const radiusAt = (angle) => ring.radii[(Math.round((angle / (2 * Math.PI)) * SPOKES) + SPOKES) % SPOKES];

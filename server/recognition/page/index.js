@@ -33,7 +33,14 @@ function flatView(photo, evidence, written) {
   const { grey, matrix } = flatten(photo, fitPerspective(evidence), written);
   invertDarkBands(grey);
   const { ink, paperAt } = inkOf(grey);
-  return { grey, ink, paperAt, matrix, toPhoto: (point) => project(matrix, point), level: traceLevelLines(ink) };
+  return {
+    grey,
+    ink,
+    paperAt,
+    matrix,
+    toPhoto: (point) => project(matrix, point),
+    level: traceLevelLines(ink),
+  };
 }
 
 /** Dotted lines make no edges in the photo, but show on the flat page. If they still slope, they are new evidence. */
@@ -62,13 +69,24 @@ export async function findPage(photo) {
 
   const first = flatView(photo, { lines, angle, edges }, written);
   const rules = slopingRules(first);
-  const view = rules.length > 0 ? flatView(photo, { lines, angle, edges: [...edges, ...rules] }, written) : first;
+  const view =
+    rules.length > 0 ? flatView(photo, { lines, angle, edges: [...edges, ...rules] }, written) : first;
   const unit = printHeight(view.ink);
   if (!unit) return null;
 
   const { level, ...flat } = view;
-  const page = { ...flat, photo, unit, rotation: rotationFor(angle), ...separateRules({ ...flat, unit }, level) };
+  const page = {
+    ...flat,
+    photo,
+    unit,
+    rotation: rotationFor(angle),
+    ...separateRules({ ...flat, unit }, level),
+  };
   const stamps = findStamps(page);
   for (const stamp of stamps) eraseStamp(page, stamp);
-  return { ...page, stamps: stamps.map(({ centre, radius }) => ({ centre, radius })), marks: findMarks(page) };
+  return {
+    ...page,
+    stamps: stamps.map(({ centre, radius }) => ({ centre, radius })),
+    marks: findMarks(page),
+  };
 }

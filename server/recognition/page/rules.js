@@ -41,7 +41,6 @@ function isCrease(line, parallel, crossing, doubtful) {
   return lengthOf(line) > LONG_LINE && !line.dotted && !anchored('from') && !anchored('to');
 }
 
-
 /**
  * Finds the form's ruling, and returns it with the ink that is left without it. `unit` is the height of its print.
  * `level` are its traced level lines. A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.

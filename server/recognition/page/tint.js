@@ -21,13 +21,16 @@ export function tintReader({ photo, toPhoto, ink, paperAt }, [x0, y0, x1, y1]) {
 
   const bare = [];
   for (let y = Math.round(y0); y < y1; y += 9) {
-    for (let x = Math.round(x0); x < x1; x += 9) if (ink.data[y * ink.width + x] < 10) bare.push(colourAt(x, y));
+    for (let x = Math.round(x0); x < x1; x += 9)
+      if (ink.data[y * ink.width + x] < 10) bare.push(colourAt(x, y));
   }
   const paper = [0, 1, 2].map((channel) => median(bare.map((colour) => colour[channel])));
 
   return (offset) => {
     const colour = colourAt(offset % ink.width, Math.floor(offset / ink.width));
-    const absorbed = colour.map((light, channel) => Math.max(0.01, Math.log(paper[channel] / (light + 0.01))));
+    const absorbed = colour.map((light, channel) =>
+      Math.max(0.01, Math.log(paper[channel] / (light + 0.01))),
+    );
     const length = Math.hypot(...absorbed);
     return absorbed.map((part) => part / length);
   };

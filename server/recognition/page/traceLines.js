@@ -84,7 +84,11 @@ function followInk({ data, width }, { start, step, y, level, dotted, maxGap }) {
 /** Drops a chain's stray first and last points: the foot of a letter that happens to be in line with it. */
 function trimStrays(points) {
   const level = median(points.map((point) => point.level));
-  const isSteady = (point, next) => next && Math.abs(next.strip - point.strip) === 1 && point.level < 1.6 * level && Math.abs(next.y - point.y) < 1.2;
+  const isSteady = (point, next) =>
+    next &&
+    Math.abs(next.strip - point.strip) === 1 &&
+    point.level < 1.6 * level &&
+    Math.abs(next.y - point.y) < 1.2;
   const first = points.findIndex((point, i) => isSteady(point, points[i + 1]));
   const last = points.findLastIndex((point, i) => isSteady(point, points[i - 1]));
   return first < 0 ? [] : points.slice(first, last + 1);
@@ -109,7 +113,8 @@ function solidity({ data, width }, from, to, at) {
  */
 export function traceLines(ink, { stripWidth, maxGap }) {
   return chainRidges(stripProfiles(ink, stripWidth))
-    .map(trimStrays).filter((points) => points.length >= 2)
+    .map(trimStrays)
+    .filter((points) => points.length >= 2)
     .map((points) => {
       const xs = points.map(({ strip }) => Math.round((strip + 0.5) * stripWidth));
       const ys = points.map((point, i) =>

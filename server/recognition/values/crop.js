@@ -36,6 +36,6 @@ export function fitLine(crop, { height, inkHeight, stretch, minHeight, padding, 
   const width = Math.min(1280, Math.ceil((widthOf(ink) * scale * stretch + 2 * padding) / step) * step);
   const spareX = Math.max(0, (width / (scale * stretch) - widthOf(ink)) / 2);
   const frame = frameOf(grow(ink, spareX, (height / scale - heightOf(ink)) / 2));
-const lineWidth = Math.max(width, minWidth);
-return resample(crop, { ...frame, across: [(frame.across[0] * lineWidth) / width, 0] }, lineWidth, height);
+  const lineWidth = Math.max(width, minWidth);
+  return resample(crop, { ...frame, across: [(frame.across[0] * lineWidth) / width, 0] }, lineWidth, height);
 }

@@ -40,7 +40,8 @@ export async function readWithGeneralModel(crop, unit) {
       ...view,
       height: LINE_HEIGHT,
       minHeight: 0.85 * unit,
-      padding: Number(process.env.PAD??20), minWidth: Number(process.env.MW??160),
+      padding: Number(process.env.PAD ?? 20),
+      minWidth: Number(process.env.MW ?? 160),
       step: 8,
     });
     views.push(likelyTexts(await lineProbabilities({ ...line, data: line.data.map((ink) => 255 - ink) })));

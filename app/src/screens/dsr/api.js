@@ -1,6 +1,7 @@
 import { oneRecord, onlineWrite, pagedList, serverApi, wholeList } from '../../store';
 
-const action = (build, name) => onlineWrite(build, ({ id, ...body }) => ({ url: `/dsrs/${id}/${name}`, body }));
+const action = (build, name) =>
+  onlineWrite(build, ({ id, ...body }) => ({ url: `/dsrs/${id}/${name}`, body }));
 
 export const dsrApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
@@ -20,9 +21,19 @@ export const dsrApi = serverApi.injectEndpoints({
 });
 
 export const {
-  useAddDsrWordingMutation, useApproveDsrMutation, useChangeDsrDateMutation, useDsrAccuracyQuery, useDsrGridQuery,
-  useDsrPagesInfiniteQuery, useDsrQuery, useDsrWordingsQuery, useEndDsrWordingMutation, useFirstDsrsQuery,
-  useLazyFirstDsrsQuery, useReadDsrMutation, useRejectDsrMutation,
+  useAddDsrWordingMutation,
+  useApproveDsrMutation,
+  useChangeDsrDateMutation,
+  useDsrAccuracyQuery,
+  useDsrGridQuery,
+  useDsrPagesInfiniteQuery,
+  useDsrQuery,
+  useDsrWordingsQuery,
+  useEndDsrWordingMutation,
+  useFirstDsrsQuery,
+  useLazyFirstDsrsQuery,
+  useReadDsrMutation,
+  useRejectDsrMutation,
 } = dsrApi;
 
 /** Lets the DSR's screen open on a reply that is already here. */

@@ -12,7 +12,8 @@ export const ENGINE = 'K15CN9920317A4410';
 
 export const lines = (texts, x, y, pitch = 20) => texts.map((text, row) => [text, x, y + row * pitch]);
 export const row = (texts, xs, y) => texts.map((text, column) => [text, xs[column], y]);
-export const rows = (table, xs, y, pitch = 20) => table.flatMap((texts, index) => row(texts, xs, y + index * pitch));
+export const rows = (table, xs, y, pitch = 20) =>
+  table.flatMap((texts, index) => row(texts, xs, y + index * pitch));
 
 export const LAYOUTS = {
   'values before labels, the VIN in three pieces beside an engine number': ({

@@ -13,13 +13,24 @@ const isWorrying = ({ changed, read }) => changed > WORRYING_SHARE * read;
 
 const COLUMNS = [
   { key: 'field', title: 'Field', flex: 1.3, render: ({ field }) => labelOf(field) },
-  { key: 'changed', title: 'Changed', align: 'right', flex: 1.3, render: (row) => (row.read ? `${row.changed} · ${changedShare(row)}` : '—') },
+  {
+    key: 'changed',
+    title: 'Changed',
+    align: 'right',
+    flex: 1.3,
+    render: (row) => (row.read ? `${row.changed} · ${changedShare(row)}` : '—'),
+  },
   { key: 'overruled', title: 'Was not yellow', align: 'right' },
   { key: 'unread', title: 'Not read', align: 'right', flex: 0.8 },
 ];
 
 function OutletAccuracy({ outlet: { outletName, sheets, fields } }) {
-  const rows = DSR_FIELDS.map((field) => ({ id: field, field, ...fields[field], unread: sheets - fields[field].read }));
+  const rows = DSR_FIELDS.map((field) => ({
+    id: field,
+    field,
+    ...fields[field],
+    unread: sheets - fields[field].read,
+  }));
   return (
     <Section title={outletName} hint={countOf(sheets, 'sheet')}>
       <Table columns={COLUMNS} rows={rows} toneOf={(row) => (isWorrying(row) ? 'warning' : undefined)} />
@@ -29,7 +40,13 @@ function OutletAccuracy({ outlet: { outletName, sheets, fields } }) {
 
 function Accuracy({ overall, items }) {
   if (overall.sheets === 0) {
-    return <Blank icon="document-scanner" title="No DSRs in this period" hint="Figures appear once PCs submit sheets." />;
+    return (
+      <Blank
+        icon="document-scanner"
+        title="No DSRs in this period"
+        hint="Figures appear once PCs submit sheets."
+      />
+    );
   }
   return (
     <>
@@ -37,17 +54,26 @@ function Accuracy({ overall, items }) {
         {DSR_FIELDS.map((field) => {
           const counts = overall.fields[field];
           return (
-            <FigureCard key={field} label={labelOf(field)} value={changedShare(counts)} note={`${counts.changed} of ${counts.read} changed`} tone={isWorrying(counts) ? 'warning' : 'success'} />
+            <FigureCard
+              key={field}
+              label={labelOf(field)}
+              value={changedShare(counts)}
+              note={`${counts.changed} of ${counts.read} changed`}
+              tone={isWorrying(counts) ? 'warning' : 'success'}
+            />
           );
         })}
       </Grid>
       <Grid columns={1} wideColumns={2}>
-        {items.filter(({ sheets }) => sheets > 0).map((outlet) => (
-          <OutletAccuracy key={outlet.outletId} outlet={outlet} />
-        ))}
+        {items
+          .filter(({ sheets }) => sheets > 0)
+          .map((outlet) => (
+            <OutletAccuracy key={outlet.outletId} outlet={outlet} />
+          ))}
       </Grid>
       <Text variant="caption" tone="muted">
-        “Was not yellow” counts changes to values that were read clearly. Where a field is often not read, the outlet’s form may need its own DSR wording, or the standard sheet.
+        “Was not yellow” counts changes to values that were read clearly. Where a field is often not read, the
+        outlet’s form may need its own DSR wording, or the standard sheet.
       </Text>
     </>
   );
@@ -59,7 +85,12 @@ export function ReadingAccuracyScreen() {
   return (
     <Screen query={query}>
       <Text tone="charcoal">How often PCs change what was read from the DSR photo. Lower is better.</Text>
-      <Pills label="Period" options={PERIODS} value={days} onChange={(period) => setFilters({ days: period })} />
+      <Pills
+        label="Period"
+        options={PERIODS}
+        value={days}
+        onChange={(period) => setFilters({ days: period })}
+      />
       <Loaded query={query}>{(accuracy) => <Accuracy {...accuracy} />}</Loaded>
     </Screen>
   );

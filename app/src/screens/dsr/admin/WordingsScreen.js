@@ -3,7 +3,19 @@ import { READ_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { newWording } from '#core/schemas/dsr.js';
 import { useState } from 'react';
-import { Button, ChoiceField, ConfirmDialog, FormDialog, ListFilters, Notice, PagedList, PillField, RecordCard, StatusPill, TextField } from '../../../components';
+import {
+  Button,
+  ChoiceField,
+  ConfirmDialog,
+  FormDialog,
+  ListFilters,
+  Notice,
+  PagedList,
+  PillField,
+  RecordCard,
+  StatusPill,
+  TextField,
+} from '../../../components';
 import { useFilters, useOutlets } from '../../../hooks';
 import { optionsOf, showToast } from '../../../utils';
 import { useAddDsrWordingMutation, useDsrWordingsQuery, useEndDsrWordingMutation } from '../api';
@@ -19,7 +31,16 @@ function WordingCard({ wording: { text, field, endedAt }, outlet, onEnd }) {
     <RecordCard
       title={`“${text}”`}
       subtitle={`Read as ${labelOf(field)}`}
-      pill={endedAt ? <StatusPill icon="block" label={`Ended ${formatInstant(endedAt, outlet?.timeZone, 'D MMM YYYY')}`} /> : end}
+      pill={
+        endedAt ? (
+          <StatusPill
+            icon="block"
+            label={`Ended ${formatInstant(endedAt, outlet?.timeZone, 'D MMM YYYY')}`}
+          />
+        ) : (
+          end
+        )
+      }
       rows={[{ icon: 'storefront', text: outlet?.name }]}
     />
   );
@@ -43,16 +64,35 @@ export function WordingsScreen() {
       <PagedList
         query={query}
         items={query.currentData?.filter(({ endedAt }) => Boolean(endedAt) === Boolean(filters.ended))}
-        filters={<ListFilters values={filters} onChange={setFilters} pills={{ name: 'ended', options: STANDINGS }} filters={[{ name: 'outletId', label: 'Outlet', options }]} />}
-        header={<Notice message="Ordinary labels are understood already. Add a wording when an outlet’s form calls a figure something of its own." />}
-        empty={{ icon: 'spellcheck', title: 'No wordings here', hint: 'Reading accuracy shows which outlets might need one.' }}
+        filters={
+          <ListFilters
+            values={filters}
+            onChange={setFilters}
+            pills={{ name: 'ended', options: STANDINGS }}
+            filters={[{ name: 'outletId', label: 'Outlet', options }]}
+          />
+        }
+        header={
+          <Notice message="Ordinary labels are understood already. Add a wording when an outlet’s form calls a figure something of its own." />
+        }
+        empty={{
+          icon: 'spellcheck',
+          title: 'No wordings here',
+          hint: 'Reading accuracy shows which outlets might need one.',
+        }}
         add={{ label: 'Add wording', onPress: () => setAdding(true) }}
-        renderItem={(wording) => <WordingCard wording={wording} outlet={byId(wording.outletId)} onEnd={() => setEnding(wording)} />}
+        renderItem={(wording) => (
+          <WordingCard wording={wording} outlet={byId(wording.outletId)} onEnd={() => setEnding(wording)} />
+        )}
       />
       <FormDialog
         visible={adding}
         title="Add a wording"
-        initialValues={{ outletId: filters.outletId ?? (options.length === 1 ? options[0].value : ''), text: '', field: '' }}
+        initialValues={{
+          outletId: filters.outletId ?? (options.length === 1 ? options[0].value : ''),
+          text: '',
+          field: '',
+        }}
         schema={newWording}
         onSubmit={save}
         onClose={() => setAdding(false)}

@@ -29,7 +29,14 @@ export function DayTakenNotice({ day }) {
       <Text variant="small" tone={tone} style={styles.message}>
         {MESSAGES[live?.status ?? 'queued']}
       </Text>
-      {live && <Button compact variant="text" label="Open it" onPress={() => navigation.replace('DsrDetail', { id: live.id })} />}
+      {live && (
+        <Button
+          compact
+          variant="text"
+          label="Open it"
+          onPress={() => navigation.replace('DsrDetail', { id: live.id })}
+        />
+      )}
     </Row>
   );
 }

@@ -30,9 +30,20 @@ export function DsrCaptureScreen({ route }) {
       <ReportDayBar day={day} onChange={afresh(setChosen)} disabled={sending} />
       {!sending && !chosen.retake && <DayTakenNotice day={day} />}
       {photo ? (
-        <PhotoPreview photo={photo} progress={progress} error={error} onRetake={afresh(setPhoto)} onUse={() => send(day, photo)} />
+        <PhotoPreview
+          photo={photo}
+          progress={progress}
+          error={error}
+          onRetake={afresh(setPhoto)}
+          onUse={() => send(day, photo)}
+        />
       ) : (
-        <LiveCamera hint="Fit the whole signed sheet inside the frame" overlay={<PageFrame />} disabled={!outletId} onPhoto={setPhoto} />
+        <LiveCamera
+          hint="Fit the whole signed sheet inside the frame"
+          overlay={<PageFrame />}
+          disabled={!outletId}
+          onPhoto={setPhoto}
+        />
       )}
     </View>
   );

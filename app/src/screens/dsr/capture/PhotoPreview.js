@@ -8,7 +8,9 @@ function Sending({ progress }) {
   const label = progress < 1 ? `Uploading the photo… ${Math.round(progress * 100)}%` : 'Reading the sheet…';
   return (
     <Stack gap="sm">
-      <Text variant="label" aria-live="polite">{label}</Text>
+      <Text variant="label" aria-live="polite">
+        {label}
+      </Text>
       <ProgressBar label="Upload" fraction={progress} />
     </Stack>
   );
@@ -21,11 +23,27 @@ export function PhotoPreview({ photo, progress, error, onRetake, onUse }) {
   const footer = (
     <>
       {error && <Notice tone="danger" message={error.message} />}
-      {problem && !sending && <Notice role="alert" tone="warning" title={problem.title} message={problem.advice} />}
+      {problem && !sending && (
+        <Notice role="alert" tone="warning" title={problem.title} message={problem.advice} />
+      )}
       {sending && <Sending progress={progress} />}
       <Row gap="ms">
-        <Button grow variant={problem ? 'primary' : 'secondary'} icon="replay" label="Retake" disabled={sending} onPress={onRetake} />
-        <Button grow variant={problem ? 'secondary' : 'primary'} icon="check" label="Use photo" busy={sending} onPress={onUse} />
+        <Button
+          grow
+          variant={problem ? 'primary' : 'secondary'}
+          icon="replay"
+          label="Retake"
+          disabled={sending}
+          onPress={onRetake}
+        />
+        <Button
+          grow
+          variant={problem ? 'secondary' : 'primary'}
+          icon="check"
+          label="Use photo"
+          busy={sending}
+          onPress={onUse}
+        />
       </Row>
     </>
   );

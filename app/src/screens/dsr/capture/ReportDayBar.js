@@ -25,8 +25,24 @@ export function ReportDayBar({ day, onChange, disabled }) {
           {day.outletId ? byId(day.outletId)?.name : 'No outlet chosen'}
         </Text>
       </View>
-      <Button compact variant="text" icon="edit-calendar" label="Change" disabled={disabled} onPress={() => setOpen(true)} />
-      <FormDialog visible={open} title="Which DSR is this?" submitLabel="Done" initialValues={day} schema={schema} validate={notFuture} onSubmit={onChange} onClose={() => setOpen(false)}>
+      <Button
+        compact
+        variant="text"
+        icon="edit-calendar"
+        label="Change"
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      <FormDialog
+        visible={open}
+        title="Which DSR is this?"
+        submitLabel="Done"
+        initialValues={day}
+        schema={schema}
+        validate={notFuture}
+        onSubmit={onChange}
+        onClose={() => setOpen(false)}
+      >
         {({ values }) => (
           <>
             {options.length > 1 && <ChoiceField name="outletId" label="Outlet" options={options} />}

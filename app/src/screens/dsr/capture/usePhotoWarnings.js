@@ -15,7 +15,11 @@ async function checkPhoto({ uri, width, height }) {
 export function usePhotoWarnings(photo) {
   const [checked, setChecked] = useState({});
   useEffect(() => {
-    if (photo.uri) checkPhoto(photo).then((warnings) => setChecked({ photo, warnings }), () => {});
+    if (photo.uri)
+      checkPhoto(photo).then(
+        (warnings) => setChecked({ photo, warnings }),
+        () => {},
+      );
   }, [photo]);
   return checked.photo === photo ? checked.warnings : [];
 }

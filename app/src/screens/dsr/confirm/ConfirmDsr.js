@@ -19,7 +19,11 @@ function Footer({ dsr: { outletId, reportDate }, form, unchecked }) {
     <>
       <FormProblems />
       {unchecked.length > 0 && form.submitCount === 0 && (
-        <IconRow icon="warning-amber" tone="warning" text={`${countOf(unchecked.length, 'yellow value')} to check`} />
+        <IconRow
+          icon="warning-amber"
+          tone="warning"
+          text={`${countOf(unchecked.length, 'yellow value')} to check`}
+        />
       )}
       <Row gap="ms">
         <Button variant="secondary" icon="replay" label="Retake" onPress={retake} />
@@ -68,7 +72,11 @@ export function ConfirmDsr({ dsr, query }) {
           <>
             <DsrHeading dsr={dsr} />
             {queued ? (
-              <Notice icon="cloud-queue" title="Confirmed on this device" message="It goes to your Team Leader when the connection returns." />
+              <Notice
+                icon="cloud-queue"
+                title="Confirmed on this device"
+                message="It goes to your Team Leader when the connection returns."
+              />
             ) : (
               entries(showField)
             )}

@@ -41,11 +41,20 @@ export function DraftNotices({ dsr }) {
     <>
       {(!reading || warnings.includes('read_failed')) && <NotRead dsr={dsr} />}
       {photoProblems(warnings).map(({ title, advice }) => (
-        <Notice key={title} tone="warning" title={title} message={`${advice} Retake it, or carry on below.`} />
+        <Notice
+          key={title}
+          tone="warning"
+          title={title}
+          message={`${advice} Retake it, or carry on below.`}
+        />
       ))}
       {warnings.includes('date_mismatch') && <OtherDate dsr={dsr} />}
       {samePhoto.length > 0 && (
-        <Notice tone="warning" icon="content-copy" title={`This photo was already used for ${formatDay(samePhoto[0].reportDate)}`} />
+        <Notice
+          tone="warning"
+          icon="content-copy"
+          title={`This photo was already used for ${formatDay(samePhoto[0].reportDate)}`}
+        />
       )}
     </>
   );

@@ -2,7 +2,17 @@ import { isConfident, wasRead } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useFormikContext } from 'formik';
 import { Pressable, StyleSheet } from 'react-native';
-import { FieldError, Icon, MoneyInput, NumberInput, Row, Stack, StatusPill, Text, useFormField } from '../../../components';
+import {
+  FieldError,
+  Icon,
+  MoneyInput,
+  NumberInput,
+  Row,
+  Stack,
+  StatusPill,
+  Text,
+  useFormField,
+} from '../../../components';
 import { palette, radius, sizes, space, tones } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
@@ -13,7 +23,8 @@ function standing({ reading, field, value, confirmed }) {
       ? { label: 'Type it in', tone: 'warning', icon: 'keyboard' }
       : { label: 'Typed', tone: 'info', icon: 'keyboard' };
   }
-  if (value !== reading[field]) return { label: `Read as ${figure(field, reading[field])}`, tone: 'info', icon: 'edit' };
+  if (value !== reading[field])
+    return { label: `Read as ${figure(field, reading[field])}`, tone: 'info', icon: 'edit' };
   if (isConfident(reading, field)) return { label: 'Read clearly', tone: 'success' };
   return confirmed ? { label: 'Confirmed', tone: 'success' } : { label: 'Please check', tone: 'warning' };
 }
@@ -27,7 +38,11 @@ function ConfirmBox({ field, value, onChange }) {
       onPress={() => onChange(!value)}
       style={({ pressed }) => [styles.confirm, pressed && styles.pressed]}
     >
-      <Icon name={value ? 'check-box' : 'check-box-outline-blank'} size={sizes.iconLarge} tone={value ? 'success' : 'warning'} />
+      <Icon
+        name={value ? 'check-box' : 'check-box-outline-blank'}
+        size={sizes.iconLarge}
+        tone={value ? 'success' : 'warning'}
+      />
       <Text variant="label">This matches the sheet</Text>
     </Pressable>
   );
@@ -76,6 +91,12 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   yellow: { borderColor: tones.warning.solid, backgroundColor: tones.warning.tint },
-  confirm: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.sm },
+  confirm: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginBottom: -space.sm,
+  },
   pressed: { opacity: 0.6 },
 });

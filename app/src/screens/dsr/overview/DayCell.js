@@ -28,8 +28,12 @@ export function DayCell({ outletName, cell: { day, status }, onPress }) {
       onPress={onPress}
       style={({ pressed }) => [styles.cell, { backgroundColor }, pressed && styles.pressed]}
     >
-      <Text variant="caption" tone={ink}>{formatDay(day, 'dd')}</Text>
-      <Text variant="label" tone={ink}>{formatDay(day, 'D')}</Text>
+      <Text variant="caption" tone={ink}>
+        {formatDay(day, 'dd')}
+      </Text>
+      <Text variant="label" tone={ink}>
+        {formatDay(day, 'D')}
+      </Text>
       <Icon name={icon} tone={ink} size={sizes.iconSmall} />
     </Pressable>
   );

@@ -5,15 +5,24 @@ import { View } from 'react-native';
 import { PendingBadge, RecordCard, Row, StatusPill, Text } from '../../../components';
 import { dayTitle, figure } from '../wording';
 
-const SHORT_LABELS = { dmsBookings: 'Bookings', cashTally: 'Cash', deliveries: 'Deliveries', ndcCount: 'NDC' };
+const SHORT_LABELS = {
+  dmsBookings: 'Bookings',
+  cashTally: 'Cash',
+  deliveries: 'Deliveries',
+  ndcCount: 'NDC',
+};
 
 function Figures({ dsr: { extracted, differences } }) {
   return (
     <Row gap="md" wrap>
       {DSR_FIELDS.map((field) => (
         <View key={field}>
-          <Text variant="caption" tone="muted">{SHORT_LABELS[field]}</Text>
-          <Text variant="label" tone={differences.includes(field) ? 'danger' : 'text'}>{figure(field, extracted[field])}</Text>
+          <Text variant="caption" tone="muted">
+            {SHORT_LABELS[field]}
+          </Text>
+          <Text variant="label" tone={differences.includes(field) ? 'danger' : 'text'}>
+            {figure(field, extracted[field])}
+          </Text>
         </View>
       ))}
     </Row>
@@ -21,10 +30,17 @@ function Figures({ dsr: { extracted, differences } }) {
 }
 
 function Outcome({ dsr: { differences, edited } }) {
-  const differing = differences.length === 1 ? `${labelOf(differences[0])}: differs` : countOf(differences.length, 'difference');
+  const differing =
+    differences.length === 1
+      ? `${labelOf(differences[0])}: differs`
+      : countOf(differences.length, 'difference');
   return (
     <>
-      {differences.length > 0 ? <StatusPill tone="danger" label={differing} /> : <StatusPill tone="success" icon="done-all" label="Matches the system" />}
+      {differences.length > 0 ? (
+        <StatusPill tone="danger" label={differing} />
+      ) : (
+        <StatusPill tone="success" icon="done-all" label="Matches the system" />
+      )}
       {edited.length > 0 && <StatusPill tone="info" icon="edit" label="Edited by PC" />}
     </>
   );

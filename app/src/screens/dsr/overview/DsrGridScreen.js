@@ -13,7 +13,11 @@ function OutletDays({ row, roomy, actionFor }) {
     <Card style={[styles.outlet, roomy && styles.oneLine]}>
       <Names gap="xs" style={roomy ? styles.namesBeside : styles.namesAbove}>
         <Text variant="strong">{outletName}</Text>
-        {missing > 0 ? <StatusPill tone="danger" label={`${missing} missing`} /> : <StatusPill tone="success" label="None missing" />}
+        {missing > 0 ? (
+          <StatusPill tone="danger" label={`${missing} missing`} />
+        ) : (
+          <StatusPill tone="success" label="None missing" />
+        )}
       </Names>
       <Row grow={roomy} style={styles.days}>
         {cells.map((cell) => (
@@ -56,7 +60,9 @@ export function DsrGridScreen({ navigation }) {
       <Loaded query={query}>
         {({ items }) => (
           <Stack gap="sm">
-            {items.length === 0 && <Blank icon="storefront" title="No outlets yet" hint="Each outlet gets a row of days here." />}
+            {items.length === 0 && (
+              <Blank icon="storefront" title="No outlets yet" hint="Each outlet gets a row of days here." />
+            )}
             {items.map((row) => (
               <OutletDays key={row.outletId} row={row} roomy={roomy} actionFor={actionFor} />
             ))}

@@ -4,14 +4,24 @@ import { optionsOf, withoutBlanks } from '../../../utils';
 import { QUEUED, useDsrPagesInfiniteQuery } from '../api';
 import { DsrCard } from './DsrCard';
 
-const STATUSES = [{ value: '', label: 'All' }, ...optionsOf(['pending_review', 'draft', 'rejected', 'approved'])];
+const STATUSES = [
+  { value: '', label: 'All' },
+  ...optionsOf(['pending_review', 'draft', 'rejected', 'approved']),
+];
 
 function emptyState({ status, from, to, outletId }, canRecord) {
   if (status === 'pending_review') {
-    return { icon: 'task-alt', title: 'Nothing waits for review', hint: 'The calendar shows any DSR that an outlet has not sent.' };
+    return {
+      icon: 'task-alt',
+      title: 'Nothing waits for review',
+      hint: 'The calendar shows any DSR that an outlet has not sent.',
+    };
   }
-  if (status || from || to || outletId) return { icon: 'search-off', title: 'No DSRs match', hint: 'Try other filters.' };
-  const hint = canRecord ? 'Photograph the signed sheet at the end of the day.' : 'They appear as outlets send them.';
+  if (status || from || to || outletId)
+    return { icon: 'search-off', title: 'No DSRs match', hint: 'Try other filters.' };
+  const hint = canRecord
+    ? 'Photograph the signed sheet at the end of the day.'
+    : 'They appear as outlets send them.';
   return { icon: 'description', title: 'No DSRs yet', hint };
 }
 

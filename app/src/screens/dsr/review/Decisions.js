@@ -3,12 +3,27 @@ import { inPaise } from '#core/money.js';
 import { dsrRejection } from '#core/schemas/dsr.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, ConfirmDialog, FormDialog, IconRow, Notice, Pills, Row, Text, TextField } from '../../../components';
+import {
+  Button,
+  ConfirmDialog,
+  FormDialog,
+  IconRow,
+  Notice,
+  Pills,
+  Row,
+  Text,
+  TextField,
+} from '../../../components';
 import { useOnline } from '../../../hooks';
 import { showToast, withoutBlanks } from '../../../utils';
 import { useApproveDsrMutation, useLazyFirstDsrsQuery, useRejectDsrMutation } from '../api';
 
-const USUAL_REASONS = ['The photo cannot be read', 'Wrong sheet or day', 'The sheet is not signed', 'Values differ from the sheet'];
+const USUAL_REASONS = [
+  'The photo cannot be read',
+  'Wrong sheet or day',
+  'The sheet is not signed',
+  'Values differ from the sheet',
+];
 
 /** Moves on to the oldest DSR that still waits, among those that the list was showing. */
 function useMoveOn(dsr) {
@@ -27,11 +42,14 @@ function useMoveOn(dsr) {
 }
 
 function Consequence({ finding }) {
-  if (!finding) return <Notice tone="success" title="All four values match" message="No observation will be raised." />;
+  if (!finding)
+    return <Notice tone="success" title="All four values match" message="No observation will be raised." />;
   return (
     <Notice tone="warning" icon="flag" title="This raises one DSR mismatch observation">
       {finding.reasons.map((reason) => (
-        <Text key={reason} variant="small" tone="warning">{reason}</Text>
+        <Text key={reason} variant="small" tone="warning">
+          {reason}
+        </Text>
       ))}
     </Notice>
   );
@@ -59,7 +77,14 @@ export function Decisions({ dsr }) {
     <>
       {!online && <IconRow icon="cloud-off" text="Approving and rejecting need a connection." />}
       <Row gap="ms">
-        <Button grow variant="secondary" icon="close" label="Reject" disabled={!online} onPress={() => setAsking('reject')} />
+        <Button
+          grow
+          variant="secondary"
+          icon="close"
+          label="Reject"
+          disabled={!online}
+          onPress={() => setAsking('reject')}
+        />
         <Button grow icon="check" label="Approve" disabled={!online} onPress={() => setAsking('approve')} />
       </Row>
       <ConfirmDialog
@@ -84,7 +109,12 @@ export function Decisions({ dsr }) {
       >
         {({ values, setFieldValue }) => (
           <>
-            <Pills label="Usual reasons" options={USUAL_REASONS.map((reason) => ({ value: reason, label: reason }))} value={values.reason} onChange={(reason) => setFieldValue('reason', reason)} />
+            <Pills
+              label="Usual reasons"
+              options={USUAL_REASONS.map((reason) => ({ value: reason, label: reason }))}
+              value={values.reason}
+              onChange={(reason) => setFieldValue('reason', reason)}
+            />
             <TextField multiline name="reason" label="Reason" />
           </>
         )}

@@ -18,7 +18,9 @@ export function DsrVersions({ dsr: { otherVersions, earlierReadings }, timeZone 
               key={id}
               icon="history"
               title={labelOf(status)}
-              subtitle={[submittedAt && `Submitted ${when(submittedAt)}`, rejectReason].filter(Boolean).join('\n')}
+              subtitle={[submittedAt && `Submitted ${when(submittedAt)}`, rejectReason]
+                .filter(Boolean)
+                .join('\n')}
               onPress={() => navigation.navigate('DsrDetail', { id })}
             />
           ))}
@@ -32,7 +34,9 @@ export function DsrVersions({ dsr: { otherVersions, earlierReadings }, timeZone 
               <Stack gap="xs" grow>
                 <Text variant="label">{when(createdAt)}</Text>
                 <Text variant="small" tone="muted">
-                  {DSR_FIELDS.map((field) => `${labelOf(field)} ${figure(field, reading[field])}`).join(' · ')}
+                  {DSR_FIELDS.map((field) => `${labelOf(field)} ${figure(field, reading[field])}`).join(
+                    ' · ',
+                  )}
                 </Text>
               </Stack>
             </Row>

@@ -9,17 +9,23 @@ import { figure } from '../wording';
 function Verdict({ field, submitted, system }) {
   if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches the system" />;
   const gap = figure(field, Math.abs(submitted - system));
-  return <IconRow icon="error" tone="danger" text={`Sheet is ${gap} ${submitted > system ? 'over' : 'under'}`} />;
+  return (
+    <IconRow icon="error" tone="danger" text={`Sheet is ${gap} ${submitted > system ? 'over' : 'under'}`} />
+  );
 }
 
 function Value({ caption, text, tone, children }) {
   return (
     <>
       <Row gap="xs">
-        <Text variant="caption" tone={tone ?? 'muted'}>{caption}</Text>
+        <Text variant="caption" tone={tone ?? 'muted'}>
+          {caption}
+        </Text>
         {children}
       </Row>
-      <Text variant="label" tone={tone}>{text}</Text>
+      <Text variant="label" tone={tone}>
+        {text}
+      </Text>
     </>
   );
 }

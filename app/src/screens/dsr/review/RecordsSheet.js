@@ -13,8 +13,12 @@ const CHANGES = {
 
 function RecordRow({ record, change, onPress }) {
   const { customerName, bookingNo, model, amount, refund, cancelled } = record;
-  const subtitle = [bookingNo, model, refund && 'Refund', cancelled && 'Cancelled'].filter(Boolean).join(' · ');
-  const right = amount !== undefined && <Text variant="label">{formatRupees(refund ? -amount : amount)}</Text>;
+  const subtitle = [bookingNo, model, refund && 'Refund', cancelled && 'Cancelled']
+    .filter(Boolean)
+    .join(' · ');
+  const right = amount !== undefined && (
+    <Text variant="label">{formatRupees(refund ? -amount : amount)}</Text>
+  );
   return (
     <Stack gap="xs">
       <LinkRow title={customerName} subtitle={subtitle} right={right} onPress={onPress} />
@@ -36,14 +40,27 @@ export function RecordsSheet({ dsr, field, onClose }) {
   }
   return (
     <Sheet visible title={`${labelOf(field)} in the system`} onClose={onClose}>
-      <Text variant="small" tone="muted">{SYSTEM_DEFINITIONS[field]}</Text>
+      <Text variant="small" tone="muted">
+        {SYSTEM_DEFINITIONS[field]}
+      </Text>
       {records.length === 0 && <Text>Nothing is recorded for this day.</Text>}
       {records.map((record) => (
-        <RecordRow key={record.id} record={record} change={changes.find(({ id }) => id === record.id)?.change} onPress={() => open(record)} />
+        <RecordRow
+          key={record.id}
+          record={record}
+          change={changes.find(({ id }) => id === record.id)?.change}
+          onPress={() => open(record)}
+        />
       ))}
       <Divider />
-      {changes.length > 0 && <KeyValue label="At submission" value={figure(field, dsr.systemAtSubmission[field])} />}
-      <KeyValue strong label={dsr.status === 'approved' ? 'Frozen at approval' : 'Total'} value={figure(field, dsr.system[field])} />
+      {changes.length > 0 && (
+        <KeyValue label="At submission" value={figure(field, dsr.systemAtSubmission[field])} />
+      )}
+      <KeyValue
+        strong
+        label={dsr.status === 'approved' ? 'Frozen at approval' : 'Total'}
+        value={figure(field, dsr.system[field])}
+      />
     </Sheet>
   );
 }

@@ -24,11 +24,21 @@ export function ReviewDsr({ dsr, query }) {
   useEffect(() => navigation.setOptions({ title: deciding ? 'Review DSR' : 'DSR' }), [navigation, deciding]);
 
   const retake = () => navigation.replace('DsrCapture', { outletId, reportDate });
-  const footer = deciding ? <Decisions dsr={dsr} /> : retaking && <Button icon="photo-camera" label="Retake" onPress={retake} />;
-  const submitted = submittedAt && `${dsr.submittedByName}, ${formatInstant(submittedAt, timeZone, 'D MMM, h:mm a')}`;
+  const footer = deciding ? (
+    <Decisions dsr={dsr} />
+  ) : (
+    retaking && <Button icon="photo-camera" label="Retake" onPress={retake} />
+  );
+  const submitted =
+    submittedAt && `${dsr.submittedByName}, ${formatInstant(submittedAt, timeZone, 'D MMM, h:mm a')}`;
 
   return (
-    <BesideSheet dsr={dsr} query={query} footer={footer} toneOf={(field) => (dsr.differences.includes(field) ? 'danger' : 'info')}>
+    <BesideSheet
+      dsr={dsr}
+      query={query}
+      footer={footer}
+      toneOf={(field) => (dsr.differences.includes(field) ? 'danger' : 'info')}
+    >
       {({ photo, showField }) => (
         <>
           <DsrHeading dsr={dsr} note={submitted} />
@@ -37,7 +47,13 @@ export function ReviewDsr({ dsr, query }) {
           {submittedAt ? (
             <Stack gap="sm">
               {DSR_FIELDS.map((field) => (
-                <FieldComparison key={field} dsr={dsr} field={field} onShow={showField} onOpenRecords={setRecordsOf} />
+                <FieldComparison
+                  key={field}
+                  dsr={dsr}
+                  field={field}
+                  onShow={showField}
+                  onOpenRecords={setRecordsOf}
+                />
               ))}
             </Stack>
           ) : (

@@ -8,9 +8,12 @@ import { figure, photoProblems } from '../wording';
 function Decision({ dsr, timeZone }) {
   if (!dsr.reviewedAt) return null;
   const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}, ${formatInstant(dsr.reviewedAt, timeZone, 'D MMM, h:mm a')}`;
-  if (dsr.status === 'rejected') return <Notice tone="danger" icon="cancel" title={title} message={dsr.rejectReason} />;
+  if (dsr.status === 'rejected')
+    return <Notice tone="danger" icon="cancel" title={title} message={dsr.rejectReason} />;
   const own = dsr.reviewedBy === dsr.submittedBy ? 'They also submitted it. ' : '';
-  return <Notice tone="success" title={title} message={`${own}The system values are frozen as they stood then.`} />;
+  return (
+    <Notice tone="success" title={title} message={`${own}The system values are frozen as they stood then.`} />
+  );
 }
 
 function ChangedRecords({ dsr, onOpenRecords }) {
@@ -19,7 +22,9 @@ function ChangedRecords({ dsr, onOpenRecords }) {
   if (fields.length === 0) return null;
 
   function describe(field) {
-    const [before, after] = [dsr.systemAtSubmission, dsr.system].map((values) => figure(field, values[field]));
+    const [before, after] = [dsr.systemAtSubmission, dsr.system].map((values) =>
+      figure(field, values[field]),
+    );
     return `${labelOf(field)}: ${before === after ? `still ${after}` : `was ${before}, now ${after}`}`;
   }
   return (
@@ -39,21 +44,30 @@ export function ReviewNotices({ dsr, timeZone, onOpenRecords }) {
     <>
       <Decision dsr={dsr} timeZone={timeZone} />
       {warnings.includes('date_mismatch') && (
-        <Notice tone="warning" icon="event-busy" title={`The sheet seems to be dated ${formatDay(reading.reportDate)}`} />
+        <Notice
+          tone="warning"
+          icon="event-busy"
+          title={`The sheet seems to be dated ${formatDay(reading.reportDate)}`}
+        />
       )}
       {samePhoto.length > 0 && (
         <Notice
           tone="warning"
           icon="content-copy"
           title={`The same photo was used for ${samePhoto.map(({ reportDate }) => formatDay(reportDate)).join(', ')}`}
-          action={{ label: 'Open that DSR', onPress: () => navigation.navigate('DsrDetail', { id: samePhoto[0].id }) }}
+          action={{
+            label: 'Open that DSR',
+            onPress: () => navigation.navigate('DsrDetail', { id: samePhoto[0].id }),
+          }}
         />
       )}
       {photoProblems(warnings).map(({ title }) => (
         <Notice key={title} tone="warning" title={title} />
       ))}
       <ChangedRecords dsr={dsr} onOpenRecords={onOpenRecords} />
-      {dsr.note && dsr.edited.length === 0 && <Notice icon="notes" title={`Note from ${dsr.submittedByName}`} message={dsr.note} />}
+      {dsr.note && dsr.edited.length === 0 && (
+        <Notice icon="notes" title={`Note from ${dsr.submittedByName}`} message={dsr.note} />
+      )}
     </>
   );
 }

@@ -23,7 +23,12 @@ export function BesideSheet({ dsr, query, toneOf, footer, children }) {
           {children({ showField, photo: wide ? null : viewer({ style: styles.inline }) })}
         </Screen>
       </View>
-      <Sheet visible={!wide && Boolean(focus)} title="The sheet" scroll={false} onClose={() => setFocus(undefined)}>
+      <Sheet
+        visible={!wide && Boolean(focus)}
+        title="The sheet"
+        scroll={false}
+        onClose={() => setFocus(undefined)}
+      >
         {viewer({ focus, style: styles.fill })}
       </Sheet>
     </View>

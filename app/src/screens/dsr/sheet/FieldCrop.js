@@ -19,7 +19,13 @@ export function FieldCrop({ dsr, field, height, onPress }) {
       style={({ pressed }) => [styles.crop, { height, width: height * SHAPE }, pressed && styles.pressed]}
     >
       {found && !failed ? (
-        <Image source={source} onError={onError} accessibilityLabel={`${labelOf(field)} as written`} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          onError={onError}
+          accessibilityLabel={`${labelOf(field)} as written`}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Text variant="caption" tone="muted" align="center">
           See the sheet

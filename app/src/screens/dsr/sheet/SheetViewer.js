@@ -22,10 +22,27 @@ function Controls({ view, setView }) {
   const zoom = (factor) => () => setView(zoomedBy(view, factor));
   return (
     <Row gap="md" style={styles.controls}>
-      <IconButton tone="onDark" icon="zoom-out" label="Zoom out" disabled={view.zoom === 1} onPress={zoom(1 / ZOOM_STEP)} />
-      <IconButton tone="onDark" icon="zoom-in" label="Zoom in" disabled={view.zoom === MOST_ZOOM} onPress={zoom(ZOOM_STEP)} />
+      <IconButton
+        tone="onDark"
+        icon="zoom-out"
+        label="Zoom out"
+        disabled={view.zoom === 1}
+        onPress={zoom(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        tone="onDark"
+        icon="zoom-in"
+        label="Zoom in"
+        disabled={view.zoom === MOST_ZOOM}
+        onPress={zoom(ZOOM_STEP)}
+      />
       <IconButton tone="onDark" icon="rotate-right" label="Rotate" onPress={() => setView(turned)} />
-      <IconButton tone="onDark" icon="fit-screen" label="Show the whole sheet" onPress={() => setView(WHOLE_SHEET)} />
+      <IconButton
+        tone="onDark"
+        icon="fit-screen"
+        label="Show the whole sheet"
+        onPress={() => setView(WHOLE_SHEET)}
+      />
     </Row>
   );
 }
@@ -49,8 +66,13 @@ export function SheetViewer({ dsr, focus, toneOf, style }) {
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
-        Gesture.Pinch().runOnJS(true).onChange(({ scaleChange }) => setView((now) => zoomedBy(now, scaleChange))),
-        Gesture.Pan().runOnJS(true).enabled(zoomed).onChange((drag) => setView((now) => draggedBy(now, frame, drag))),
+        Gesture.Pinch()
+          .runOnJS(true)
+          .onChange(({ scaleChange }) => setView((now) => zoomedBy(now, scaleChange))),
+        Gesture.Pan()
+          .runOnJS(true)
+          .enabled(zoomed)
+          .onChange((drag) => setView((now) => draggedBy(now, frame, drag))),
       ),
     [frame, zoomed],
   );
@@ -59,10 +81,16 @@ export function SheetViewer({ dsr, focus, toneOf, style }) {
     // A dialog on Android lies outside the app's own gesture root.
     <GestureHandlerRootView style={[styles.viewer, style]}>
       <GestureDetector gesture={gesture} touchAction={zoomed ? 'none' : 'pan-y'}>
-        <View collapsable={false} style={styles.stage} onLayout={(event) => setStage(event.nativeEvent.layout)}>
+        <View
+          collapsable={false}
+          style={styles.stage}
+          onLayout={(event) => setStage(event.nativeEvent.layout)}
+        >
           {failed && (
             <>
-              <Text variant="small" tone="onDark">The photo could not be loaded.</Text>
+              <Text variant="small" tone="onDark">
+                The photo could not be loaded.
+              </Text>
               <Button compact variant="secondary" label="Load the photo" onPress={retry} />
             </>
           )}
@@ -77,7 +105,10 @@ export function SheetViewer({ dsr, focus, toneOf, style }) {
                 onLoad={({ source: { width, height } }) => setShape(width / height)}
                 onError={onError}
               />
-              {shape && DSR_FIELDS.filter(boxOf).map((field) => <Outline key={field} box={boxOf(field)} tone={toneOf(field)} />)}
+              {shape &&
+                DSR_FIELDS.filter(boxOf).map((field) => (
+                  <Outline key={field} box={boxOf(field)} tone={toneOf(field)} />
+                ))}
             </View>
           )}
         </View>
