@@ -54,6 +54,8 @@ export const dsrSheetQuery = z.object({ outletId: id.optional() });
 export const dsrGridQuery = dsrSheetQuery.extend({ to: day.optional(), days: count(1, 31).default(7) });
 export const dsrAccuracyQuery = z.object({ days: count(1, 366).default(30) });
 
+export const wordingQuery = listQuery({ outletId: id });
+
 export const newWording = z.object({
   id: id.optional(),
   outletId: id,
