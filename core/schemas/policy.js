@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { anyText, day, flag, id, listQuery, money, oneOf, optional, text } from './fields.js';
+import { DISCOUNT_KINDS } from '../sale.js';
+import { anyText, day, flag, id, listQuery, money, oneOf, optional, reason, text } from './fields.js';
 
-export const SCHEME_KINDS = ['sales', 'corporate', 'loyalty', 'buffer'];
+export const SET_UP_STATUSES = ['in_force', 'upcoming', 'ended', 'superseded', 'withdrawn'];
 
 const endsAfterItStarts = [
   ({ validFrom, validTo }) => !validFrom || !validTo || validFrom <= validTo,
@@ -11,7 +12,7 @@ const endsAfterItStarts = [
 export const newScheme = z
   .object({
     id: id.optional(),
-    kind: oneOf(SCHEME_KINDS),
+    kind: oneOf(DISCOUNT_KINDS),
     maxAmount: money,
     validFrom: day,
     validTo: optional(day),
@@ -43,6 +44,7 @@ export const newPrice = z.object({
 });
 
 export const ending = z.object({ validTo: day });
+export const withdrawal = z.object({ reason });
 
 export const month = z
   .string('Choose a month')
@@ -54,8 +56,8 @@ export const previewQuery = z.object({ preview: flag.default(false) });
 export const templateQuery = z.object({ format: oneOf(['xlsx', 'csv']).default('xlsx') });
 export const policyQuery = z.object({ outletId: id });
 
-const listFilters = { q: anyText(), status: oneOf(['in_force', 'upcoming', 'ended', 'superseded']) };
+const listFilters = { q: anyText(), status: oneOf(SET_UP_STATUSES) };
 
-export const schemeQuery = listQuery({ ...listFilters, kind: oneOf(SCHEME_KINDS), outletId: id });
+export const schemeQuery = listQuery({ ...listFilters, kind: oneOf(DISCOUNT_KINDS), outletId: id });
 export const approverQuery = listQuery({ ...listFilters, outletId: id });
 export const priceQuery = listQuery(listFilters);

@@ -1,9 +1,27 @@
 import { createIndex, createTable, reference } from '../schema.js';
 
-const superseded = 'integer not null default 0';
+/** Rows with the same `scopeKey` speak of the same thing, so the later one takes over from the earlier. */
+async function createList(db, name, columns) {
+  await createTable(db, name, {
+    ...columns,
+    scopeKey: 'text not null',
+    searchKey: 'text not null',
+    withdrawn: 'integer not null default 0',
+    batchId: reference('setUpBatches', { required: false }),
+  });
+  await createIndex(db, name, ['scopeKey', 'validFrom']);
+  await createIndex(db, name, ['searchKey', 'seq']);
+}
 
 export async function up(db) {
-  await createTable(db, 'schemes', {
+  await createTable(
+    db,
+    'setUpBatches',
+    { list: 'text not null', source: 'text not null', rowCount: 'integer not null' },
+    { frozen: true },
+  );
+
+  await createList(db, 'schemes', {
     kind: 'text not null',
     maxAmount: 'integer not null',
     validFrom: 'text not null',
@@ -13,33 +31,25 @@ export async function up(db) {
     outletId: reference('outlets', { required: false }),
     needsProof: 'integer not null',
     modelKey: 'text not null',
-    searchKey: 'text not null',
-    superseded,
   });
   await createIndex(db, 'schemes', ['modelKey']);
-  await createIndex(db, 'schemes', ['kind']);
-  await createIndex(db, 'schemes', ['validFrom', 'seq']);
+  await createIndex(db, 'schemes', ['kind', 'withdrawn']);
 
-  await createTable(db, 'approvers', {
+  await createList(db, 'approvers', {
     name: 'text not null',
     title: 'text not null',
     outletIds: 'text not null',
     limit: 'integer not null',
     validFrom: 'text',
     validTo: 'text',
-    searchKey: 'text not null',
-    superseded,
   });
 
-  await createTable(db, 'prices', {
+  await createList(db, 'prices', {
     model: 'text not null',
     variant: 'text not null',
     exShowroom: 'integer not null',
     validFrom: 'text not null',
     modelKey: 'text not null',
-    variantKey: 'text not null',
-    searchKey: 'text not null',
-    superseded,
   });
-  await createIndex(db, 'prices', ['modelKey', 'variantKey', 'validFrom']);
+  await createIndex(db, 'prices', ['modelKey']);
 }

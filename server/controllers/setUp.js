@@ -1,0 +1,67 @@
+/** Adding, ending, superseding and withdrawing a row of one of the set-up lists. */
+import { addDays } from '#core/days.js';
+import { errors } from '../errors/policy.js';
+import { everyOutlet, ownOutlet } from '../models/outlets.js';
+import { auditPolicy } from '../models/policy.js';
+import { setUpLists } from '../models/setUpLists.js';
+import { recheckOpenObservations } from './saleAudit.js';
+
+/** Makes a controller of a use case that any of the lists can be given to. */
+export const forList = (name, useCase) => (context, input) => useCase(context, setUpLists[name], input);
+
+export async function showPolicy(context, { outletId }) {
+  await ownOutlet(context, outletId);
+  return auditPolicy(context, outletId);
+}
+
+export const listRows = (context, list, query) => list.list(context, query);
+export const showRow = (context, list, { rowId }) => list.show(context, rowId);
+
+async function insertRow(context, list, values) {
+  const known = new Set((await everyOutlet(context)).map(({ id }) => id));
+  for (const field of ['outletId', 'outletIds']) {
+    if ([values[field] ?? []].flat().some((id) => !known.has(id))) throw errors.unknownOutlet(field);
+  }
+  return list.insert(context, { id: values.id, ...list.withKeys(values) });
+}
+
+async function standingRow(context, list, id) {
+  const row = await list.get(context, id);
+  if (row.withdrawn) throw errors.alreadyWithdrawn();
+  return row;
+}
+
+async function answerWith(context, list, row, ...others) {
+  await recheckOpenObservations(context, { [list.name]: [row, ...others] });
+  return list.show(context, row.id);
+}
+
+export const addRow = async (context, list, values) =>
+  answerWith(context, list, await insertRow(context, list, values));
+
+export async function endRow(context, list, { rowId, validTo }) {
+  const row = await standingRow(context, list, rowId);
+  if (row.validFrom && validTo < row.validFrom) throw errors.endsBeforeStart(row.validFrom);
+  if (row.validTo && validTo > row.validTo) throw errors.alreadyEnds(row.validTo);
+  return answerWith(context, list, await list.update(context, row, { validTo }, { action: 'ended' }));
+}
+
+/** A withdrawn row was a mistake: it stays on record, and no sale is judged by it again. */
+export async function withdrawRow(context, list, { rowId, reason }) {
+  const row = await standingRow(context, list, rowId);
+  await list.update(context, row, { withdrawn: true }, { action: 'withdrawn', reason });
+  return answerWith(context, list, row);
+}
+
+/** A successor that starts later leaves the old row its earlier days. Any other one corrects it outright. */
+function makingWay(list, row, { validFrom }) {
+  if ((validFrom ?? '') <= (row.validFrom ?? '')) return { withdrawn: true };
+  const hasEndedByThen = row.validTo && row.validTo < validFrom;
+  return list.hasLastDay && !hasEndedByThen ? { validTo: addDays(validFrom, -1) } : {};
+}
+
+export async function supersedeRow(context, list, { rowId, ...values }) {
+  const row = await standingRow(context, list, rowId);
+  await list.update(context, row, makingWay(list, row, values), { action: 'superseded' });
+  return answerWith(context, list, await insertRow(context, list, values), row);
+}
