@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { HIDDEN_KIND } from '#core/discountReport.js';
+import { dayOfSale, stageOf } from '#core/sale.js';
 
 /** A literal, so that the partial indexes apply. */
 const ONE = sql.lit(1);
@@ -21,6 +23,28 @@ export async function replaceAuditedDiscounts(context, bookingId, lines) {
   if (lines.length === 0) return;
   const rows = lines.map((line) => newRow(context, bookingId, line));
   await context.db.insertInto('auditedDiscounts').values(rows).execute();
+}
+
+async function addLines(context, sale, lines) {
+  if (lines.length === 0) return;
+  const { id, outletId, model, modelKey, bufferDiscountMax } = sale;
+  const car = { outletId, model, modelKey, bufferDiscountMax, stage: stageOf(sale), day: dayOfSale(sale) };
+  const rows = lines.map(({ kind, approvedBy = '', approverKey = '', amount, atStakeAmount }) =>
+    newRow(context, id, { ...car, kind, approvedBy, approverKey, amount, atStakeAmount }),
+  );
+  await context.db.insertInto('auditedDiscounts').values(rows).execute();
+}
+
+/** Makes the judged `lines` the sale's discounts as the report counts them. */
+export async function replaceDiscountLines(context, sale, lines) {
+  await retiring(context, 'auditedDiscounts', sale.id).where('kind', '!=', HIDDEN_KIND).execute();
+  await addLines(context, sale, lines);
+}
+
+/** The report counts what `hidden_discount` found as one more line, all of it at stake. */
+export async function replaceHiddenDiscount(context, sale, amount) {
+  await retiring(context, 'auditedDiscounts', sale.id).where('kind', '=', HIDDEN_KIND).execute();
+  if (amount > 0) await addLines(context, sale, [{ kind: HIDDEN_KIND, amount, atStakeAmount: amount }]);
 }
 
 /** Makes `proofKeys` the proofs that the booking uses. One that it already used keeps its place in line. */
