@@ -6,19 +6,10 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { CrashGuard } from './components/CrashGuard';
-import { Toasts } from './components/Toasts';
 import { Navigation } from './navigation/Navigation';
-import { createAppStore } from './store/createAppStore';
-import { restoreSession } from './store/session';
-
-SplashScreen.preventAutoHideAsync();
-
-const store = createAppStore();
-store.dispatch(restoreSession());
+import { Providers } from './Providers';
 
 function WhenReady() {
   const [fontsLoaded, fontError] = useFonts({
@@ -37,18 +28,13 @@ function WhenReady() {
   return ready ? <Navigation /> : null;
 }
 
-export function App() {
+export function App({ store }) {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={store}>
-          <StatusBar style="light" />
-          <CrashGuard>
-            <WhenReady />
-          </CrashGuard>
-          <Toasts />
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <Providers store={store}>
+      <StatusBar style="light" />
+      <CrashGuard>
+        <WhenReady />
+      </CrashGuard>
+    </Providers>
   );
 }

@@ -1,10 +1,12 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef, useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { queueFiles } from '../platform/queueFiles';
 import { listenForDeliveries, outboxOf } from '../store/outbox/current';
 import { byField } from '../store/outbox/shelf';
 import { useUser } from './session';
+
+const useOutbox = () => useDispatch()(outboxOf(useUser().id));
 
 function matches(item, filter) {
   if (typeof filter === 'function') return filter(item);
@@ -26,7 +28,7 @@ export function useCorrection() {
 }
 
 export function useSubmit() {
-  const userId = useUser().id;
+  const outbox = useOutbox();
   const correction = useCorrection();
   const mounted = useRef(true);
   useEffect(() => {
@@ -37,7 +39,7 @@ export function useSubmit() {
   }, []);
 
   return (write) =>
-    outboxOf(userId).submit({
+    outbox.submit({
       replaces: correction && correction.kind === write.kind ? correction.id : undefined,
       isPresent: () => mounted.current,
       ...write,
@@ -45,7 +47,7 @@ export function useSubmit() {
 }
 
 export function useOutboxActions() {
-  const { retry, setAside } = outboxOf(useUser().id);
+  const { retry, setAside } = useOutbox();
   return { retry, setAside };
 }
 

@@ -28,7 +28,7 @@ export function useBackgroundWork(offlineEndpoints) {
 
   useEffect(() => {
     if (!online) return undefined;
-    const outbox = outboxOf(userId);
+    const outbox = dispatch(outboxOf(userId));
     function catchUp() {
       if (AppState.currentState === 'background') return;
       // A refusal ends the session by itself; after any other failure the next round tries again.

@@ -3,7 +3,7 @@ import { serverApi } from './serverApi';
 import { endSession } from './session';
 import { connectionSlice, outboxSlice, rememberedSlice, sessionSlice, tokenRefused } from './slices';
 
-export function createAppStore(preloadedState) {
+export function createAppStore() {
   const listeners = createListenerMiddleware();
   listeners.startListening({
     actionCreator: tokenRefused,
@@ -14,7 +14,9 @@ export function createAppStore(preloadedState) {
 
   return configureStore({
     reducer: combineSlices(sessionSlice, connectionSlice, outboxSlice, rememberedSlice, serverApi),
-    middleware: (defaults) => defaults().prepend(listeners.middleware).concat(serverApi.middleware),
-    preloadedState,
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: { outboxes: new Map() } } })
+        .prepend(listeners.middleware)
+        .concat(serverApi.middleware),
   });
 }

@@ -60,7 +60,7 @@ export const endSession =
   async (dispatch, getState) => {
     const { user } = getState().session;
     if (!user) return;
-    outboxOf(user.id).pause();
+    dispatch(outboxOf(user.id)).pause();
     if (!expired) resetPath();
     dispatch(sessionEnded({ expiredFor: expired ? user.email : null }));
     await Promise.all([

@@ -7,11 +7,12 @@ import { refreshEverything } from '../serverApi';
 import { outboxChanged } from '../slices';
 import { createOutbox } from './engine';
 
-// An author keeps one queue for as long as the app runs, so signing in again never starts a second sender.
-const outboxes = new Map();
 const deliveryListeners = new Set();
 
-export const outboxOf = (userId) => outboxes.get(userId);
+export const outboxOf =
+  (userId) =>
+  (_dispatch, _getState, { outboxes }) =>
+    outboxes.get(userId);
 
 export function listenForDeliveries(listener) {
   deliveryListeners.add(listener);
@@ -41,11 +42,14 @@ function connectOutbox(userId, store) {
   });
 }
 
-export const openOutbox = (userId) => async (dispatch, getState) => {
-  if (!outboxes.has(userId)) {
-    const outbox = connectOutbox(userId, { dispatch, getState });
-    await outbox.load();
-    outboxes.set(userId, outbox);
-  }
-  return outboxes.get(userId);
-};
+/** An author keeps one queue for as long as the app runs, so signing in again never starts a second sender. */
+export const openOutbox =
+  (userId) =>
+  async (dispatch, getState, { outboxes }) => {
+    if (!outboxes.has(userId)) {
+      const outbox = connectOutbox(userId, { dispatch, getState });
+      await outbox.load();
+      outboxes.set(userId, outbox);
+    }
+    return outboxes.get(userId);
+  };
