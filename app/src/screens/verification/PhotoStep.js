@@ -1,0 +1,45 @@
+import { labelOf } from '#core/labels.js';
+import { verificationSteps } from '#core/verification.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { LiveCamera, ProgressBar, Row, Stack, Text } from '../../components';
+import { palette, space } from '../../constants/tokens';
+import { PhotoCheck } from './PhotoCheck';
+import { prompts } from './wording';
+
+const LONGEST_SIDE = 1600;
+
+/** One step: its prompt over the live camera, then over the photo taken. */
+export function PhotoStep({ step, onPhoto }) {
+  const [shot, setShot] = useState(null);
+  const number = verificationSteps.indexOf(step) + 1;
+  const position = `Step ${number} of ${verificationSteps.length}`;
+  return (
+    <>
+      <Stack gap="sm" style={styles.prompt}>
+        <Row spread>
+          <Text variant="heading">{labelOf(step)}</Text>
+          <Text variant="overline" tone="muted">
+            {position}
+          </Text>
+        </Row>
+        <ProgressBar label={position} fraction={number / verificationSteps.length} />
+        <Text variant="small" tone="charcoal">
+          {prompts[step]}
+        </Text>
+      </Stack>
+      {shot ? (
+        <PhotoCheck shot={shot} onUse={onPhoto} onRetake={() => setShot(null)} />
+      ) : (
+        <LiveCamera
+          maxSide={LONGEST_SIDE}
+          onPhoto={(file) => setShot({ step, file, takenAt: new Date().toISOString() })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: space.md, paddingVertical: space.ms, backgroundColor: palette.card },
+});

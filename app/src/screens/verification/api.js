@@ -1,0 +1,5 @@
+import { oneRecord, serverApi } from '../../store';
+
+export const { useVerificationsQuery } = serverApi.injectEndpoints({
+  endpoints: (build) => ({ verifications: oneRecord(build, '/verifications') }),
+});
