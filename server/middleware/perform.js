@@ -12,6 +12,22 @@ function checked(schema, values = {}) {
   return data;
 }
 
+async function writeOnce(route, context, input, key) {
+  const memory = memoryOf(route, input, key);
+  // A repeat should not pay for the slow step again.
+  const known = route.prepare && (await memory.recall(context));
+  if (known) return known;
+  const prepared = route.prepare ? await route.prepare(context, input) : input;
+
+  return inTransaction(context, async (writing) => {
+    const first = await memory.recall(writing);
+    if (first) return first;
+    const reply = inRupees(await route.controller(writing, prepared));
+    await memory.remember(writing, reply);
+    return reply;
+  });
+}
+
 /** Carries out one call for the context's user: checks its input, runs it once, and answers in rupees. */
 export async function perform(route, context, { params = {}, query, body, file, key }) {
   if (Object.values(params).some((value) => value.includes('\0')))
@@ -28,17 +44,7 @@ export async function perform(route, context, { params = {}, query, body, file, 
     return answer instanceof Download ? answer : inRupees(answer);
   }
 
-  const memory = memoryOf(route, input, key);
-  // A repeat should not pay for the slow step again.
-  const known = route.prepare && (await memory.recall(context));
-  if (known) return known;
-  const prepared = route.prepare ? await route.prepare(context, input) : input;
-
-  return inTransaction(context, async (writing) => {
-    const first = await memory.recall(writing);
-    if (first) return first;
-    const reply = inRupees(await route.controller(writing, prepared));
-    await memory.remember(writing, reply);
-    return reply;
-  });
+  const reply = await writeOnce(route, context, input, key);
+  await route.afterwards?.(context, reply);
+  return reply;
 }

@@ -9,6 +9,7 @@ import { actions } from '#core/access.js';
  * - `query`, `body`: zod schemas. `upload`: the most bytes of a multipart `file`.
  * - `creates`: answers 201.
  * - `prepare(context, input)`: slow work before the transaction. Its result is the controller's input.
+ * - `afterwards(context, reply)`: slow work after the commit. A repeated key runs it again, so a retry finishes it.
  * - `writes`: one transaction, and honours idempotency keys. True for every method but GET.
  * - `secret`: the reply holds a token, so it is never kept for an idempotency key.
  */
