@@ -3,6 +3,9 @@ import { chassisNo, flag, id, instant, listQuery, mediaKey, oneOf, optional, tex
 
 export const matchStatuses = ['matched', 'unmatched', 'conflict'];
 
+/** Only this many pages of a PDF are read. */
+export const PAGES_READ = 10;
+
 export const newGatePass = z.object({ id: id.optional(), outletId: id, fileKey: mediaKey });
 
 /** A value that is left out stays as it was read. */

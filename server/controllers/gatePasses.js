@@ -43,7 +43,7 @@ export async function readGatePass(context, input) {
     .readGatePass(context.mediaStore.pathOf(file), { timeZone })
     .catch((error) => {
       if (error.code === 'busy') throw errors.readerBusy();
-      return { problem: 'broken' };
+      return { problem: 'failed' };
     });
   const gateOutAt = read.gateOutAt && new Date(read.gateOutAt).toISOString();
   return { ...input, reading: { ...valuesOf({ ...read, gateOutAt }), problem: read.problem ?? null } };

@@ -46,7 +46,7 @@ test('a customer copy and an office copy are one pass', async () => {
 
 test('pages after the tenth are not read', async () => {
   const { problem } = await readGatePass(printPdf([...Array(10).fill([]), PLAIN]));
-  assert.equal(problem, 'no_vin');
+  assert.equal(problem, 'too_long');
 });
 
 const NO_VIN = {

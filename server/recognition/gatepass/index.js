@@ -1,10 +1,10 @@
 import { DEFAULT_TIME_ZONE } from '#core/days.js';
+import { PAGES_READ } from '#core/schemas/gatePasses.js';
 import { confirmScanned } from './confirm.js';
 import { hasLabels, parseGatePass } from './parse.js';
 import { hasHiddenText, openPdf, pictureOf, textOf } from './pdf.js';
 import { CLOSE_SIDE, readScan } from './scan.js';
 
-const MAX_PAGES = 10;
 const MAX_SCANNED_PAGES = 3;
 const UNREAD = { vin: null, chassisNo: null, gateOutAt: null, customerName: null };
 
@@ -18,7 +18,7 @@ const fromPdf = (work) =>
 
 async function loadPages(pdf) {
   const pages = [];
-  for (let number = 1; number <= Math.min(pdf.numPages, MAX_PAGES); number++) {
+  for (let number = 1; number <= Math.min(pdf.numPages, PAGES_READ); number++) {
     const page = await pdf.getPage(number);
     const text = await textOf(page);
     pages.push({ page, fragments: text.length && (await hasHiddenText(page)) ? [] : text });
@@ -49,7 +49,7 @@ async function readPages(pdf, { timeZone, readLines }) {
 
 /**
  * Reads a gate pass PDF: `{ vin, chassisNo, gateOutAt, customerName, problem }`, null where unread.
- * `problem` is null, 'locked', 'broken' or 'no_vin'; a bad PDF never throws. `readLines(image)` reads scans.
+ * `problem` is null, 'locked', 'broken', 'too_long' or 'no_vin'; a bad PDF never throws. `readLines` reads scans.
  * Only the first 10 pages are read, at most 3 of them as scans, and pictures over 50 megapixels are skipped.
  */
 export async function readGatePass(bytes, { timeZone = DEFAULT_TIME_ZONE, readLines } = {}) {
@@ -57,7 +57,8 @@ export async function readGatePass(bytes, { timeZone = DEFAULT_TIME_ZONE, readLi
   try {
     pdf = await fromPdf(openPdf(bytes));
     const values = await readPages(pdf, { timeZone, readLines });
-    return { ...values, problem: values.vin ? null : 'no_vin' };
+    const whyNoVin = pdf.numPages > PAGES_READ ? 'too_long' : 'no_vin';
+    return { ...values, problem: values.vin ? null : whyNoVin };
   } catch (error) {
     if (!(error instanceof BadPdf)) throw error;
     return { ...UNREAD, problem: error.cause.name === 'PasswordException' ? 'locked' : 'broken' };

@@ -1,7 +1,8 @@
+import { signIn as credentials } from '#core/schemas/accounts.js';
 import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, EntryCard, Notice, PasswordField, TextField } from '../../components';
+import { Button, EntryCard, Notice, PasswordField, Text, TextField } from '../../components';
 import {
   canChooseServer,
   readServerAddress,
@@ -10,12 +11,9 @@ import {
 } from '../../config/serverAddress';
 import { useForm } from '../../hooks';
 import { signIn } from '../../store';
+import { EmailField } from './fields';
 
-const validate = ({ server, email, password }) => ({
-  server: canChooseServer() && readServerAddress(server).error,
-  email: !email.trim() && 'Enter your e-mail address',
-  password: !password && 'Enter your password',
-});
+const validate = ({ server }) => ({ server: canChooseServer() && readServerAddress(server).error });
 
 export function SignInScreen() {
   const dispatch = useDispatch();
@@ -23,13 +21,13 @@ export function SignInScreen() {
   const passwordInput = useRef(null);
   const form = useForm({
     initialValues: { server: serverAddress(), email: expiredFor ?? '', password: '' },
+    schema: credentials,
     validate,
     async onSubmit({ server, email, password }) {
       if (canChooseServer()) await saveServerAddress(readServerAddress(server).address);
-      await dispatch(signIn({ email: email.trim(), password }));
+      await dispatch(signIn({ email, password }));
     },
   });
-  const plainText = { autoCapitalize: 'none', autoCorrect: false };
 
   return (
     <EntryCard title="Sales Audit" subtitle="Every sale, from booking to the gate">
@@ -46,18 +44,11 @@ export function SignInScreen() {
             label="Server address"
             placeholder="audit.example.com"
             inputMode="url"
-            {...plainText}
+            autoCapitalize="none"
+            autoCorrect={false}
           />
         )}
-        <TextField
-          name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => passwordInput.current.focus()}
-          {...plainText}
-        />
+        <EmailField enterKeyHint="next" onSubmitEditing={() => passwordInput.current.focus()} />
         <PasswordField
           ref={passwordInput}
           name="password"
@@ -68,6 +59,9 @@ export function SignInScreen() {
         />
         {form.status && <Notice tone="danger" message={form.status.message} />}
         <Button label="Sign in" busy={form.isSubmitting} onPress={form.submitForm} />
+        <Text variant="caption" tone="muted" align="center">
+          Forgotten your password? Your administrator can reset it.
+        </Text>
       </FormikProvider>
     </EntryCard>
   );

@@ -1,5 +1,8 @@
 import { oneRecord, serverApi } from '../../store';
 
-export const { useVerificationsQuery } = serverApi.injectEndpoints({
-  endpoints: (build) => ({ verifications: oneRecord(build, '/verifications') }),
+export const { useVerificationsQuery, useVerifiedBookingQuery } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    verifications: oneRecord(build, '/verifications'),
+    verifiedBooking: oneRecord(build, (id) => `/bookings/${id}`),
+  }),
 });
