@@ -52,4 +52,17 @@ export async function up(db) {
     modelKey: 'text not null',
   });
   await createIndex(db, 'prices', ['modelKey']);
+
+  // Derived by the audit: one narrow row a booking, so that a report never reads the bookings themselves.
+  await createTable(db, 'reportedSales', {
+    bookingId: `${reference('bookings')} unique`,
+    outletId: reference('outlets'),
+    day: 'text not null',
+    model: 'text not null',
+    modelKey: 'text not null',
+    bufferDiscountMax: 'integer not null',
+    lines: 'text not null',
+    flagged: 'integer not null',
+  });
+  await createIndex(db, 'reportedSales', ['day', 'seq', 'outletId', 'flagged', 'modelKey']);
 }

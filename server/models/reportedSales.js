@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as otherCallsTurn } from 'node:timers/promises';
+import { dayOfSale } from '#core/sale.js';
+import { matchKey } from '#core/text.js';
+import { figuresOfLines, linesAfterAudit, REPORTED_RULES } from '../reporting/lines.js';
+import { pageOf } from './paging.js';
+import { encode, inOutletsOf } from './table.js';
+
+const SALES_PER_TURN = 500;
+
+async function saveLines({ db, now }, sale, lines) {
+  const { outletId, model, modelKey, bufferDiscountMax } = sale;
+  const flagged = lines.some((line) => line.shares);
+  const row = encode({ outletId, model, modelKey, bufferDiscountMax, day: dayOfSale(sale), lines, flagged });
+  await db
+    .insertInto('reportedSales')
+    .values({ ...row, id: randomUUID(), bookingId: sale.id, createdAt: now })
+    .onConflict((conflict) => conflict.column('bookingId').doUpdateSet(row))
+    .execute();
+}
+
+/** Brings a sale up to date in the report. `audit` is `{ assessed, hiddenAmount }`, each where it was checked. */
+export async function reportSale(context, sale, audit) {
+  const kept = context.db.selectFrom('reportedSales').select('lines').where('bookingId', '=', sale.id);
+  const earlier = await kept.executeTakeFirst();
+  const lines = linesAfterAudit(earlier ? JSON.parse(earlier.lines) : [], audit);
+  if (earlier || lines.length > 0) await saveLines(context, sale, lines);
+}
+
+export const dropFromReport = (context, sale) => saveLines(context, sale, []);
+
+/** The TL's outcome decides. Without one, an upheld violation confirms the breach. */
+const isConfirmed = ({ outcome, violationStatus }) =>
+  outcome ? ['breach', 'recovered'].includes(outcome) : violationStatus === 'upheld';
+
+async function confirmedObservations({ db }, bookingIds) {
+  if (bookingIds.length === 0) return [];
+  const found = await db
+    .selectFrom('observations')
+    .leftJoin('violations', 'violations.observationId', 'observations.id')
+    .select(['observations.bookingId', 'rule', 'stake as amount', 'outcome', 'recoveredAmount'])
+    .select('violations.status as violationStatus')
+    .where('observations.bookingId', 'in', bookingIds)
+    .where('superseded', '=', 0)
+    .execute();
+  return found.filter((observation) => REPORTED_RULES.includes(observation.rule) && isConfirmed(observation));
+}
+
+/**
+ * Up to `limit` of a period's sales, latest first, each with the figures of its lines that pass the filters.
+ * Sales left with no line are dropped, so a page may be short or empty and still have a `next`.
+ */
+export async function reportedPage(context, filters, { after, limit = SALES_PER_TURN } = {}) {
+  const { from, to, outletId, model, kind, approver, figure } = filters;
+  const query = inOutletsOf(context.user, context.db.selectFrom('reportedSales'), 'outletId')
+    .select(['seq', 'bookingId', 'outletId', 'day', 'model', 'modelKey'])
+    .select(['bufferDiscountMax', 'lines', 'flagged'])
+    .where('day', '>=', from)
+    // A cursor is the upper bound from then on. Given both, SQLite would start each page from `to` again.
+    .$if(!after, (narrowed) => narrowed.where('day', '<=', to))
+    .$if(Boolean(outletId), (narrowed) => narrowed.where('outletId', '=', outletId))
+    .$if(Boolean(model), (narrowed) => narrowed.where('modelKey', '=', matchKey(model)))
+    .$if(Boolean(figure) && figure !== 'givenAmount', (narrowed) => narrowed.where('flagged', '=', 1));
+  const { items, next } = await pageOf(query, { keys: ['day', 'seq'], direction: 'desc', after, limit });
+  const flaggedIds = items.filter((sale) => sale.flagged).map((sale) => sale.bookingId);
+  const confirmed = await confirmedObservations(context, flaggedIds);
+
+  const approverKey = matchKey(approver);
+  const passes = (line) =>
+    (figure ? line[figure] : line.givenAmount + line.atStakeAmount) > 0 &&
+    (!kind || line.kind === kind) &&
+    (!approverKey || line.approverKey === approverKey);
+  for (const sale of items) {
+    const own = sale.flagged ? confirmed.filter(({ bookingId }) => bookingId === sale.bookingId) : [];
+    const lines = figuresOfLines(JSON.parse(sale.lines), own);
+    const buffer = lines.reduce((sum, line) => sum + (line.kind === 'buffer' ? line.givenAmount : 0), 0);
+    sale.fullBuffer = sale.bufferDiscountMax > 0 && buffer >= sale.bufferDiscountMax;
+    sale.lines = filters.fullBuffer && !sale.fullBuffer ? [] : lines.filter(passes);
+  }
+  // SQLite answers without ever yielding, so a long report would otherwise hold up every other call.
+  await otherCallsTurn();
+  return { items: items.filter((sale) => sale.lines.length > 0), next };
+}
+
+/** Yields all of a period's sales, a page at a time. */
+export async function* reportedPages(context, filters) {
+  let after;
+  do {
+    const { items, next } = await reportedPage(context, filters, { after });
+    yield items;
+    after = next;
+  } while (after);
+}
+
+/** Adds what people know each sale by. */
+export async function withBookings({ db }, sales) {
+  if (sales.length === 0) return [];
+  const ids = sales.map((sale) => sale.bookingId);
+  const bookings = await db
+    .selectFrom('bookings')
+    .select(['id', 'bookingNo', 'customerName', 'variant', 'status'])
+    .where('id', 'in', ids)
+    .execute();
+  const byId = new Map(bookings.map((booking) => [booking.id, booking]));
+  return sales.map(({ bookingId, outletId, day, model, lines }) => ({
+    outletId,
+    day,
+    model,
+    lines,
+    ...byId.get(bookingId),
+  }));
+}
