@@ -4,6 +4,7 @@ import { inPaise } from '../money.js';
 import {
   count,
   day,
+  flag,
   id,
   listQuery,
   longText,
@@ -47,6 +48,7 @@ export const dsrQuery = listQuery({
   reportDate: day,
   from: day,
   to: day,
+  unfinished: flag,
 });
 
 export const dsrPictureQuery = z.object({ field: oneOf(READ_FIELDS).optional() });

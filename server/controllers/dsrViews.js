@@ -69,7 +69,7 @@ export async function showDsr(context, { dsrId }) {
     samePhoto: samePhoto.map(linkTo),
     otherVersions: sameDay.filter(({ id }) => id !== dsrId).map(linkTo),
     earlierReadings: readings
-      .filter(({ id }) => id !== dsr.readingId)
+      .filter(({ id, imageKey }) => id !== dsr.readingId && imageKey !== dsr.imageKey)
       .map(({ id, imageKey, createdAt, answer }) => ({ id, imageKey, createdAt, reading: answer })),
     observations: await openObservations(context, { dsrId }),
   };

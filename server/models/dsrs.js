@@ -18,6 +18,14 @@ function between(query, { from, to }) {
   return to ? started.where('dsrs.reportDate', '<=', to) : started;
 }
 
+const laterVersions = (eb) =>
+  eb
+    .selectFrom('dsrs as later')
+    .select('later.id')
+    .whereRef('later.outletId', '=', 'dsrs.outletId')
+    .whereRef('later.reportDate', '=', 'dsrs.reportDate')
+    .whereRef('later.seq', '>', 'dsrs.seq');
+
 /** DSRs with their current reading, the names that go with them, and what took a rejected one's place. */
 const described = (context, filters) =>
   dsrs
@@ -32,24 +40,19 @@ const described = (context, filters) =>
       'submitter.name as submittedByName',
       'reviewer.name as reviewedByName',
     ])
-    .select((eb) =>
-      eb
-        .selectFrom('dsrs as live')
-        .select('live.id')
-        .whereRef('live.outletId', '=', 'dsrs.outletId')
-        .whereRef('live.reportDate', '=', 'dsrs.reportDate')
-        .whereRef('live.id', '<>', 'dsrs.id')
-        .where('live.status', '<>', 'rejected')
-        .as('replacedById'),
-    );
+    .select((eb) => laterVersions(eb).orderBy('later.seq', 'desc').limit(1).as('replacedById'));
+
+/** What the outlet still has to act on: drafts, and rejected DSRs that nothing has replaced. */
+const onlyUnfinished = (query) =>
+  query.where('dsrs.status', 'in', ['draft', 'rejected']).where((eb) => eb.not(eb.exists(laterVersions(eb))));
 
 export const findDsr = (context, id) => dsrs.first(described(context, { id }));
 
 export const findDsrs = (context, filters) =>
   dsrs.all(described(context, filters).orderBy('dsrs.seq', 'desc'));
 
-export const dsrPage = (context, { from, to, after, limit, direction, ...filters }) =>
-  dsrs.page(between(described(context, filters), { from, to }), {
+export const dsrPage = (context, { from, to, unfinished, after, limit, direction, ...filters }) =>
+  dsrs.page(between(described(context, filters), { from, to }).$if(unfinished, onlyUnfinished), {
     after,
     limit,
     direction,

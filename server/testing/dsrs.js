@@ -1,3 +1,4 @@
+import { DSR_FIELDS } from '#core/dsr.js';
 import { fixedReader, ReadError } from '../recognition/index.js';
 import { fixture } from './index.js';
 
@@ -28,7 +29,10 @@ export async function submitDsr(user, reportDate, { values, ...options } = {}) {
   });
 }
 
-/** The fixed reader, which notes its `calls`. Set `answer` to alter its reading, or `failure` to a ReadError code. */
+/**
+ * The fixed reader, which notes its `calls`. Set `answer` or `confidences` (by field) to alter its reading,
+ * `failure` to a ReadError code, or `meanwhile` to what happens while it reads.
+ */
 export function scriptedReader(script = {}) {
   const reader = {
     ...fixedReader,
@@ -38,7 +42,13 @@ export function scriptedReader(script = {}) {
       reader.calls.push(options);
       await reader.meanwhile?.();
       if (reader.failure) throw new ReadError(reader.failure);
-      return { ...(await fixedReader.readDsr()), ...reader.answer };
+      const answer = { ...(await fixedReader.readDsr()), ...reader.answer };
+      for (const [field, sure] of Object.entries(reader.confidences ?? {}))
+        answer.fields[field].confidence = sure;
+      return {
+        ...answer,
+        confidence: Math.min(...DSR_FIELDS.map((field) => answer.fields[field].confidence)),
+      };
     },
   };
   return reader;
