@@ -23,6 +23,14 @@ export const total = (lines, stage) => sumAmounts(atStage(lines, stage));
 
 export const isVerificationMissing = (sale) => isDelivered(sale) && !sale.verified;
 
+/** Folded here because the two databases fold letters beyond ASCII differently. */
+export const searchable = (text) =>
+  text.normalize('NFC').toLowerCase().replaceAll('ς', 'σ').replaceAll('\n', ' ');
+
+/** One field to a line, so that no search matches across two of them. */
+export const searchTextOf = ({ bookingNo, customerName, vin }) =>
+  [bookingNo, customerName, vin ?? ''].map(searchable).join('\n');
+
 /** The sale's line lists, with those that `values` holds replacing one stage. */
 function replaceStage(sale, values, stage) {
   const replaced = (name) => {
@@ -45,11 +53,17 @@ export function withCorrection(sale, { exchange, ...changes }) {
 }
 
 /** A booking keeps the buffer cap in force when it is first saved. */
-export function newSale(values, { bufferDiscountMax }) {
+export function newSale(values, { bufferDiscountMax } = {}) {
   const lists = { priceLines: [], discountLines: [], vasLines: [] };
   const unknown = { vin: null, chassisNo: null, exchange: null, deliveryDate: null, ndcDate: null };
   return withCorrection({ ...lists, ...unknown, status: 'booked', bufferDiscountMax }, values);
 }
+
+/** A booking that the server has not seen yet is judged by the cap that it would get now. */
+export const withBufferCap = (sale, thresholds) => ({
+  ...sale,
+  bufferDiscountMax: sale.bufferDiscountMax ?? thresholds.bufferDiscountMax,
+});
 
 /** A trade-in that first appears at delivery counts as booked at zero. */
 function settle(booked, settled) {

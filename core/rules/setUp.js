@@ -67,8 +67,20 @@ export function allowanceFor(sale, policy, kind, givenAmount = 0) {
 export const listPriceFor = (sale, { prices, thresholds }) =>
   candidates(prices, sale, thresholds).sort((one, other) => one.exShowroom - other.exShowroom)[0];
 
-export const approversAt = ({ approvers }, outletId) =>
+const approversAt = ({ approvers }, outletId) =>
   approvers.filter((approver) => approver.outletIds.includes(outletId));
+
+/** Who may approve at an outlet on a day, each by the row that counts, from the lowest limit up. */
+export function approversOn(policy, outletId, day) {
+  const inForce = approversAt(policy, outletId).filter((row) => isInForce(row, day));
+  const byName = new Map(
+    inForce
+      .sort(byPrecedence)
+      .reverse()
+      .map((row) => [matchKey(row.name), row]),
+  );
+  return [...byName.values()].sort((one, other) => one.limit - other.limit);
+}
 
 /** A named approver's `standing` on the sale's day, with their set-up row where there is one. */
 export function approverFor(sale, policy, name) {

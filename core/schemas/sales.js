@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { labelOf } from '../labels.js';
 import { limits } from '../limits.js';
 import { DISCOUNT_KINDS, PAYMENT_MODES, PRICE_KINDS, VAS_KINDS } from '../sale.js';
 import { chassisNo, count, day, id, money, oneOf, optional, reason, text, vin } from './fields.js';
@@ -94,6 +95,14 @@ export function deliveryProblems(booking, values) {
   }
   return problems;
 }
+
+/** Those of `days` that lie after `today`, as `{ field: problem }`. A form that is queued must catch them itself. */
+export const futureDays = (days, today) =>
+  Object.fromEntries(
+    Object.entries(days).flatMap(([name, value]) =>
+      value > today ? [[name, `${labelOf(name)} cannot be in the future`]] : [],
+    ),
+  );
 
 export const newPayment = z.object({
   id: id.optional(),

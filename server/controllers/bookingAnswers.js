@@ -2,7 +2,7 @@
 import { dues } from '#core/rules/dues.js';
 import { isPastThreshold, varianceOf } from '#core/rules/exchangeVariance.js';
 import { isVerificationMissing, LINE_LISTS } from '#core/sale.js';
-import { bookingPage, bookings } from '../models/bookings.js';
+import { asEntered, bookingPage, bookings, openObservationCounts } from '../models/bookings.js';
 import { revisionPage } from '../models/bookingRevisions.js';
 import { paymentsOf } from '../models/payments.js';
 import { timelinePage } from '../models/timeline.js';
@@ -22,16 +22,16 @@ const exchangeOf = ({ id, exchange, audit }) =>
   };
 
 function present(booking, payments) {
-  const { seq, bookingKey, modelKey, searchText, hiddenAmount, audit, ...shown } = booking;
   const { due, paid, balance } = dues({ ...booking, payments });
   return {
-    ...shown,
+    ...asEntered(booking),
     ...Object.fromEntries(LINE_LISTS.map((name) => [name, linesOf(booking, name)])),
     exchange: exchangeOf(booking),
     verificationMissing: isVerificationMissing(booking),
     due,
     paid,
     balance,
+    payments,
   };
 }
 
@@ -40,7 +40,7 @@ export async function showBooking(context, { bookingId }) {
   const booking = await bookings.get(context, bookingId);
   const payments = await paymentsOf(context, [bookingId]);
   const observations = await openObservations(context, { bookingId });
-  return { ...present(booking, payments), audit: booking.audit, payments, observations };
+  return { ...present(booking, payments), audit: booking.audit, observations };
 }
 
 export async function listBookings(context, query) {
@@ -48,7 +48,12 @@ export async function listBookings(context, query) {
   const ids = items.map((booking) => booking.id);
   const payments = await paymentsOf(context, ids);
   const own = ({ id }) => payments.filter((payment) => payment.bookingId === id);
-  return { items: items.map((booking) => present(booking, own(booking))), next };
+  const counts = await openObservationCounts(context, ids);
+  const listed = (booking) => ({
+    ...present(booking, own(booking)),
+    openObservations: counts.get(booking.id) ?? 0,
+  });
+  return { items: items.map(listed), next };
 }
 
 export async function listRevisions(context, query) {

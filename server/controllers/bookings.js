@@ -1,9 +1,10 @@
+import { SALE_RULES } from '#core/rules/index.js';
 import { isDelivered, newSale, withCorrection, withDelivery } from '#core/sale.js';
 import { deliveryProblems } from '#core/schemas/sales.js';
 import { errors as common } from '../errors/common.js';
 import { errors } from '../errors/sales.js';
 import { bookingRevisions } from '../models/bookingRevisions.js';
-import { bookingNumbered, bookings, hasDependents, lookupKeys } from '../models/bookings.js';
+import { asEntered, bookingNumbered, bookings, hasDependents, lookupKeys } from '../models/bookings.js';
 import { currentThresholds } from '../models/network.js';
 import { ownOutlet } from '../models/outlets.js';
 import { showBooking } from './bookingAnswers.js';
@@ -30,7 +31,7 @@ async function changeableBooking(context, bookingId, revision) {
 
 /** What follows every save: the revision is kept, the rules run, and waiting gate passes are matched. */
 async function settle(context, saved, { action, reason }) {
-  const { seq, bookingKey, modelKey, searchText, hiddenAmount, audit, ...booking } = saved;
+  const booking = asEntered(saved);
   const { id: bookingId, revision } = booking;
   await bookingRevisions.insert(context, {
     bookingId,
@@ -43,7 +44,7 @@ async function settle(context, saved, { action, reason }) {
   if (saved.status === 'cancelled') {
     await withdrawFromAudit(context, saved);
   } else {
-    await auditSale(context, saved);
+    await auditSale(context, saved, SALE_RULES, reason);
     await rematchGatePasses(context, saved);
   }
   return showBooking(context, { bookingId });

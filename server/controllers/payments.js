@@ -9,10 +9,13 @@ import { auditSale } from './saleAudit.js';
 
 /** Checks the payer, and the balance after an NDC. Answers with the booking's open observations. */
 async function audited(context, booking, payment) {
-  const { outletId, bookingId, id: paymentId } = payment;
+  const { outletId, bookingId, id: paymentId, voidReason: reason } = payment;
   const findings = thirdPartyPayment(booking, payment);
-  await recordFindings(context, { outletId, bookingId, paymentId }, ['third_party_payment'], findings);
-  if (booking.ndcDate) await auditSale(context, booking, ['hidden_discount']);
+  await recordFindings(context, { outletId, bookingId, paymentId }, ['third_party_payment'], findings, {
+    reason,
+    passing: { third_party_payment: 'Payment voided' },
+  });
+  if (booking.ndcDate) await auditSale(context, booking, ['hidden_discount'], reason);
   return { ...payment, observations: await openObservations(context, { bookingId }) };
 }
 

@@ -1,9 +1,15 @@
 import { assessDiscounts, countedLines } from '#core/rules/discounts.js';
 import { DISCOUNT_LINE_RULES, findingsOf, SALE_RULES, summaryOf } from '#core/rules/index.js';
+import { passingFigures } from '#core/rules/passingFigures.js';
 import { isForCar, isInForce } from '#core/rules/setUp.js';
-import { dayOfSale, stageOf } from '#core/sale.js';
+import { dayOfSale } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
-import { firstProofUses, replaceAuditedDiscounts, replaceProofUses } from '../models/auditedDiscounts.js';
+import {
+  firstProofUses,
+  replaceDiscountLines,
+  replaceHiddenDiscount,
+  replaceProofUses,
+} from '../models/auditedDiscounts.js';
 import { bookingsObserved, keepAudit } from '../models/bookings.js';
 import { paymentsOf } from '../models/payments.js';
 import { auditPolicy } from '../models/policy.js';
@@ -22,23 +28,11 @@ async function claimProofs(context, booking) {
     }));
 }
 
-function reportLines(sale, policy) {
-  const { outletId, model, modelKey, bufferDiscountMax } = sale;
-  const car = { outletId, model, modelKey, bufferDiscountMax, stage: stageOf(sale), day: dayOfSale(sale) };
-  return assessDiscounts(sale, policy).lines.map(
-    ({ kind, approvedBy, approverKey, amount, atStakeAmount }) => ({
-      ...car,
-      kind,
-      approvedBy,
-      approverKey,
-      amount,
-      atStakeAmount,
-    }),
-  );
-}
-
-/** Runs `rules` on a booking: raises or updates its observations, and keeps the figures behind them. */
-export async function auditSale(context, booking, rules = SALE_RULES) {
+/**
+ * Runs `rules` on a booking: raises or updates its observations, and keeps the figures behind them.
+ * `reason` is why the booking was edited.
+ */
+export async function auditSale(context, booking, rules = SALE_RULES, reason) {
   if (booking.status === 'cancelled') return;
   const { id, outletId, model } = booking;
   const checksLines = rules.some((rule) => DISCOUNT_LINE_RULES.includes(rule));
@@ -50,20 +44,21 @@ export async function auditSale(context, booking, rules = SALE_RULES) {
   };
 
   const findings = findingsOf(sale, policy, rules);
-  const hidden = findings.find((finding) => finding.rule === 'hidden_discount');
-  await keepAudit(context, id, {
-    audit: { ...booking.audit, ...summaryOf(sale, policy, rules) },
-    hiddenAmount: rules.includes('hidden_discount') ? (hidden?.amount ?? 0) : undefined,
-  });
-  if (checksLines) await replaceAuditedDiscounts(context, id, reportLines(sale, policy));
-  await recordFindings(context, { outletId, bookingId: id }, rules, findings);
+  await keepAudit(context, id, { ...booking.audit, ...summaryOf(sale, policy, rules) });
+  if (checksLines) await replaceDiscountLines(context, sale, assessDiscounts(sale, policy).lines);
+  if (rules.includes('hidden_discount')) {
+    const hidden = findings.find((finding) => finding.rule === 'hidden_discount');
+    await replaceHiddenDiscount(context, sale, hidden?.amount ?? 0);
+  }
+  const passing = passingFigures(sale);
+  await recordFindings(context, { outletId, bookingId: id }, rules, findings, { reason, passing });
 }
 
 /** A cancelled booking gives no discount: it leaves the report and frees its proofs. Its observations stay. */
 export async function withdrawFromAudit(context, booking) {
   await replaceProofUses(context, booking.id, []);
-  await replaceAuditedDiscounts(context, booking.id, []);
-  await keepAudit(context, booking.id, { hiddenAmount: 0 });
+  await replaceDiscountLines(context, booking, []);
+  await replaceHiddenDiscount(context, booking, 0);
 }
 
 async function recheck(context, rules, isCovered) {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { searchable, searchTextOf } from '#core/sale.js';
 import { characterCount, matchKey } from '#core/text.js';
 import { isPostgres } from '../database/dialect.js';
 import { encode, table } from './table.js';
@@ -13,15 +14,18 @@ export const bookings = table('bookings', {
   belongsTo: ({ outletId, id }) => ({ outletId, bookingId: id }),
 });
 
-/** Folded here because the two databases fold letters beyond ASCII differently. */
-const folded = (text) => text.normalize('NFC').toLowerCase().replaceAll('\n', ' ');
-
 /** The columns that a booking is looked up by, derived from what was typed. */
 export const lookupKeys = ({ bookingNo, customerName, model, vin }) => ({
   bookingKey: matchKey(bookingNo),
   modelKey: matchKey(model),
-  searchText: [bookingNo, customerName, vin ?? ''].map(folded).join('\n'),
+  searchText: searchTextOf({ bookingNo, customerName, vin }),
 });
+
+/** A booking without its derived columns. */
+export const asEntered = ({ seq, bookingKey, modelKey, searchText, audit, ...booking }) => booking;
+
+/** Whether one booking's row holds the text, for a query that has already found the row. */
+export const mentions = (text) => sql`replace("searchText", ${searchable(text)}, '') <> "searchText"`;
 
 function containing(db, text) {
   if (isPostgres(db)) return sql`"searchText" like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
@@ -37,7 +41,7 @@ export function bookingPage(context, { after, limit, q, from, to, model, ...filt
     .visible(context, { ...filters, modelKey: model && matchKey(model) })
     .$if(Boolean(from), (narrowed) => narrowed.where('bookingDate', '>=', from))
     .$if(Boolean(to), (narrowed) => narrowed.where('bookingDate', '<=', to))
-    .$if(Boolean(q), (narrowed) => narrowed.where(containing(context.db, folded(q))));
+    .$if(Boolean(q), (narrowed) => narrowed.where(containing(context.db, searchable(q))));
   return bookings.page(query, { after, limit });
 }
 
@@ -53,9 +57,20 @@ export async function hasDependents({ db }, bookingId) {
   return Boolean(await others.select('id').limit(1).executeTakeFirst());
 }
 
+/** How many open observations each of these bookings has, by id. */
+export async function openObservationCounts({ db }, bookingIds) {
+  const rows = await db
+    .selectFrom('observations')
+    .select(['bookingId', ({ fn }) => fn.countAll().filterWhere('status', '=', 'open').as('count')])
+    .where('bookingId', 'in', ['', ...bookingIds])
+    .groupBy('bookingId')
+    .execute();
+  return new Map(rows.map(({ bookingId, count }) => [bookingId, count]));
+}
+
 /** What the audit worked out is derived, not a change that someone made, so it has no Timeline entry. */
-export const keepAudit = ({ db }, bookingId, values) =>
-  db.updateTable('bookings').set(encode(values)).where('id', '=', bookingId).execute();
+export const keepAudit = ({ db }, bookingId, audit) =>
+  db.updateTable('bookings').set(encode({ audit })).where('id', '=', bookingId).execute();
 
 /** Yields the bookings that have an open observation under one of `rules`, a page at a time. */
 export async function* bookingsObserved(context, rules) {

@@ -47,7 +47,6 @@ async function createBookings(db) {
     updatedAt: 'text not null',
     cancelReason: 'text',
     bufferDiscountMax: 'integer not null',
-    hiddenAmount: 'integer not null default 0',
     priceLines: 'text not null',
     discountLines: 'text not null',
     vasLines: 'text not null',

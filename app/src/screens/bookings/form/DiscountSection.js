@@ -1,0 +1,64 @@
+import { labelOf } from '#core/labels.js';
+import { rupees } from '#core/money.js';
+import { approversOn } from '#core/rules/setUp.js';
+import { DISCOUNT_KINDS, total } from '#core/sale.js';
+import { useMemo } from 'react';
+import { ChoiceInput, Input, MoneyInput, Notice, Row, Section, Text } from '../../../components';
+import { optionsOf } from '../../../utils';
+import { dotted } from '../wording';
+import { lineCheck } from './lineCheck';
+import { AddLine, LineFrame, LineList } from './LineList';
+
+const USUALLY_PROVED = ['corporate', 'loyalty'];
+
+const titleOf = (kind) => `${labelOf(kind)} discount`;
+
+function DiscountFields({ title, line, input, leaveOut, approvers, check: { needsProof, ...verdict } }) {
+  const takesProof = needsProof || typeof line.proofRef === 'string' || USUALLY_PROVED.includes(line.kind);
+  return (
+    <LineFrame title={title} onLeaveOut={leaveOut}>
+      <Row gap="ms" align="flex-start">
+        <MoneyInput grow label="Amount" autoFocus={line.amount === ''} {...input('amount')} />
+        <ChoiceInput grow allowTyped label="Approved by" options={approvers} {...input('approvedBy')} />
+      </Row>
+      {takesProof && (
+        <Input
+          label="Proof reference"
+          optional={!needsProof}
+          autoCapitalize="characters"
+          {...input('proofRef')}
+        />
+      )}
+      {verdict.title && <Notice {...verdict} />}
+    </LineFrame>
+  );
+}
+
+function approverOptions(policy, outletId, day) {
+  const optionOf = ({ name, title, limit }) => ({
+    value: name,
+    label: name,
+    hint: dotted(title, `up to ${rupees(limit)} a car`),
+  });
+  return [
+    ...(policy ? approversOn(policy, outletId, day).map(optionOf) : []),
+    { value: '', label: 'Nobody' },
+  ];
+}
+
+export function DiscountSection({ sale, stage, policy, audit, findings }) {
+  const { outletId } = sale;
+  const day = stage === 'booking' ? sale.bookingDate : sale.deliveryDate;
+  const approvers = useMemo(() => approverOptions(policy, outletId, day), [policy, outletId, day]);
+  const propsOf = (line) => ({ approvers, check: audit ? lineCheck(line, { audit, findings }) : {} });
+
+  return (
+    <Section
+      title="Discounts"
+      action={<Text variant="strong">{rupees(total(sale.discountLines, stage))}</Text>}
+    >
+      <LineList list="discountLines" Fields={DiscountFields} titleOf={titleOf} propsOf={propsOf} />
+      <AddLine list="discountLines" options={optionsOf(DISCOUNT_KINDS)} />
+    </Section>
+  );
+}

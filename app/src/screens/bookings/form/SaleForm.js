@@ -1,0 +1,71 @@
+import { findingsOf, summaryOf } from '#core/rules/index.js';
+import { stageOf, withBufferCap } from '#core/sale.js';
+import { Button, FormScreen, Notice, Row, Section, TextField } from '../../../components';
+import { DiscountSection } from './DiscountSection';
+import { PriceSection } from './PriceSection';
+import { RunningTotal, SaleCheck } from './SaleCheck';
+import { VasSection } from './VasSection';
+
+/** The server's own rules, run on what is typed. Once a car is delivered, its booked lines are not judged. */
+function checkOf(typed, stage, policy) {
+  if (!policy) return { sale: typed, stage };
+  const sale = withBufferCap(typed, policy.thresholds);
+  const audit = stage === stageOf(sale) ? summaryOf(sale, policy) : undefined;
+  return { sale, stage, policy, audit, findings: findingsOf(sale, policy) };
+}
+
+function ChangedMeanwhile({ form, revision }) {
+  return (
+    <Notice tone="warning" title="This booking has changed since you began">
+      <Row wrap>
+        <Button compact variant="outline" label="Load latest" onPress={form.discardDraft} />
+        <Button
+          compact
+          variant="outline"
+          label="Keep mine"
+          onPress={() => form.setFieldValue('revision', revision)}
+        />
+      </Row>
+    </Notice>
+  );
+}
+
+/** What the booking and delivery forms share. `sale` is what saving would make of `booking`. */
+export function SaleForm({
+  form,
+  booking,
+  sale,
+  stage,
+  policy,
+  submitLabel,
+  needsReason,
+  exchange,
+  children,
+}) {
+  const check = checkOf(sale, stage, policy);
+  const isOutdated = booking && booking.revision !== form.values.revision && !form.isSubmitting;
+  const summary = isOutdated ? (
+    <ChangedMeanwhile form={form} revision={booking.revision} />
+  ) : (
+    <RunningTotal {...check} />
+  );
+
+  return (
+    <FormScreen form={form} submitLabel={submitLabel} summary={summary}>
+      {children}
+      <PriceSection {...check} />
+      <DiscountSection {...check} />
+      <VasSection {...check} />
+      {exchange}
+      <SaleCheck {...check} />
+      {needsReason && (
+        <Section
+          title="Why is it being changed?"
+          hint="The earlier revision and its observations stay on record."
+        >
+          <TextField name="reason" label="Reason" multiline />
+        </Section>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { labelOf } from '#core/labels.js';
+import { rupees } from '#core/money.js';
+import { dues } from '#core/rules/dues.js';
+import { VAS_KINDS } from '#core/sale.js';
+import { Input, MoneyInput, Pills, Row, Section, Text } from '../../../components';
+import { optionsOf } from '../../../utils';
+import { AddLine, LineFrame, LineList } from './LineList';
+
+const STATES = {
+  booking: optionsOf(['billed', 'not_billed']),
+  delivery: optionsOf(['billed', 'not_billed', 'dropped']),
+};
+
+const startOf = (kind) => ({ description: kind === 'accessory' ? '' : labelOf(kind), billed: true });
+
+function VasFields({ title, line, input, change, leaveOut, stage }) {
+  const state = (line.dropped && 'dropped') || (line.billed ? 'billed' : 'not_billed');
+  const isNew = line.amount === '';
+  return (
+    <LineFrame title={title} onLeaveOut={leaveOut}>
+      <Input label="Description" autoFocus={isNew && !line.description} {...input('description')} />
+      <Row gap="ms" align="flex-start">
+        <MoneyInput grow label="Amount" autoFocus={isNew && Boolean(line.description)} {...input('amount')} />
+        {state === 'billed' && (
+          <Input
+            grow
+            label="Invoice number"
+            placeholder="Optional"
+            autoCapitalize="characters"
+            {...input('invoiceNo')}
+          />
+        )}
+      </Row>
+      <Pills
+        label="Billing"
+        options={STATES[stage]}
+        value={state}
+        onChange={(next) => change({ billed: next === 'billed', dropped: next === 'dropped' })}
+      />
+    </LineFrame>
+  );
+}
+
+export function VasSection({ sale, stage }) {
+  const hasBookedLines = stage === 'delivery' && sale.vasLines.some((line) => line.stage === 'booking');
+  return (
+    <Section
+      title="Value added services"
+      hint={
+        hasBookedLines &&
+        'Mark what the customer did not take as dropped. A line left out counts as unbilled.'
+      }
+      action={<Text variant="strong">{rupees(dues(sale, stage).vasAmount)}</Text>}
+    >
+      <LineList list="vasLines" Fields={VasFields} titleOf={labelOf} propsOf={() => ({ stage })} />
+      <AddLine list="vasLines" options={optionsOf(VAS_KINDS)} startOf={startOf} />
+    </Section>
+  );
+}
