@@ -7,6 +7,9 @@ export const DSR_STATUSES = ['draft', 'pending_review', 'approved', 'rejected'];
 
 export const CONFIDENT = 0.8;
 
+/** The width over the height of the crop that is shown beside a value. */
+export const CROP_SHAPE = 2.75;
+
 /** How the system arrives at its own figures. */
 export const SYSTEM_DEFINITIONS = {
   dmsBookings: 'Bookings dated this day, including any cancelled later.',

@@ -1,28 +1,43 @@
-import { formatDay } from '#core/days.js';
+import { addDays, formatDay, today } from '#core/days.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card, LinkRow } from '../../components';
-import { usePending, useUser } from '../../hooks';
-import { QUEUED, useFirstDsrsQuery } from './api';
+import { useDelivered, usePending, useUser } from '../../hooks';
+import { showToast } from '../../utils';
+import { isQueuedFor, QUEUED, useFirstDsrsQuery } from './api';
 
 const MOST_SHOWN = 3;
+const DAYS_ASKED = 30;
 
-/** Asks for the drafts that wait on this user, such as a photo that was read once the signal came back. */
+function request({ status, reportDate, outletName, rejectReason }) {
+  const day = formatDay(reportDate, 'D MMM');
+  return status === 'draft'
+    ? { icon: 'fact-check', title: `Confirm the DSR for ${day}`, subtitle: `${outletName} · not submitted` }
+    : { icon: 'photo-camera', title: `Retake the DSR for ${day}`, subtitle: `Rejected: ${rejectReason}` };
+}
+
+/** Asks for the DSRs that wait on this user: a photo read once the signal came back, or a rejected day. */
 export function DraftsToConfirm() {
   const navigation = useNavigation();
   const user = useUser();
-  const { data } = useFirstDsrsQuery({ status: 'draft' });
-  const onTheirWay = usePending({ kind: QUEUED.submission }).map((item) => item.recordId);
-  const isMine = (draft) => user.role === 'pc' || draft.createdBy === user.id;
-  const drafts = data?.items.filter((draft) => isMine(draft) && !onTheirWay.includes(draft.id)) ?? [];
+  const { data } = useFirstDsrsQuery({ unfinished: true, from: addDays(today(), -DAYS_ASKED) });
+  const queue = usePending({ kind: Object.values(QUEUED) });
+  const open =
+    ({ id }) =>
+    () =>
+      navigation.navigate('DsrDetail', { id });
 
-  return drafts.slice(0, MOST_SHOWN).map(({ id, reportDate, outletName }) => (
-    <Card key={id} edge="warning">
-      <LinkRow
-        icon="fact-check"
-        title={`Confirm the DSR for ${formatDay(reportDate, 'D MMM')}`}
-        subtitle={`${outletName} · not submitted yet`}
-        onPress={() => navigation.navigate('DsrDetail', { id })}
-      />
-    </Card>
-  ));
+  useDelivered((item, dsr) => {
+    const atCamera = navigation.getState().routes.at(-1).name === 'DsrCapture';
+    if (item.kind === QUEUED.photo && !atCamera)
+      showToast(`Photo sent. ${request(dsr).title}`, 'info', { onPress: open(dsr) });
+  });
+
+  return data?.items
+    .filter((dsr) => (user.role === 'pc' || dsr.createdBy === user.id) && !queue.some(isQueuedFor(dsr)))
+    .slice(0, MOST_SHOWN)
+    .map((dsr) => (
+      <Card key={dsr.id} edge={dsr.status === 'draft' ? 'warning' : 'danger'}>
+        <LinkRow {...request(dsr)} onPress={open(dsr)} />
+      </Card>
+    ));
 }

@@ -1,7 +1,7 @@
 import { Row, Stack, StatusPill, Text } from '../../components';
 import { dayTitle } from './wording';
 
-export function DsrHeading({ dsr, note }) {
+export function DsrHeading({ dsr, note, children }) {
   return (
     <Stack gap="xs">
       <Row spread align="flex-start">
@@ -11,6 +11,7 @@ export function DsrHeading({ dsr, note }) {
       <Text variant="small" tone="muted">
         {[dsr.outletName, note].filter(Boolean).join(' · ')}
       </Text>
+      {children}
     </Stack>
   );
 }

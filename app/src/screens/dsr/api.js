@@ -42,3 +42,9 @@ export const cacheDsr = (dsr) =>
 
 /** The kinds of item that these screens put in the offline queue. */
 export const QUEUED = { photo: 'dsr_photo', submission: 'dsr_submission' };
+
+/** Picks the queued items that concern a DSR: its submission, or a new photo for its outlet and day. */
+export const isQueuedFor =
+  ({ id, outletId, reportDate }) =>
+  ({ kind, recordId, body }) =>
+    kind === QUEUED.photo ? body.outletId === outletId && body.reportDate === reportDate : recordId === id;

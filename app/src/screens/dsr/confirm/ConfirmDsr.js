@@ -1,16 +1,16 @@
-import { doubtfulFields, DSR_FIELDS, overruledFields } from '#core/dsr.js';
+import { doubtfulFields } from '#core/dsr.js';
 import { countOf } from '#core/text.js';
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useEffect } from 'react';
-import { Button, FormProblems, IconRow, Notice, Row, Stack, TextField } from '../../../components';
+import { Button, FormProblems, IconRow, Notice, Row } from '../../../components';
 import { usePending } from '../../../hooks';
 import { QUEUED } from '../api';
 import { DsrHeading } from '../DsrHeading';
 import { BesideSheet } from '../sheet/BesideSheet';
 import { DraftNotices } from './DraftNotices';
+import { Entries } from './Entries';
 import { useConfirmForm } from './useConfirmForm';
-import { ValueCheck } from './ValueCheck';
 
 function Footer({ dsr: { outletId, reportDate }, form, unchecked }) {
   const navigation = useNavigation();
@@ -40,24 +40,12 @@ export function ConfirmDsr({ dsr, query }) {
   const waiting = usePending({ kind: QUEUED.submission, recordId: dsr.id, state: ['pending', 'failed'] });
   const queued = waiting.length > 0 && !form.isSubmitting;
   const unchecked = doubtfulFields(dsr.reading).filter((field) => !form.values.confirmed[field]);
-  const needsNote = overruledFields(dsr.reading, form.values.extracted).length > 0;
   useEffect(() => navigation.setOptions({ title: 'Confirm DSR' }), [navigation]);
 
   const entries = (showField) => (
     <>
       <DraftNotices dsr={dsr} />
-      <Stack gap="sm">
-        {DSR_FIELDS.map((field) => (
-          <ValueCheck key={field} dsr={dsr} field={field} onShow={showField} />
-        ))}
-      </Stack>
-      <TextField
-        multiline
-        name="note"
-        label="Note for your Team Leader"
-        optional={!needsNote}
-        hint={needsNote ? 'You changed a value that was read clearly. Say why.' : undefined}
-      />
+      <Entries dsr={dsr} onShow={showField} />
     </>
   );
   return (

@@ -2,6 +2,7 @@ import { formatDay, today } from '#core/days.js';
 import { Notice } from '../../../components';
 import { useOutlets } from '../../../hooks';
 import { showError } from '../../../utils';
+import { ActionStrip } from '../ActionStrip';
 import { useChangeDsrDateMutation, useReadDsrMutation } from '../api';
 import { photoProblems } from '../wording';
 
@@ -9,27 +10,24 @@ function NotRead({ dsr }) {
   const [read, { isLoading }] = useReadDsrMutation();
   const onPress = () => read({ id: dsr.id }).unwrap().catch(showError);
   return (
-    <Notice
+    <ActionStrip
       tone="warning"
-      title={dsr.reading ? 'The sheet could not be read' : 'The sheet has not been read yet'}
-      message="Type the four values from the paper, or have it read now."
-      action={{ label: 'Read the sheet', icon: 'document-scanner', busy: isLoading, onPress }}
+      message={`${dsr.reading ? 'The sheet could not be read' : 'The sheet is not read yet'}. You can type its values.`}
+      action={{ label: 'Read it now', busy: isLoading, onPress }}
     />
   );
 }
 
-function OtherDate({ dsr: { id, outletId, reportDate, reading } }) {
+function OtherDate({ dsr: { id, outletId, reading } }) {
   const [changeDate, { isLoading }] = useChangeDsrDateMutation();
   const hasCome = reading.reportDate <= today(useOutlets().byId(outletId)?.timeZone);
-  const written = formatDay(reading.reportDate);
   const onPress = () => changeDate({ id, reportDate: reading.reportDate }).unwrap().catch(showError);
   return (
-    <Notice
+    <ActionStrip
       tone="warning"
       icon="event-busy"
-      title={`The sheet seems to be dated ${written}`}
-      message={`You are filing it under ${formatDay(reportDate)}.`}
-      action={hasCome ? { label: `File under ${written}`, busy: isLoading, onPress } : undefined}
+      message={`The sheet seems to be dated ${formatDay(reading.reportDate)}.`}
+      action={hasCome && { label: 'Use that date', busy: isLoading, onPress }}
     />
   );
 }

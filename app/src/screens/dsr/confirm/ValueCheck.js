@@ -5,11 +5,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import {
   FieldError,
   Icon,
+  IconRow,
   MoneyInput,
   NumberInput,
   Row,
   Stack,
-  StatusPill,
   Text,
   useFormField,
 } from '../../../components';
@@ -20,13 +20,15 @@ import { figure } from '../wording';
 function standing({ reading, field, value, confirmed }) {
   if (!wasRead(reading, field)) {
     return value === ''
-      ? { label: 'Type it in', tone: 'warning', icon: 'keyboard' }
-      : { label: 'Typed', tone: 'info', icon: 'keyboard' };
+      ? { text: 'Type it in', tone: 'warning', icon: 'keyboard' }
+      : { text: 'Typed', tone: 'info', icon: 'keyboard' };
   }
   if (value !== reading[field])
-    return { label: `Read as ${figure(field, reading[field])}`, tone: 'info', icon: 'edit' };
-  if (isConfident(reading, field)) return { label: 'Read clearly', tone: 'success' };
-  return confirmed ? { label: 'Confirmed', tone: 'success' } : { label: 'Please check', tone: 'warning' };
+    return { text: `Read as ${figure(field, reading[field])}`, tone: 'info', icon: 'edit' };
+  if (isConfident(reading, field)) return { text: 'Read clearly', tone: 'success', icon: 'check-circle' };
+  return confirmed
+    ? { text: 'Confirmed', tone: 'success', icon: 'check-circle' }
+    : { text: 'Please check', tone: 'warning', icon: 'warning-amber' };
 }
 
 function ConfirmBox({ field, value, onChange }) {
@@ -49,7 +51,7 @@ function ConfirmBox({ field, value, onChange }) {
 }
 
 /** One value beside the crop that it was read from. It stays yellow until a doubtful reading is confirmed. */
-export function ValueCheck({ dsr, field, onShow }) {
+export function ValueCheck({ dsr, field, onShow, children }) {
   const { reading } = dsr;
   const { values, setValues } = useFormikContext();
   const entry = useFormField(`extracted.${field}`);
@@ -66,10 +68,10 @@ export function ValueCheck({ dsr, field, onShow }) {
     });
 
   return (
-    <Stack gap="sm" style={[styles.check, doubtful && !confirmation.value && styles.yellow]}>
+    <Stack gap="xs" style={[styles.check, doubtful && !confirmation.value && styles.yellow]}>
       <Row spread>
         <Text variant="label">{labelOf(field)}</Text>
-        <StatusPill {...standing({ reading, field, value: entry.value, confirmed: confirmation.value })} />
+        <IconRow {...standing({ reading, field, value: entry.value, confirmed: confirmation.value })} />
       </Row>
       <Row align="flex-start">
         <FieldCrop dsr={dsr} field={field} height={sizes.input} onPress={onShow} />
@@ -77,14 +79,15 @@ export function ValueCheck({ dsr, field, onShow }) {
       </Row>
       {doubtful && wasRead(reading, field) && <ConfirmBox field={field} {...confirmation} />}
       <FieldError error={confirmation.error} />
+      {children}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   check: {
-    padding: space.ms,
-    paddingTop: space.sm,
+    paddingHorizontal: space.ms,
+    paddingVertical: space.sm,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: palette.border,
@@ -96,7 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginBottom: -space.sm,
+    marginVertical: -space.xs,
   },
   pressed: { opacity: 0.6 },
 });

@@ -23,13 +23,13 @@ export function DayCell({ outletName, cell: { day, status }, onPress }) {
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}
-      aria-label={`${outletName}, ${formatDay(day, 'D MMM')}: ${label}`}
+      aria-label={`${outletName}, ${formatDay(day, 'ddd D MMM')}: ${label}`}
       disabled={!onPress}
       onPress={onPress}
       style={({ pressed }) => [styles.cell, { backgroundColor }, pressed && styles.pressed]}
     >
       <Text variant="caption" tone={ink}>
-        {formatDay(day, 'dd')}
+        {formatDay(day, 'ddd')}
       </Text>
       <Text variant="label" tone={ink}>
         {formatDay(day, 'D')}

@@ -1,8 +1,7 @@
 import { DSR_FIELDS } from '#core/dsr.js';
-import { labelOf } from '#core/labels.js';
-import { countOf } from '#core/text.js';
 import { View } from 'react-native';
-import { PendingBadge, RecordCard, Row, StatusPill, Text } from '../../../components';
+import { Button, PendingBadge, RecordCard, Row, StatusPill, Text } from '../../../components';
+import { OutcomePills } from '../OutcomePills';
 import { dayTitle, figure } from '../wording';
 
 const SHORT_LABELS = {
@@ -29,50 +28,44 @@ function Figures({ dsr: { extracted, differences } }) {
   );
 }
 
-function Outcome({ dsr: { differences, edited } }) {
-  const differing =
-    differences.length === 1
-      ? `${labelOf(differences[0])}: differs`
-      : countOf(differences.length, 'difference');
-  return (
-    <>
-      {differences.length > 0 ? (
-        <StatusPill tone="danger" label={differing} />
-      ) : (
-        <StatusPill tone="success" icon="done-all" label="Matches the system" />
-      )}
-      {edited.length > 0 && <StatusPill tone="info" icon="edit" label="Edited by PC" />}
-    </>
-  );
-}
+/** `queued` is this DSR's submission or new photo, while it waits on this device. */
+export function DsrCard({ dsr, queued, canRecord, onOpen, onRetake }) {
+  const { status, rejectReason, replacedById } = dsr;
+  const waitsOnMe = canRecord && !queued && !replacedById;
+  const card = {
+    title: dayTitle(dsr.reportDate),
+    subtitle: dsr.outletName,
+    pill: <StatusPill code={status} />,
+  };
 
-function nextStep({ status, reading, rejectReason, replacedById }, { queued, canRecord }) {
-  if (status === 'rejected') {
-    return [
-      { icon: 'feedback', tone: 'danger', text: rejectReason, lines: 3 },
-      canRecord && !replacedById && { icon: 'photo-camera', text: 'Open it to retake the photo' },
-    ];
+  if (status === 'draft') {
+    return (
+      <RecordCard
+        {...card}
+        pill={queued ? <PendingBadge item={queued} /> : card.pill}
+        edge={waitsOnMe ? 'warning' : undefined}
+        rows={[waitsOnMe && { icon: 'fact-check', tone: 'warning', text: 'Confirm the values and submit' }]}
+        onPress={onOpen}
+      />
+    );
   }
-  if (status !== 'draft' || queued) return [];
-  if (!canRecord) return [{ icon: 'schedule', text: 'Not submitted yet' }];
-  const text = reading?.confidence > 0 ? 'Confirm the values and submit' : 'Enter the values and submit';
-  return [{ icon: 'fact-check', tone: 'warning', text }];
-}
-
-/** `queued` is this DSR's submission, while it waits on this device. */
-export function DsrCard({ dsr, queued, canRecord, onPress }) {
-  const compared = ['pending_review', 'approved'].includes(dsr.status);
+  if (status === 'rejected') {
+    const rows = [
+      { icon: 'feedback', tone: replacedById ? 'muted' : 'danger', text: rejectReason, lines: 3 },
+    ];
+    if (!waitsOnMe) return <RecordCard {...card} rows={rows} onPress={onOpen} />;
+    return (
+      <RecordCard {...card} rows={rows} edge="danger">
+        <Row>
+          <Button compact grow variant="secondary" label="Open" onPress={onOpen} />
+          <Button compact grow variant="outline" icon="photo-camera" label="Retake" onPress={onRetake} />
+        </Row>
+      </RecordCard>
+    );
+  }
   return (
-    <RecordCard
-      title={dayTitle(dsr.reportDate)}
-      subtitle={[dsr.outletName, dsr.submittedByName].filter(Boolean).join(' · ')}
-      pill={queued ? <PendingBadge item={queued} /> : <StatusPill code={dsr.status} />}
-      edge={dsr.status === 'draft' && !queued ? 'warning' : undefined}
-      rows={nextStep(dsr, { queued, canRecord })}
-      footer={compared && <Outcome dsr={dsr} />}
-      onPress={onPress}
-    >
-      {compared && <Figures dsr={dsr} />}
+    <RecordCard {...card} footer={<OutcomePills dsr={dsr} />} onPress={onOpen}>
+      <Figures dsr={dsr} />
     </RecordCard>
   );
 }

@@ -1,8 +1,9 @@
-import { Button, ListFilters, PagedList, Row } from '../../../components';
-import { useCan, useChosenOutlet, useDownload, useFilters, useOutlets, usePending } from '../../../hooks';
+import { ListFilters, PagedList } from '../../../components';
+import { useCan, useFilters, useOutlets, usePending } from '../../../hooks';
 import { optionsOf, withoutBlanks } from '../../../utils';
-import { QUEUED, useDsrPagesInfiniteQuery } from '../api';
+import { isQueuedFor, QUEUED, useDsrPagesInfiniteQuery } from '../api';
 import { DsrCard } from './DsrCard';
+import { Shortcuts } from './Shortcuts';
 
 const STATUSES = [
   { value: '', label: 'All' },
@@ -14,7 +15,7 @@ function emptyState({ status, from, to, outletId }, canRecord) {
     return {
       icon: 'task-alt',
       title: 'Nothing waits for review',
-      hint: 'The calendar shows any DSR that an outlet has not sent.',
+      hint: '“By day” shows any DSR that an outlet has not sent.',
     };
   }
   if (status || from || to || outletId)
@@ -25,19 +26,6 @@ function emptyState({ status, from, to, outletId }, canRecord) {
   return { icon: 'description', title: 'No DSRs yet', hint };
 }
 
-function Shortcuts({ outletId, onCalendar }) {
-  const [download, busy] = useDownload();
-  const { defaultOutletId } = useChosenOutlet();
-  const params = { outletId: outletId ?? defaultOutletId };
-  const print = () => download({ url: '/dsrs/standard-sheet', params, name: 'daily-sales-report.pdf' });
-  return (
-    <Row spread wrap>
-      <Button compact variant="text" icon="calendar-month" label="Missing days" onPress={onCalendar} />
-      <Button compact variant="text" icon="print" label="Blank sheet" busy={busy} onPress={print} />
-    </Row>
-  );
-}
-
 export function DsrListScreen({ navigation }) {
   const reviews = useCan('decide');
   const canRecord = useCan('record');
@@ -45,7 +33,7 @@ export function DsrListScreen({ navigation }) {
   const { status, ...scope } = filters;
   const query = useDsrPagesInfiniteQuery(filters);
   const outlets = useOutlets();
-  const submissions = usePending({ kind: QUEUED.submission });
+  const queue = usePending({ kind: Object.values(QUEUED) });
   const open = (screen) => () => navigation.navigate(screen, withoutBlanks({ outletId: scope.outletId }));
 
   return (
@@ -64,15 +52,18 @@ export function DsrListScreen({ navigation }) {
           ]}
         />
       }
-      header={<Shortcuts outletId={scope.outletId} onCalendar={open('DsrGrid')} />}
+      header={<Shortcuts outletId={scope.outletId} onGrid={open('DsrGrid')} />}
       empty={emptyState(filters, canRecord)}
       add={canRecord && { icon: 'photo-camera', label: 'Capture DSR', onPress: open('DsrCapture') }}
       renderItem={(dsr) => (
         <DsrCard
           dsr={dsr}
-          queued={submissions.find((item) => item.recordId === dsr.id)}
+          queued={queue.find(isQueuedFor(dsr))}
           canRecord={canRecord}
-          onPress={() => navigation.navigate('DsrDetail', { ...scope, id: dsr.id })}
+          onOpen={() => navigation.navigate('DsrDetail', { ...scope, id: dsr.id })}
+          onRetake={() =>
+            navigation.navigate('DsrCapture', { outletId: dsr.outletId, reportDate: dsr.reportDate })
+          }
         />
       )}
     />

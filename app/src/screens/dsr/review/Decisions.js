@@ -36,6 +36,7 @@ function useMoveOn(dsr) {
     const { data } = await findWaiting({ ...filters, status: 'pending_review', limit: 2 });
     const next = data?.items.find(({ id }) => id !== dsr.id);
     showToast(next ? `${outcome}. This is the next DSR.` : outcome);
+    if (!navigation.isFocused()) return;
     if (next) navigation.replace('DsrDetail', { ...filters, id: next.id });
     else navigation.popTo('DsrList', { ...filters, status: 'pending_review' });
   };

@@ -3,18 +3,20 @@ import { labelOf } from '#core/labels.js';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, IconRow, Row, Stack, Text } from '../../../components';
 import { palette, radius, sizes, space, tones } from '../../../constants/tokens';
+import { useWide } from '../../../hooks';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
+
+// Three figures longer than this fit across a phone only in smaller type.
+const ROOMY_FIGURE = '₹10,00,000'.length;
 
 function Verdict({ field, submitted, system }) {
   if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches the system" />;
   const gap = figure(field, Math.abs(submitted - system));
-  return (
-    <IconRow icon="error" tone="danger" text={`Sheet is ${gap} ${submitted > system ? 'over' : 'under'}`} />
-  );
+  return <IconRow icon="error" tone="danger" text={`${gap} ${submitted > system ? 'over' : 'short'}`} />;
 }
 
-function Value({ caption, text, tone, children }) {
+function Value({ caption, text, variant, tone, children }) {
   return (
     <>
       <Row gap="xs">
@@ -23,7 +25,7 @@ function Value({ caption, text, tone, children }) {
         </Text>
         {children}
       </Row>
-      <Text variant="label" tone={tone}>
+      <Text variant={variant} tone={tone}>
         {text}
       </Text>
     </>
@@ -46,6 +48,7 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
   const [submitted, system] = [dsr.extracted[field], dsr.system[field]];
   const differs = dsr.differences.includes(field);
   const tone = differs ? 'danger' : undefined;
+  const variant = !useWide() && figure(field, submitted).length > ROOMY_FIGURE ? 'tag' : 'label';
   const remark = remarkOn(dsr, field);
 
   return (
@@ -55,22 +58,22 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
           <Text variant="strong">{labelOf(field)}</Text>
           <Verdict field={field} submitted={submitted} system={system} />
         </Stack>
-        <FieldCrop dsr={dsr} field={field} height={sizes.touch} onPress={onShow} />
+        <FieldCrop dsr={dsr} field={field} height={sizes.input} onPress={onShow} />
       </Row>
       <Row gap="xs" align="stretch" wrap>
         <View style={styles.value}>
-          <Value caption="Read" text={figure(field, dsr.reading?.[field])} />
+          <Value caption="Read" variant={variant} text={figure(field, dsr.reading?.[field])} />
         </View>
         <View style={[styles.value, differs && styles.highlighted]}>
-          <Value caption="Submitted" text={figure(field, submitted)} tone={tone} />
+          <Value caption="Submitted" variant={variant} text={figure(field, submitted)} tone={tone} />
         </View>
         <Pressable
           role="button"
-          aria-label={`System ${labelOf(field)}: ${figure(field, system)}. Show the records`}
+          aria-label={`System ${figure(field, system)}. Show the records of ${labelOf(field)}`}
           onPress={() => onOpenRecords(field)}
           style={({ pressed }) => [styles.value, differs && styles.highlighted, pressed && styles.pressed]}
         >
-          <Value caption="System" text={figure(field, system)} tone={tone}>
+          <Value caption="System" variant={variant} text={figure(field, system)} tone={tone}>
             <Icon name="chevron-right" size={sizes.iconSmall} tone="brand" />
           </Value>
         </Pressable>

@@ -2,10 +2,11 @@ import { formatInstant } from '#core/days.js';
 import { DSR_FIELDS } from '#core/dsr.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Button, Notice, Stack } from '../../../components';
+import { Button, Notice, Row, Stack } from '../../../components';
 import { useCan, useOutlets } from '../../../hooks';
 import { RecordObservations } from '../../observations/RecordObservations';
 import { DsrHeading } from '../DsrHeading';
+import { OutcomePills } from '../OutcomePills';
 import { BesideSheet } from '../sheet/BesideSheet';
 import { Decisions } from './Decisions';
 import { DsrVersions } from './DsrVersions';
@@ -41,8 +42,14 @@ export function ReviewDsr({ dsr, query }) {
     >
       {({ photo, showField }) => (
         <>
-          <DsrHeading dsr={dsr} note={submitted} />
-          <ReviewNotices dsr={dsr} timeZone={timeZone} onOpenRecords={setRecordsOf} />
+          <DsrHeading dsr={dsr} note={submitted}>
+            {Boolean(submittedAt) && (
+              <Row wrap>
+                <OutcomePills dsr={dsr} />
+              </Row>
+            )}
+          </DsrHeading>
+          <ReviewNotices dsr={dsr} timeZone={timeZone} onShow={showField} onOpenRecords={setRecordsOf} />
           {photo}
           {submittedAt ? (
             <Stack gap="sm">
@@ -60,7 +67,7 @@ export function ReviewDsr({ dsr, query }) {
             <Notice message="The outlet has not submitted this DSR yet." />
           )}
           <DsrVersions dsr={dsr} timeZone={timeZone} />
-          {Boolean(submittedAt) && <RecordObservations dsrId={dsr.id} outletId={outletId} />}
+          {Boolean(submittedAt) && <RecordObservations dsrId={dsr.id} />}
           {recordsOf && <RecordsSheet dsr={dsr} field={recordsOf} onClose={() => setRecordsOf(null)} />}
         </>
       )}

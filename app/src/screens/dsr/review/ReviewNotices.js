@@ -3,6 +3,7 @@ import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow, Notice } from '../../../components';
+import { ActionStrip } from '../ActionStrip';
 import { figure, photoProblems } from '../wording';
 
 function Decision({ dsr, timeZone }) {
@@ -37,26 +38,27 @@ function ChangedRecords({ dsr, onOpenRecords }) {
 }
 
 /** The decision, and whatever should give a reviewer pause. */
-export function ReviewNotices({ dsr, timeZone, onOpenRecords }) {
+export function ReviewNotices({ dsr, timeZone, onShow, onOpenRecords }) {
   const navigation = useNavigation();
   const { warnings, reading, samePhoto } = dsr;
   return (
     <>
       <Decision dsr={dsr} timeZone={timeZone} />
       {warnings.includes('date_mismatch') && (
-        <Notice
+        <ActionStrip
           tone="warning"
           icon="event-busy"
-          title={`The sheet seems to be dated ${formatDay(reading.reportDate)}`}
+          message={`The sheet seems to be dated ${formatDay(reading.reportDate)}.`}
+          action={{ label: 'Show me', onPress: () => onShow('reportDate') }}
         />
       )}
       {samePhoto.length > 0 && (
-        <Notice
+        <ActionStrip
           tone="warning"
           icon="content-copy"
-          title={`The same photo was used for ${samePhoto.map(({ reportDate }) => formatDay(reportDate)).join(', ')}`}
+          message={`The same photo was used for ${formatDay(samePhoto[0].reportDate)}.`}
           action={{
-            label: 'Open that DSR',
+            label: 'Open it',
             onPress: () => navigation.navigate('DsrDetail', { id: samePhoto[0].id }),
           }}
         />

@@ -1,11 +1,10 @@
+import { CROP_SHAPE } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { Image } from 'expo-image';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from '../../../components';
 import { palette, radius } from '../../../constants/tokens';
 import { usePicture } from './usePicture';
-
-const SHAPE = 2.4;
 
 /** The piece of paper that a value was read from. Pressing it finds the place on the whole sheet. */
 export function FieldCrop({ dsr, field, height, onPress }) {
@@ -14,9 +13,13 @@ export function FieldCrop({ dsr, field, height, onPress }) {
   return (
     <Pressable
       role="button"
-      aria-label={`Show ${labelOf(field)} on the sheet`}
+      aria-label={`See the sheet at ${labelOf(field)}`}
       onPress={() => onPress(field)}
-      style={({ pressed }) => [styles.crop, { height, width: height * SHAPE }, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.crop,
+        { height, width: height * CROP_SHAPE },
+        pressed && styles.pressed,
+      ]}
     >
       {found && !failed ? (
         <Image

@@ -6,16 +6,28 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { Button, IconButton, Row, Text } from '../../../components';
 import { palette, radius, space, tones } from '../../../constants/tokens';
 import { usePicture } from './usePicture';
-import { centredOn, draggedBy, MOST_ZOOM, photoStyle, turned, WHOLE_SHEET, zoomedBy } from './viewport';
+import {
+  centredOn,
+  draggedBy,
+  MOST_ZOOM,
+  photoStyle,
+  tappedAt,
+  turned,
+  WHOLE_SHEET,
+  zoomedBy,
+} from './viewport';
 
 const ZOOM_STEP = 1.6;
+const OUTLINE = space.xs / 2;
 const USUAL_SHAPE = 3 / 4;
 
 const percent = (fraction) => `${fraction * 100}%`;
 
-function Outline({ box: [x0, y0, x1, y1], tone }) {
-  const place = { left: percent(x0), top: percent(y0), width: percent(x1 - x0), height: percent(y1 - y0) };
-  return <View testID="field-outline" style={[styles.outline, place, { borderColor: tones[tone].solid }]} />;
+/** Drawn just outside the box, so that it never hides the ink, and as thin at any zoom. */
+function Outline({ box: [x0, y0, x1, y1], tone, zoom }) {
+  const place = { left: percent(x0), top: percent(y0), right: percent(1 - x1), bottom: percent(1 - y1) };
+  const line = { borderColor: tones[tone].solid, borderWidth: OUTLINE / zoom, margin: -OUTLINE };
+  return <View testID="field-outline" style={[styles.outline, place, line]} />;
 }
 
 function Controls({ view, setView }) {
@@ -66,6 +78,11 @@ export function SheetViewer({ dsr, focus, toneOf, style }) {
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
+        Gesture.Tap()
+          .runOnJS(true)
+          .numberOfTaps(2)
+          .maxDistance(space.xl)
+          .onStart((tap) => setView((now) => tappedAt(now, frame, tap))),
         Gesture.Pinch()
           .runOnJS(true)
           .onChange(({ scaleChange }) => setView((now) => zoomedBy(now, scaleChange))),
@@ -107,7 +124,7 @@ export function SheetViewer({ dsr, focus, toneOf, style }) {
               />
               {shape &&
                 DSR_FIELDS.filter(boxOf).map((field) => (
-                  <Outline key={field} box={boxOf(field)} tone={toneOf(field)} />
+                  <Outline key={field} box={boxOf(field)} tone={toneOf(field)} zoom={view.zoom} />
                 ))}
             </View>
           )}
@@ -122,6 +139,6 @@ const styles = StyleSheet.create({
   viewer: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: palette.night },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, overflow: 'hidden' },
   photo: { position: 'absolute', pointerEvents: 'none' },
-  outline: { position: 'absolute', borderWidth: space.xs / 2, borderRadius: radius.xs },
+  outline: { position: 'absolute', borderRadius: OUTLINE },
   controls: { justifyContent: 'center', backgroundColor: palette.charcoal },
 });

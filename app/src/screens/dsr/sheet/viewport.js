@@ -38,6 +38,14 @@ export function draggedBy(view, frame, { changeX, changeY }) {
   return { zoom, turns, x: x - changeX / (zoom * width), y: y - changeY / (zoom * height) };
 }
 
+/** A double tap zooms in on its point of the stage, or back out. */
+export function tappedAt({ zoom, turns }, frame, { x, y }) {
+  if (zoom > 1) return { ...WHOLE_SHEET, turns };
+  const { width, height } = fitted(frame, turns);
+  const { stage } = frame;
+  return { zoom: FIELD_ZOOM, turns, x: (x - stage.width / 2) / width, y: (y - stage.height / 2) / height };
+}
+
 export function centredOn(box) {
   if (!box) return WHOLE_SHEET;
   const [x0, y0, x1, y1] = box;
