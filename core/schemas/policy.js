@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { FIGURES, REPORT_KINDS } from '../discountReport.js';
+import { limits } from '../limits.js';
 import { DISCOUNT_KINDS } from '../sale.js';
 import { anyText, day, flag, id, listQuery, money, oneOf, optional, reason, text } from './fields.js';
 
@@ -46,14 +48,17 @@ export const newPrice = z.object({
 export const ending = z.object({ validTo: day });
 export const withdrawal = z.object({ reason });
 
-export const month = z
-  .string('Choose a month')
-  .regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
+const month = z.string('Choose a month').regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
 
-export const carryForward = z.object({ month });
+/** A change gives one of last month's schemes a new amount, or leaves it out. */
+const carriedChange = z.object({ id, maxAmount: money.optional(), leaveOut: z.boolean().optional() });
+export const carryForward = z.object({
+  month,
+  changes: z.array(carriedChange).max(limits.importRows).default([]),
+});
 
 export const previewQuery = z.object({ preview: flag.default(false) });
-export const templateQuery = z.object({ format: oneOf(['xlsx', 'csv']).default('xlsx') });
+export const formatQuery = z.object({ format: oneOf(['xlsx', 'csv']).default('xlsx') });
 export const policyQuery = z.object({ outletId: id });
 
 const listFilters = { q: anyText(), status: oneOf(SET_UP_STATUSES) };
@@ -61,3 +66,18 @@ const listFilters = { q: anyText(), status: oneOf(SET_UP_STATUSES) };
 export const schemeQuery = listQuery({ ...listFilters, kind: oneOf(DISCOUNT_KINDS), outletId: id });
 export const approverQuery = listQuery({ ...listFilters, outletId: id });
 export const priceQuery = listQuery(listFilters);
+
+const reportFilters = {
+  from: day,
+  to: day,
+  outletId: id,
+  model: text(),
+  kind: oneOf(REPORT_KINDS),
+  approver: text(),
+  figure: oneOf(Object.keys(FIGURES)),
+  fullBuffer: flag,
+};
+
+export const reportQuery = z.object(reportFilters).partial();
+export const reportExportQuery = reportQuery.extend(formatQuery.shape);
+export const reportBookingsQuery = listQuery(reportFilters);

@@ -4,7 +4,6 @@ import { errors } from '../errors/policy.js';
 import { everyOutlet, ownOutlet } from '../models/outlets.js';
 import { auditPolicy } from '../models/policy.js';
 import { setUpLists } from '../models/setUpLists.js';
-import { recheckOpenObservations } from './saleAudit.js';
 
 /** Makes a controller of a use case that any of the lists can be given to. */
 export const forList = (name, useCase) => (context, input) => useCase(context, setUpLists[name], input);
@@ -17,12 +16,13 @@ export async function showPolicy(context, { outletId }) {
 export const listRows = (context, list, query) => list.list(context, query);
 export const showRow = (context, list, { rowId }) => list.show(context, rowId);
 
-async function insertRow(context, list, values) {
+export async function addRow(context, list, values) {
   const known = new Set((await everyOutlet(context)).map(({ id }) => id));
   for (const field of ['outletId', 'outletIds']) {
     if ([values[field] ?? []].flat().some((id) => !known.has(id))) throw errors.unknownOutlet(field);
   }
-  return list.insert(context, { id: values.id, ...list.withKeys(values) });
+  const { id } = await list.insert(context, { id: values.id, ...list.withKeys(values) });
+  return list.show(context, id);
 }
 
 async function standingRow(context, list, id) {
@@ -31,26 +31,19 @@ async function standingRow(context, list, id) {
   return row;
 }
 
-async function answerWith(context, list, row, ...others) {
-  await recheckOpenObservations(context, { [list.name]: [row, ...others] });
-  return list.show(context, row.id);
-}
-
-export const addRow = async (context, list, values) =>
-  answerWith(context, list, await insertRow(context, list, values));
-
 export async function endRow(context, list, { rowId, validTo }) {
   const row = await standingRow(context, list, rowId);
-  if (row.validFrom && validTo < row.validFrom) throw errors.endsBeforeStart(row.validFrom);
+  if (row.validFrom && validTo < row.validFrom) throw errors.endsBeforeStart('validTo', row.validFrom);
   if (row.validTo && validTo > row.validTo) throw errors.alreadyEnds(row.validTo);
-  return answerWith(context, list, await list.update(context, row, { validTo }, { action: 'ended' }));
+  await list.update(context, row, { validTo }, { action: 'ended' });
+  return list.show(context, rowId);
 }
 
 /** A withdrawn row was a mistake: it stays on record, and no sale is judged by it again. */
 export async function withdrawRow(context, list, { rowId, reason }) {
   const row = await standingRow(context, list, rowId);
   await list.update(context, row, { withdrawn: true }, { action: 'withdrawn', reason });
-  return answerWith(context, list, row);
+  return list.show(context, rowId);
 }
 
 /** A successor that starts later leaves the old row its earlier days. Any other one corrects it outright. */
@@ -63,5 +56,5 @@ function makingWay(list, row, { validFrom }) {
 export async function supersedeRow(context, list, { rowId, ...values }) {
   const row = await standingRow(context, list, rowId);
   await list.update(context, row, makingWay(list, row, values), { action: 'superseded' });
-  return answerWith(context, list, await insertRow(context, list, values), row);
+  return { ...(await addRow(context, list, values)), supersedes: await list.show(context, rowId) };
 }

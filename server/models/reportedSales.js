@@ -46,11 +46,8 @@ async function confirmedObservations({ db }, bookingIds) {
   return found.filter((observation) => REPORTED_RULES.includes(observation.rule) && isConfirmed(observation));
 }
 
-/**
- * Up to `limit` of a period's sales, latest first, each with the figures of its lines that pass the filters.
- * Sales left with no line are dropped, so a page may be short or empty and still have a `next`.
- */
-export async function reportedPage(context, filters, { after, limit = SALES_PER_TURN } = {}) {
+/** Reads `limit` of a period's sales, latest first, each with the figures of its lines that pass the filters. */
+async function readSales(context, filters, after, limit = SALES_PER_TURN) {
   const { from, to, outletId, model, kind, approver, figure } = filters;
   const query = inOutletsOf(context.user, context.db.selectFrom('reportedSales'), 'outletId')
     .select(['seq', 'bookingId', 'outletId', 'day', 'model', 'modelKey'])
@@ -79,15 +76,31 @@ export async function reportedPage(context, filters, { after, limit = SALES_PER_
   }
   // SQLite answers without ever yielding, so a long report would otherwise hold up every other call.
   await otherCallsTurn();
-  return { items: items.filter((sale) => sale.lines.length > 0), next };
+  return { items, next };
 }
 
-/** Yields all of a period's sales, a page at a time. */
+const hasLines = (sale) => sale.lines.length > 0;
+
+/** One full page of the sales that have a line passing the filters. */
+export async function reportedPage(context, filters, { after, limit }) {
+  const found = [];
+  let next = after;
+  do {
+    let read = await readSales(context, filters, next);
+    const firstLeftOver = read.items.filter(hasLines)[limit - found.length];
+    if (firstLeftOver) read = await readSales(context, filters, next, read.items.indexOf(firstLeftOver));
+    found.push(...read.items.filter(hasLines));
+    next = read.next;
+  } while (next && found.length < limit);
+  return { items: found, next };
+}
+
+/** Yields all such sales, a few hundred at a time. */
 export async function* reportedPages(context, filters) {
   let after;
   do {
-    const { items, next } = await reportedPage(context, filters, { after });
-    yield items;
+    const { items, next } = await readSales(context, filters, after);
+    yield items.filter(hasLines);
     after = next;
   } while (after);
 }

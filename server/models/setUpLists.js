@@ -24,7 +24,7 @@ const keyOf = (...parts) => parts.map(matchKey).join(' ');
 const containing = (text) =>
   sql`replace("searchKey", ' ', '') like ${`%${matchKey(text).replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
 
-const shown = ({ seq, modelKey, scopeKey, searchKey, withdrawn, ...row }) => row;
+export const shown = ({ seq, modelKey, scopeKey, searchKey, withdrawn, ...row }) => row;
 
 function* inChunks(rows) {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
@@ -49,6 +49,9 @@ function setUpList(name, { blank, keysOf, atOutlets = networkWide, flags = [], .
   const valuesOf = (row) => Object.fromEntries(fields.map((field) => [field, row[field] ?? blank[field]]));
   const withKeys = (row) => ({ ...valuesOf(row), ...keysOf(row) });
 
+  /** Every row but those withdrawn as mistakes, in the order added. */
+  const standing = ({ db }) => db.selectFrom(name).where('withdrawn', '=', 0).orderBy('seq');
+
   function statusOn(day) {
     const start = (row) => sql`coalesce(${sql.ref(`${row}.validFrom`)}, '')`;
     const hasEnded = (row) =>
@@ -72,9 +75,7 @@ function setUpList(name, { blank, keysOf, atOutlets = networkWide, flags = [], .
     hasLastDay,
     valuesOf,
     withKeys,
-
-    /** Every row but those withdrawn as mistakes, in the order added. */
-    standing: ({ db }) => db.selectFrom(name).where('withdrawn', '=', 0).orderBy('seq'),
+    standing,
 
     async show(context, id) {
       const row = await rows.first(withStatus(context, { id }));
@@ -90,6 +91,20 @@ function setUpList(name, { blank, keysOf, atOutlets = networkWide, flags = [], .
       const { items, next } = await rows.page(query, { after, limit, by: ['searchKey'], direction: 'asc' });
       return { items: items.map(shown), next };
     },
+
+    /** The rows that are in force on a day. */
+    inForceOn: (context, day) =>
+      rows.all(
+        rows.visible(context).where(statusOn(day), '=', 'in_force').orderBy('searchKey').orderBy('seq'),
+      ),
+
+    /** The standing rows that start on one of these days, in the order added. */
+    startingOn: (context, days) =>
+      rows.all(
+        standing(context)
+          .select(['scopeKey', ...fields])
+          .where('validFrom', 'in', days),
+      ),
 
     /** Adds rows that `withKeys` made, under one Timeline entry that names their `source`. */
     async insertBatch(context, keyedRows, source) {

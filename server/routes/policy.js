@@ -1,25 +1,37 @@
+import { limits } from '#core/limits.js';
 import * as schemas from '#core/schemas/policy.js';
+import { recheckCovered } from '../controllers/recheck.js';
 import * as setUp from '../controllers/setUp.js';
+import { carryForward, importRows, readFile, template } from '../controllers/setUpBatches.js';
 import { route } from './route.js';
 
-/** Declares the calls under one list's path. Unless told, they are the admin's. */
-const callsOf = (name) => (method, path, summary, options, useCase) =>
-  route(`${method} /${name}${path}`, { summary, may: 'manage', ...options }, setUp.forList(name, useCase));
+const { forList } = setUp;
+const { ending, previewQuery } = schemas;
 
-function rowCalls(name, noun, { body, query, ending }) {
-  const call = callsOf(name);
-  const creating = { body, creates: true };
-  return [
-    call('GET', '', `List ${name}`, { may: 'read', query }, setUp.listRows),
-    call('GET', '/:rowId', `Show ${noun}`, { may: 'read' }, setUp.showRow),
-    call('POST', '', `Add ${noun}`, creating, setUp.addRow),
-    call('POST', '/:rowId/supersede', `Replace ${noun}`, creating, setUp.supersedeRow),
-    call('POST', '/:rowId/withdraw', `Withdraw ${noun}`, { body: schemas.withdrawal }, setUp.withdrawRow),
-    ending && call('POST', '/:rowId/end', `Give ${noun} a last day`, { body: ending }, setUp.endRow),
-  ].filter(Boolean);
+const read = (name, path, summary, options, useCase) =>
+  route(`GET /${name}${path}`, { summary, may: 'read', ...options }, forList(name, useCase));
+
+/** Every change to a list is the admin's, and checks again the open observations that it covers. */
+function change(name, path, summary, options, useCase) {
+  const always = { summary, may: 'manage', afterwards: forList(name, recheckCovered) };
+  return route(`POST /${name}${path}`, { ...always, ...options }, forList(name, useCase));
 }
 
-const { ending } = schemas;
+const rowCalls = (name, noun, body, query) => [
+  read(name, '', `List ${name}`, { query }, setUp.listRows),
+  read(name, '/:rowId', `Show ${noun}`, {}, setUp.showRow),
+  change(name, '', `Add ${noun}`, { body, creates: true }, setUp.addRow),
+  change(name, '/:rowId/supersede', `Replace ${noun}`, { body, creates: true }, setUp.supersedeRow),
+  change(name, '/:rowId/withdraw', `Withdraw ${noun}`, { body: schemas.withdrawal }, setUp.withdrawRow),
+];
+
+function fileCalls(name) {
+  const upload = { upload: limits.importBytes, query: previewQuery, prepare: forList(name, readFile) };
+  return [
+    read(name, '/template', `Download a template for ${name}`, { query: schemas.formatQuery }, template),
+    change(name, '/import', `Import ${name} from a CSV or XLSX file`, upload, importRows),
+  ];
+}
 
 export default [
   route(
@@ -27,11 +39,18 @@ export default [
     { summary: "Show all that an outlet's sales are judged by", may: 'read', query: schemas.policyQuery },
     setUp.showPolicy,
   ),
-  ...rowCalls('schemes', 'a scheme', { body: schemas.newScheme, query: schemas.schemeQuery, ending }),
-  ...rowCalls('approvers', 'an approver', {
-    body: schemas.newApprover,
-    query: schemas.approverQuery,
-    ending,
-  }),
-  ...rowCalls('prices', 'a price', { body: schemas.newPrice, query: schemas.priceQuery }),
+  ...fileCalls('schemes'),
+  ...rowCalls('schemes', 'a scheme', schemas.newScheme, schemas.schemeQuery),
+  change('schemes', '/:rowId/end', 'End a scheme', { body: ending }, setUp.endRow),
+  change(
+    'schemes',
+    '/carry-forward',
+    "Start a month's schemes from the month before",
+    { body: schemas.carryForward, query: previewQuery },
+    carryForward,
+  ),
+  ...rowCalls('approvers', 'an approver', schemas.newApprover, schemas.approverQuery),
+  change('approvers', '/:rowId/end', "End an approver's authority", { body: ending }, setUp.endRow),
+  ...fileCalls('prices'),
+  ...rowCalls('prices', 'a price', schemas.newPrice, schemas.priceQuery),
 ];

@@ -11,6 +11,7 @@ async function createList(db, name, columns) {
   });
   await createIndex(db, name, ['scopeKey', 'validFrom']);
   await createIndex(db, name, ['searchKey', 'seq']);
+  await createIndex(db, name, ['validFrom']);
 }
 
 export async function up(db) {
