@@ -101,26 +101,7 @@ async function createPayments(db) {
   await createIndex(db, 'payments', ['paidOn']);
 }
 
-async function createAuditTables(db) {
-  await createTable(db, 'auditedDiscounts', {
-    bookingId: reference('bookings'),
-    outletId: reference('outlets'),
-    stage: 'text not null',
-    day: 'text not null',
-    model: 'text not null',
-    modelKey: 'text not null',
-    kind: 'text not null',
-    approvedBy: 'text not null',
-    approverKey: 'text not null',
-    amount: 'integer not null',
-    atStakeAmount: 'integer not null',
-    bufferDiscountMax: 'integer not null',
-    current: 'integer not null',
-  });
-  for (const columns of [['day', 'outletId'], ['outletId', 'day'], ['bookingId']]) {
-    await createIndex(db, 'auditedDiscounts', columns, { where: '"current" = 1' });
-  }
-
+async function createProofUses(db) {
   await createTable(db, 'proofUses', {
     proofKey: 'text not null',
     bookingId: reference('bookings'),
@@ -133,5 +114,5 @@ async function createAuditTables(db) {
 export async function up(db) {
   await createBookings(db);
   await createPayments(db);
-  await createAuditTables(db);
+  await createProofUses(db);
 }
