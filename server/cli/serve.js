@@ -5,10 +5,11 @@ import { callAs } from '../direct.js';
 import { createReader, fixedReader } from '../recognition/index.js';
 import { openServices } from '../services/index.js';
 import { addressFrom, readerOptions, runServer, serverOptions } from './run.js';
+import { storageFrom, storageOptions } from './storage.js';
 
 const options = {
   ...serverOptions,
-  data: { type: 'string' },
+  ...storageOptions,
   memory: { type: 'boolean' },
   reader: { type: 'string' },
 };
@@ -38,14 +39,11 @@ export async function serve(args) {
   const { values } = parseArgs({ args, options });
   if (values.memory && values.data) throw new Error('Choose --data or --memory, not both');
   const address = addressFrom(values);
-  const storage = values.memory
-    ? {}
-    : { dataFolder: values.data ?? 'data', databaseUrl: process.env.DATABASE_URL };
+  const storage = values.memory ? {} : storageFrom(values);
 
   const services = await openServices({ ...storage, reader: readerFrom(values) });
   const setupCode = await prepareFirstRun(services);
   const url = await runServer(services, address);
-  console.log(`Sales Audit is running at ${url}/`);
-  if (setupCode)
-    console.log(`Make the first admin with this one-time link: ${url}/app/setup?code=${setupCode}`);
+  const invitation = `\nMake the first admin with this one-time link: ${url}/app/setup?code=${setupCode}`;
+  console.log(`Sales Audit is running at ${url}/${setupCode ? invitation : ''}`);
 }

@@ -9,13 +9,24 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
 
-/** Opens PostgreSQL at `url`, or else the SQLite `file`, and brings it up to date. */
-export async function openDatabase({ url, file }) {
+const migratorOf = (db) => new Migrator({ db, provider: { getMigrations } });
+
+/** PostgreSQL at `url`, or else the SQLite `file`, just as it stands. */
+export async function connectDatabase({ url, file }) {
   const dialect = url
     ? (await import('./postgres.js')).postgresDialect(url)
     : (await import('./sqlite.js')).sqliteDialect(file);
-  const db = new Kysely({ dialect });
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  return new Kysely({ dialect });
+}
+
+/** The name of the last migration that a database has had, if any. */
+export const versionOf = async (db) =>
+  (await migratorOf(db).getMigrations()).findLast(({ executedAt }) => executedAt)?.name;
+
+/** Connects, and migrates to `version` or else the latest. */
+export async function openDatabase({ version, ...place }) {
+  const db = await connectDatabase(place);
+  const { error } = await (version ? migratorOf(db).migrateTo(version) : migratorOf(db).migrateToLatest());
   if (error) {
     await db.destroy();
     throw error;

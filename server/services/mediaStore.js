@@ -20,14 +20,18 @@ async function clearAbandoned(folder) {
   }
 }
 
+/** The part of a media folder that cannot be made again. */
+export const keptFilesIn = (folder) => join(folder, 'files');
+
 /** Files are stored under their SHA-256, and appear whole or not at all. */
 export async function openMediaStore(folder) {
   const incoming = join(folder, 'incoming');
   const thumbnails = join(folder, 'thumbnails');
-  for (const path of [incoming, thumbnails]) await fs.mkdir(path, { recursive: true, mode: 0o700 });
+  for (const path of [incoming, thumbnails, keptFilesIn(folder)])
+    await fs.mkdir(path, { recursive: true, mode: 0o700 });
   await clearAbandoned(incoming);
 
-  const pathOf = ({ sha256 }) => join(folder, 'files', sha256.slice(0, 2), sha256);
+  const pathOf = ({ sha256 }) => join(keptFilesIn(folder), sha256.slice(0, 2), sha256);
 
   return {
     incoming,

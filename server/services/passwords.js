@@ -1,4 +1,7 @@
+import { randomBytes } from 'node:crypto';
 import { Piscina } from 'piscina';
+
+export const newPassword = () => randomBytes(8).toString('hex');
 
 /** Hashes in worker threads, since bcrypt on the main one would stall every other call. */
 export function createPasswords({ cost = 10 } = {}) {

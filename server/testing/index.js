@@ -9,11 +9,11 @@ import { users } from '../models/users.js';
 import { fixedReader } from '../recognition/index.js';
 import { openServices } from '../services/index.js';
 import { clientFor } from './client.js';
+import { addPeople, ADMIN_EMAIL, PASSWORD } from './people.js';
 import { scratchDatabase } from './postgres.js';
 
 export { clientFor, fileForm } from './client.js';
-
-export const PASSWORD = 'a test password';
+export { PASSWORD };
 
 export const fixture = (name) => fileURLToPath(new URL(`../../fixtures/${name}`, import.meta.url));
 
@@ -26,46 +26,23 @@ function actorFor(services, url, user) {
   return { ...user, password: PASSWORD, getToken, ...clientFor(url, getToken) };
 }
 
-async function addPeople(services, url) {
+async function addAdmin(services, url) {
   const code = await openSetupCode(services.contextFor());
-  const first = {
-    code,
-    networkName: 'Test Motors',
-    name: 'Admin',
-    email: 'admin@example.com',
-    password: PASSWORD,
-  };
-  const admin = actorFor(services, url, (await clientFor(url).post('/auth/setup', first)).user);
-  const outlet = await admin.post('/outlets', { name: 'North Showroom', code: 'N1' });
-  const otherOutlet = await admin.post('/outlets', { name: 'South Showroom', code: 'S1' });
-
-  async function addUser(name, role, outletIds) {
-    const email = `${name.toLowerCase().replaceAll(' ', '.')}@example.com`;
-    return actorFor(
-      services,
-      url,
-      await admin.post('/users', { name, email, password: PASSWORD, role, outletIds }),
-    );
-  }
-
-  return {
-    admin,
-    outlet,
-    otherOutlet,
-    addUser,
-    pc: await addUser('North PC', 'pc', [outlet.id]),
-    tl: await addUser('North TL', 'tl', [outlet.id]),
-    otherPc: await addUser('South PC', 'pc', [otherOutlet.id]),
-    otherTl: await addUser('South TL', 'tl', [otherOutlet.id]),
-  };
+  const first = { code, networkName: 'Test Motors', name: 'Admin', email: ADMIN_EMAIL, password: PASSWORD };
+  return (await clientFor(url).post('/auth/setup', first)).user;
 }
 
 /**
- * The real server on an empty database (PostgreSQL with TEST_DATABASE_URL), with two outlets, an `admin`,
- * a `pc` and `tl` of `outlet`, and an `otherPc` and `otherTl` of `otherOutlet`.
+ * The real server on an empty database (PostgreSQL with TEST_DATABASE_URL), with an `admin` and `addPeople`'s.
  * Pass the test's `t` to have it closed afterwards.
  */
-export async function startTestServer({ t, reader = fixedReader, webFolder, dataFolder } = {}) {
+export async function startTestServer({
+  t,
+  reader = fixedReader,
+  webFolder,
+  dataFolder,
+  log = pino(pino.destination(2)),
+} = {}) {
   let skew = 0;
   const clock = () => Date.now() + skew;
   const database = await scratchDatabase();
@@ -76,7 +53,7 @@ export async function startTestServer({ t, reader = fixedReader, webFolder, data
     clock,
     passwordCost: 4,
   });
-  const app = createApp(services, { log: pino(pino.destination(2)), webFolder });
+  const app = createApp(services, { log, webFolder });
   const server = await listen(app, { port: 0, host: '127.0.0.1' });
 
   async function close() {
@@ -85,6 +62,7 @@ export async function startTestServer({ t, reader = fixedReader, webFolder, data
     await database?.drop();
   }
   t?.after(close);
+  const actor = (user) => actorFor(services, server.url, user);
 
   return {
     url: server.url,
@@ -94,6 +72,6 @@ export async function startTestServer({ t, reader = fixedReader, webFolder, data
     today: () => dayOf(clock()),
     advanceClock: (ms) => (skew += ms),
     setClock: (instant) => (skew = Date.parse(instant) - Date.now()),
-    ...(await addPeople(services, server.url)),
+    ...(await addPeople(actor(await addAdmin(services, server.url)), actor)),
   };
 }

@@ -15,3 +15,6 @@ export async function scratchDatabase() {
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
   return { url, drop: () => administer(`drop database ${name} with (force)`) };
 }
+
+/** The options of a test that runs only on PostgreSQL. */
+export const needsPostgres = { skip: !process.env.TEST_DATABASE_URL && 'needs TEST_DATABASE_URL' };
