@@ -39,6 +39,14 @@ export const editedFields = (reading, values) =>
 export const overruledFields = (reading, values) =>
   editedFields(reading, values).filter((field) => isConfident(reading, field));
 
+/** What became of each field's reading: `unread`, `kept`, `corrected` while yellow, or `overruled` though clear. */
+export const readingOutcomes = (reading, values) =>
+  byField((field) => {
+    if (!wasRead(reading, field)) return 'unread';
+    if (values[field] === reading[field]) return 'kept';
+    return isConfident(reading, field) ? 'overruled' : 'corrected';
+  });
+
 export const differingFields = (values, system) =>
   DSR_FIELDS.filter((field) => values[field] !== system[field]);
 

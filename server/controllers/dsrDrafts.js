@@ -1,5 +1,5 @@
 /** The PC's side of a DSR: photograph it, have it read, submit it. */
-import { byField, READ_FIELDS, submissionProblems } from '#core/dsr.js';
+import { byField, READ_FIELDS, readingOutcomes, submissionProblems } from '#core/dsr.js';
 import { inPaise } from '#core/money.js';
 import { errors as common } from '../errors/common.js';
 import { errors } from '../errors/dsrs.js';
@@ -137,6 +137,7 @@ export async function submitDsr(context, { dsrId, imageKey, ...submission }) {
   const submitted = {
     ...submission,
     confirmed: [...new Set(submission.confirmed)],
+    readingOutcomes: readingOutcomes(draft.reading, submission.extracted),
     status: 'pending_review',
     submittedBy: context.user.id,
     submittedAt: context.now,

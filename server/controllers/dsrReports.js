@@ -1,6 +1,6 @@
 import { addDays, dayOf } from '#core/days.js';
-import { byField, editedFields, overruledFields, wasRead } from '#core/dsr.js';
-import { dsrStatuses, submittedReadings } from '../models/dsrs.js';
+import { byField } from '#core/dsr.js';
+import { dsrStatuses, outcomeCounts } from '../models/dsrs.js';
 import { ownOutlet, ownOutlets } from '../models/outlets.js';
 
 const NOT_HANDED_IN = ['missing', 'draft', 'rejected'];
@@ -39,14 +39,18 @@ export async function showDsrGrid(context, { outletId, days: length, to }) {
   return { days, items: outlets.map((outlet) => gridRow(context, outlet, days, latest)) };
 }
 
-function tally(sheets) {
-  const countWhere = (holds) => sheets.filter(holds).length;
-  const fields = byField((field) => ({
-    read: countWhere(({ reading }) => wasRead(reading, field)),
-    changed: countWhere(({ reading, extracted }) => editedFields(reading, extracted).includes(field)),
-    overruled: countWhere(({ reading, extracted }) => overruledFields(reading, extracted).includes(field)),
-  }));
-  return { sheets: sheets.length, fields };
+function tally(groups) {
+  const sheetsIn = (some) => some.reduce((sum, { sheets }) => sum + sheets, 0);
+  const fields = byField((field) => {
+    const count = (...outcomes) =>
+      sheetsIn(groups.filter((group) => outcomes.includes(group.readingOutcomes[field])));
+    return {
+      read: count('kept', 'corrected', 'overruled'),
+      changed: count('corrected', 'overruled'),
+      overruled: count('overruled'),
+    };
+  });
+  return { sheets: sheetsIn(groups), fields };
 }
 
 /** How often PCs changed each field's reading: the reader's record on real paper. */
@@ -54,11 +58,11 @@ export async function showReadingAccuracy(context, { days }) {
   const outlets = await ownOutlets(context);
   const to = latestToday(context, outlets);
   const from = addDays(to, 1 - days);
-  const sheets = await submittedReadings(context, { from, to });
+  const groups = await outcomeCounts(context, { from, to });
   const items = outlets.map(({ id, name }) => ({
     outletId: id,
     outletName: name,
-    ...tally(sheets.filter(({ outletId }) => outletId === id)),
+    ...tally(groups.filter(({ outletId }) => outletId === id)),
   }));
-  return { from, to, overall: tally(sheets), items };
+  return { from, to, overall: tally(groups), items };
 }

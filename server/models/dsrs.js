@@ -5,8 +5,8 @@ const NOTED_RECORDS = ['recordsAtSubmission', 'recordsAtApproval'];
 export const dsrs = table('dsrs', {
   entity: 'dsr',
   noun: 'DSR',
-  json: ['extracted', 'confirmed', 'reading', ...NOTED_RECORDS],
-  unlogged: ['photoHash', ...NOTED_RECORDS],
+  json: ['extracted', 'confirmed', 'reading', 'readingOutcomes', ...NOTED_RECORDS],
+  unlogged: ['photoHash', 'readingOutcomes', ...NOTED_RECORDS],
 });
 
 export const dsrReadings = table('dsrReadings', { noun: 'reading', json: ['answer'] });
@@ -69,13 +69,13 @@ const inPeriod = ({ db, user }, period) =>
 export const dsrStatuses = (context, period) =>
   inPeriod(context, period).select(['id', 'outletId', 'reportDate', 'status']).orderBy('seq').execute();
 
-/** What was read and what was submitted, for each submitted DSR of a period. */
-export const submittedReadings = (context, period) =>
+/** How many `sheets` each outlet submitted in a period, for each set of reading outcomes. */
+export const outcomeCounts = (context, period) =>
   dsrs.all(
     inPeriod(context, period)
-      .leftJoin('dsrReadings', 'dsrReadings.id', 'dsrs.readingId')
-      .select(['dsrs.outletId', 'dsrs.extracted', 'dsrReadings.answer as reading'])
-      .where('dsrs.status', '<>', 'draft'),
+      .select(({ fn }) => ['outletId', 'readingOutcomes', fn.countAll().as('sheets')])
+      .where('readingOutcomes', 'is not', null)
+      .groupBy(['outletId', 'readingOutcomes']),
   );
 
 export const readingsOf = (context, dsrId) =>

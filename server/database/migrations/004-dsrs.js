@@ -13,6 +13,7 @@ export async function up(db) {
     readingId: 'text',
     extracted: 'text',
     confirmed: 'text',
+    readingOutcomes: 'text',
     note: 'text',
     submittedBy: optionalUser,
     submittedAt: 'text',
@@ -32,6 +33,7 @@ export async function up(db) {
   await createIndex(db, 'dsrs', ['status', 'reportDate', 'seq']);
   await createIndex(db, 'dsrs', ['status', 'outletId', 'submittedAt']);
   await createIndex(db, 'dsrs', ['outletId', 'photoHash']);
+  await createIndex(db, 'dsrs', ['reportDate', 'outletId', 'readingOutcomes']);
 
   await createTable(
     db,

@@ -1,4 +1,4 @@
-import { isConfident, wasRead } from '#core/dsr.js';
+import { isConfident } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, IconRow, Row, Stack, Text } from '../../../components';
@@ -33,14 +33,18 @@ function Value({ caption, text, variant, tone, children }) {
 }
 
 /** What the PC did with the reading, where the TL should know. */
-function remarkOn({ reading, edited, note }, field) {
-  if (!wasRead(reading, field)) return { icon: 'keyboard', tone: 'info', text: 'Not read. Typed by the PC.' };
-  const confident = isConfident(reading, field);
-  if (edited.includes(field)) {
-    const text = `PC changed a ${confident ? 'clear' : 'doubtful'} reading${note ? `: “${note}”` : '.'}`;
-    return { icon: 'edit', tone: confident ? 'warning' : 'info', text };
-  }
-  return confident ? null : { icon: 'done', tone: 'info', text: 'Doubtful reading, confirmed by the PC.' };
+function remarkOn({ reading, readingOutcomes, note }, field) {
+  const why = note ? `: “${note}”` : '.';
+  return {
+    unread: { icon: 'keyboard', tone: 'info', text: 'Not read. Typed by the PC.' },
+    corrected: { icon: 'edit', tone: 'info', text: `PC changed a doubtful reading${why}` },
+    overruled: { icon: 'edit', tone: 'warning', text: `PC changed a clear reading${why}` },
+    kept: !isConfident(reading, field) && {
+      icon: 'done',
+      tone: 'info',
+      text: 'Doubtful reading, confirmed by the PC.',
+    },
+  }[readingOutcomes[field]];
 }
 
 /** One figure as written, read, submitted and recorded. */
