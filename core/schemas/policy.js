@@ -51,7 +51,7 @@ export const withdrawal = z.object({ reason });
 const month = z.string('Choose a month').regex(/^[2-9]\d{3}-(0[1-9]|1[0-2])$/, 'Write a month as 2027-01');
 
 /** A change gives one of last month's schemes a new amount, or leaves it out. */
-const carriedChange = z.object({ id, maxAmount: money.optional(), leaveOut: z.boolean().optional() });
+export const carriedChange = z.object({ id, maxAmount: money.optional(), leaveOut: z.boolean().optional() });
 export const carryForward = z.object({
   month,
   changes: z.array(carriedChange).max(limits.importRows).default([]),
