@@ -52,7 +52,7 @@ export async function fillLines(page, { prices = {}, discounts = [], vas = [] })
 /** Saves the open form, and waits for the booking's page. */
 export async function saveForm(page, label) {
   await button(page, label).click();
-  await page.getByRole('list', { name: 'Money trail' }).waitFor();
+  await page.getByRole('tablist').waitFor();
 }
 
 export async function fillBooking(page, sale = {}) {

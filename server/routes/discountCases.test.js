@@ -83,10 +83,12 @@ test('a breach that is edited away stays open, corrected, with both figures in i
     observations.map(({ id, status, corrected }) => ({ id, status, corrected })),
     [{ id: booking.observations[0].id, status: 'open', corrected: true }],
   );
-  const { comments } = await tl.get(`/observations/${observations[0].id}`);
-  const thread = comments.map(({ text }) => text).join(' ');
-  assert.match(thread, /8,000/);
-  assert.match(thread, /5,000/);
+  const { thread } = await tl.get(`/observations/${observations[0].id}`);
+  const { before, after, reason } = thread.find(({ kind }) => kind === 'corrected').data;
+  assert.deepEqual(
+    [before.actual, after.actual, reason],
+    ['Buffer ₹8,000', 'Buffer ₹5,000', 'Typed wrongly'],
+  );
 });
 
 test('a booking keeps the buffer cap in force when it was first saved', async (t) => {

@@ -11,6 +11,10 @@ export const VerificationMissing = () => (
   <StatusPill tone="warning" icon="no-photography" label="Verification missing" />
 );
 
+export const OpenObservations = ({ count }) => (
+  <StatusPill tone="danger" icon="flag" label={countOf(count, 'observation')} />
+);
+
 export function BookingCard({ booking, unsent }) {
   const navigation = useNavigation();
   const { id, customerName, bookingNo, status, vin, openObservations, outletName } = booking;
@@ -18,14 +22,7 @@ export function BookingCard({ booking, unsent }) {
   const day = `${isDelivered(booking) ? 'Delivered' : 'Booked'} ${formatDay(dayOfSale(booking))}`;
   const flags = [
     unsent.length > 0 && <PendingBadge key="unsent" item={unsent[0]} />,
-    openObservations > 0 && (
-      <StatusPill
-        key="open"
-        tone="danger"
-        icon="flag"
-        label={countOf(openObservations, 'open observation')}
-      />
-    ),
+    openObservations > 0 && <OpenObservations key="open" count={openObservations} />,
     isVerificationMissing(booking) && <VerificationMissing key="unverified" />,
   ].filter(Boolean);
 

@@ -1,18 +1,16 @@
 import { isVerificationMissing } from '#core/sale.js';
-import { countOf } from '#core/text.js';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Row, Stack, StatusPill, Text } from '../../../components';
+import { Row, StatusPill, Text } from '../../../components';
 import { palette, sizes, space } from '../../../constants/tokens';
 import { useOutlets } from '../../../hooks';
-import { VerificationMissing } from '../BookingCard';
+import { OpenObservations, VerificationMissing } from '../BookingCard';
 import { carOf, dotted } from '../wording';
-import { MoneyTrail } from './MoneyTrail';
 
 export function BookingHeading({ booking, actions }) {
   const navigation = useNavigation();
   const outletName = useOutlets().nameOf(booking.outletId);
-  const open = booking.observations?.length ?? 0;
+  const open = booking.observations?.length ?? booking.openObservations;
 
   const flag = (screen, pill) => (
     <Pressable
@@ -25,13 +23,12 @@ export function BookingHeading({ booking, actions }) {
     </Pressable>
   );
   const flags = [
-    open > 0 &&
-      flag('Observations', <StatusPill tone="danger" icon="flag" label={countOf(open, 'observation')} />),
+    open > 0 && flag('Observations', <OpenObservations count={open} />),
     isVerificationMissing(booking) && flag('Verification', <VerificationMissing />),
   ].filter(Boolean);
 
   return (
-    <Stack gap="sm" style={styles.heading}>
+    <View style={styles.heading}>
       <Row gap="ms">
         <View style={styles.names}>
           <Text variant="heading" numberOfLines={2}>
@@ -46,20 +43,19 @@ export function BookingHeading({ booking, actions }) {
         </View>
         {actions}
       </Row>
-      <MoneyTrail booking={booking} />
       {flags.length > 0 && (
         <Row wrap style={styles.flags}>
           {flags}
         </Row>
       )}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.md, paddingTop: space.ms, backgroundColor: palette.card },
   names: { flex: 1 },
-  flags: { rowGap: 0, marginTop: -space.sm },
+  flags: { rowGap: 0 },
   flag: { minHeight: sizes.touch, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
 });

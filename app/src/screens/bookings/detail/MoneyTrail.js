@@ -3,8 +3,8 @@ import { rupees } from '#core/money.js';
 import { dues, livePayments } from '#core/rules/dues.js';
 import { countOf } from '#core/text.js';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text } from '../../../components';
-import { palette, sizes } from '../../../constants/tokens';
+import { Card, Icon, Row, Text } from '../../../components';
+import { palette, sizes, space } from '../../../constants/tokens';
 import { useOutlets, useWide } from '../../../hooks';
 
 const SHORT_DAY = 'D MMM';
@@ -19,50 +19,64 @@ function stepsOf(booking, timeZone) {
     Paid: entries > 0 && {
       figure: rupees(paid),
       note: countOf(entries, 'entry', 'entries'),
-      isPartial: balance > 0,
+      mark: balance > 0 ? 'partial' : 'done',
     },
     Delivered: deliveryDate && { figure: rupees(due), note: formatDay(deliveryDate, SHORT_DAY) },
     'Gate-out': gateOutAt && { figure: gateOut('h:mm a'), note: gateOut(SHORT_DAY) },
   };
 }
 
+const MARKS = {
+  done: { name: 'check-circle', tone: 'success' },
+  partial: { name: 'timelapse', tone: 'warning' },
+  ahead: { name: 'radio-button-unchecked' },
+};
+
+function Step({ name, step, next }) {
+  const { figure = '—', note = 'Not yet', mark = step ? 'done' : 'ahead' } = step || {};
+  return (
+    <View role="listitem" style={next && styles.step}>
+      <Row gap="xs" style={styles.track}>
+        <Icon size={sizes.iconSmall} {...MARKS[mark]} />
+        {next && <View style={[styles.link, next.step && styles.reached]} />}
+      </Row>
+      <Text variant="caption" tone="muted">
+        {name}
+      </Text>
+      <Text variant={useWide() ? 'strong' : 'tag'} tone={step ? 'text' : 'muted'}>
+        {figure}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {note}
+      </Text>
+    </View>
+  );
+}
+
 /** The sale from booking, through payments and delivery, to the gate. */
 export function MoneyTrail({ booking }) {
-  const steps = Object.entries(stepsOf(booking, useOutlets().byId(booking.outletId)?.timeZone));
-  const figureSize = useWide() ? 'strong' : 'tag';
+  const timeZone = useOutlets().byId(booking.outletId)?.timeZone;
+  const steps = Object.entries(stepsOf(booking, timeZone)).map(([name, step]) => ({ name, step }));
+  const { tradeInAmount } = dues(booking);
   return (
-    <Row role="list" aria-label="Money trail" gap="xs" align="flex-start">
-      {steps.map(([name, step], place) => (
-        <View key={name} role="listitem" style={place < steps.length - 1 && styles.step}>
-          <Row gap="xs">
-            <Icon
-              name={step ? (step.isPartial ? 'timelapse' : 'check-circle') : 'radio-button-unchecked'}
-              tone={step ? (step.isPartial ? 'warning' : 'success') : 'muted'}
-              size={sizes.iconSmall}
-            />
-            {place < steps.length - 1 && (
-              <View style={[styles.link, steps[place + 1][1] && styles.reached]} />
-            )}
-          </Row>
-          <Text variant="caption" tone="muted">
-            {name}
-          </Text>
-          <Text variant={figureSize} tone={step ? 'text' : 'muted'}>
-            {step ? step.figure : '—'}
-          </Text>
-          {Boolean(step) && (
-            <Text variant="caption" tone="muted">
-              {step.note}
-            </Text>
-          )}
-        </View>
-      ))}
-    </Row>
+    <Card>
+      <Row wrap role="list" aria-label="Money trail" gap="xs" align="flex-start">
+        {steps.map((each, place) => (
+          <Step key={each.name} {...each} next={steps[place + 1]} />
+        ))}
+      </Row>
+      {tradeInAmount > 0 && (
+        <Text variant="caption" tone="muted">
+          Delivered is after a {rupees(tradeInAmount)} trade-in.
+        </Text>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
+  step: { flexGrow: 1 },
+  track: { marginBottom: space.xs },
   link: { flex: 1, borderTopWidth: 2, borderColor: palette.border },
   reached: { borderColor: palette.green },
 });

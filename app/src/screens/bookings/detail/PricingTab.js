@@ -7,6 +7,7 @@ import { isDelivered, total } from '#core/sale.js';
 import { KeyValue, Notice, Section, Table, Text, TwoColumns } from '../../../components';
 import { DueBreakdown } from '../DueBreakdown';
 import { signed } from '../wording';
+import { MoneyTrail } from './MoneyTrail';
 import { Payments } from './Payments';
 
 const cell = (row, text) => <Text variant={row.kind === 'total' ? 'label' : 'small'}>{text}</Text>;
@@ -88,9 +89,6 @@ function Particulars({ booking }) {
 export function PricingTab({ booking, audit }) {
   const left = (
     <>
-      {booking.status === 'cancelled' && (
-        <Notice tone="neutral" icon="block" title="Cancelled" message={booking.cancelReason} />
-      )}
       <Prices booking={booking} priceVarianceAbs={audit?.priceVarianceAbs} />
       <Section title="Account">
         <Balance booking={booking} />
@@ -103,5 +101,14 @@ export function PricingTab({ booking, audit }) {
       <Particulars booking={booking} />
     </>
   );
-  return <TwoColumns left={left} right={right} />;
+  return (
+    <>
+      {booking.status === 'cancelled' ? (
+        <Notice tone="neutral" icon="block" title="Cancelled" message={booking.cancelReason} />
+      ) : (
+        <MoneyTrail booking={booking} />
+      )}
+      <TwoColumns left={left} right={right} />
+    </>
+  );
 }

@@ -1,23 +1,47 @@
 import { formatInstant } from '#core/days.js';
+import { labelOf } from '#core/labels.js';
 import { useState } from 'react';
-import { HistoryEntry, KeyValue, PagedList, Pills, RecordCard, Sheet, StatusPill } from '../../../components';
+import {
+  HistoryEntry,
+  itemsOf,
+  KeyValue,
+  PagedList,
+  Pills,
+  RecordCard,
+  Sheet,
+  StatusPill,
+} from '../../../components';
 import { useOutlets } from '../../../hooks';
 import { optionsOf } from '../../../utils';
 import { useBookingRevisionsInfiniteQuery, useBookingTimelineInfiniteQuery } from '../api';
 import { dotted } from '../wording';
-import { changesOf, factsOf, titleOf } from './history';
+import { accountOf, factsOf, titleOf } from './history';
+
+const ICONS = {
+  booking: 'directions-car',
+  payment: 'payments',
+  observation: 'flag',
+  violation: 'gavel',
+  gate_pass: 'logout',
+  verification: 'photo-camera',
+  verification_photo: 'photo-camera',
+};
 
 function EveryChange({ booking, place, header }) {
+  const query = useBookingTimelineInfiniteQuery(booking.id);
+  // Only the entry that raised an observation holds its rule.
+  const raised = itemsOf(query)?.filter(({ after }) => after?.rule);
+  const rules = new Map(raised?.map(({ entityId, after }) => [entityId, labelOf(after.rule)]));
   const card = (entry) => (
     <HistoryEntry
-      title={titleOf(entry)}
+      icon={ICONS[entry.entity]}
+      title={dotted(titleOf(entry), rules.get(entry.entityId))}
       who={entry.userName}
       when={formatInstant(entry.createdAt, place.timeZone)}
-      note={entry.reason && `Reason: ${entry.reason}`}
-      changes={changesOf(entry, place)}
+      {...accountOf(entry, place)}
     />
   );
-  return <PagedList query={useBookingTimelineInfiniteQuery(booking.id)} header={header} renderItem={card} />;
+  return <PagedList query={query} header={header} renderItem={card} />;
 }
 
 function Revisions({ booking, place, header }) {

@@ -2,7 +2,7 @@
 import { formatDay, formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
-import { LINE_LISTS } from '#core/sale.js';
+import { atStage, LINE_LISTS } from '#core/sale.js';
 import { dotted } from '../wording';
 
 const TITLES = {
@@ -28,7 +28,7 @@ const showing = (format, ...names) => names.map((name) => [name, format]);
 
 /** The fields worth reading, in order. Ids, keys and bookkeeping are left out. */
 const FIELDS = [
-  ...showing(labelOf, 'rule', 'type', 'status', 'outcome', 'step'),
+  ...showing(labelOf, 'type', 'status', 'outcome', 'step'),
   ...showing(
     String,
     'bookingNo',
@@ -77,10 +77,32 @@ export function factsOf(record, { timeZone, nameOf }) {
   return facts;
 }
 
-/** What differs between two states of a record, as `{ label, before, after }`. */
-export function changesOf(entry, place) {
+/** A first delivery is told by how its lines differ from the booking's. */
+function againstBooking({ before, after }) {
+  const linesAt = (stage) =>
+    Object.fromEntries(
+      LINE_LISTS.map((list) => [
+        list,
+        atStage(after[list] ?? [], stage).map((line) => ({ ...line, stage: 'delivery' })),
+      ]),
+    );
+  return { before: { ...before, ...linesAt('booking') }, after: { ...after, ...linesAt('delivery') } };
+}
+
+function changesOf(entry, place) {
   const [before, after] = [factsOf(entry.before, place), factsOf(entry.after, place)];
   return [...new Set([...after.keys(), ...before.keys()])]
     .map((label) => ({ label, before: before.get(label), after: after.get(label) }))
     .filter((change) => change.before !== change.after);
+}
+
+/** An edit gives its `changes`, old beside new. A new record has nothing old, so it is summed up in the `note`. */
+export function accountOf(entry, place) {
+  const { before, after, action, reason } = entry;
+  if (!before) {
+    const facts = [...factsOf({ ...after, status: null }, place)];
+    return { note: facts.map(([label, text]) => `${label}: ${text}`).join('\n') };
+  }
+  const changes = changesOf(action === 'delivered' ? againstBooking(entry) : entry, place);
+  return { note: reason && `Reason: ${reason}`, changes };
 }

@@ -36,7 +36,7 @@ export function DeliveredExchange({ booked, sale, policy }) {
   return (
     <Section title="Exchange" hint={`${booked.oldVehicle}, booked at ${rupees(booked.bookedValuation)}`}>
       <PillField name="exchange.status" label="Exchange status" options={OUTCOMES} />
-      {status === 'confirmed' && valuation}
+      {status !== 'dropped' && valuation}
       <ExchangeVariance exchange={sale.exchange} thresholdPct={policy?.thresholds.exchangeVariancePct} />
     </Section>
   );
