@@ -2,6 +2,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radius, shadows, sizes, space } from '../constants/tokens';
 import { Icon } from './Icon';
+import { steady } from './steady';
 import { inkOf, Text } from './Text';
 
 const VARIANTS = {
@@ -12,7 +13,7 @@ const VARIANTS = {
   text: { fill: palette.transparent, pressed: palette.brandTint, ink: 'brand' },
 };
 
-export function Button({
+export const Button = steady(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -48,9 +49,17 @@ export function Button({
       </Text>
     </Pressable>
   );
-}
+});
 
-export function IconButton({ icon, label, onPress, tone = 'charcoal', disabled, style, ...rest }) {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'charcoal',
+  disabled,
+  style,
+  ...rest
+}) {
   const pressedFill = { backgroundColor: tone === 'onDark' ? palette.onBrandWash : palette.pressed };
   return (
     <Pressable
@@ -64,7 +73,7 @@ export function IconButton({ icon, label, onPress, tone = 'charcoal', disabled, 
       <Icon name={icon} size={sizes.iconLarge} tone={tone} />
     </Pressable>
   );
-}
+});
 
 /** Floats at the bottom right of its parent. */
 export function AddButton({ icon = 'add', ...rest }) {

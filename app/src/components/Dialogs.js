@@ -50,7 +50,16 @@ export function ConfirmDialog({
   );
 }
 
-function OpenFormDialog({ title, message, submitLabel = 'Save', onSubmit, onClose, children, ...options }) {
+function OpenFormDialog({
+  title,
+  message,
+  submitLabel = 'Save',
+  cancelLabel = 'Cancel',
+  onSubmit,
+  onClose,
+  children,
+  ...options
+}) {
   const form = useForm({
     ...options,
     async onSubmit(body, values) {
@@ -60,7 +69,7 @@ function OpenFormDialog({ title, message, submitLabel = 'Save', onSubmit, onClos
   });
   const footer = (
     <>
-      <Button grow variant="secondary" label="Cancel" onPress={onClose} />
+      <Button grow variant="secondary" label={cancelLabel} onPress={onClose} />
       <Button grow label={submitLabel} busy={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

@@ -4,13 +4,19 @@ import { useState } from 'react';
 import { useCorrection } from '../hooks/outbox';
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialogs';
+import { ErrorSpots, useScrollToError } from './fields/errorSpots';
 import { FormProblems } from './fields/Field';
 import { Row } from './Layout';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
 
 /** Asks before the screen is left while `when` holds. */
-export function LeaveGuard({ when, message = 'What you entered here has not been saved.', onDiscard }) {
+export function LeaveGuard({
+  when,
+  message = 'What you entered here has not been saved.',
+  onDiscard,
+  keepsDraft,
+}) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -28,13 +34,23 @@ export function LeaveGuard({ when, message = 'What you entered here has not been
       confirmLabel="Discard"
       onConfirm={discard}
       onClose={() => setLeaving(null)}
-    />
+    >
+      {keepsDraft && (
+        <Button
+          variant="outline"
+          icon="save"
+          label="Keep as draft"
+          onPress={() => navigation.dispatch(leaving)}
+        />
+      )}
+    </ConfirmDialog>
   );
 }
 
 export function FormScreen({ form, submitLabel = 'Save', summary, cancel = true, children, width = 'form' }) {
   const navigation = useNavigation();
   const correction = useCorrection();
+  const { scrollRef, spots } = useScrollToError(form);
   const footer = (
     <>
       <FormProblems />
@@ -47,7 +63,7 @@ export function FormScreen({ form, submitLabel = 'Save', summary, cancel = true,
   );
   return (
     <FormikProvider value={form}>
-      <Screen width={width} footer={footer}>
+      <Screen width={width} footer={footer} scrollRef={scrollRef}>
         {correction?.error && (
           <Notice tone="warning" title="The server did not accept this" message={correction.error.message} />
         )}
@@ -58,9 +74,13 @@ export function FormScreen({ form, submitLabel = 'Save', summary, cancel = true,
             action={{ label: 'Start again', onPress: form.discardDraft }}
           />
         )}
-        {children}
+        <ErrorSpots value={spots}>{children}</ErrorSpots>
       </Screen>
-      <LeaveGuard when={form.dirty && !form.isSubmitting} onDiscard={form.discardDraft} />
+      <LeaveGuard
+        when={form.dirty && !form.isSubmitting}
+        onDiscard={form.discardDraft}
+        keepsDraft={form.keepsDraft}
+      />
     </FormikProvider>
   );
 }

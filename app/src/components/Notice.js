@@ -11,6 +11,7 @@ export function Notice({
   title,
   message,
   action,
+  right,
   children,
   style,
   ...rest
@@ -36,6 +37,7 @@ export function Notice({
         {children}
         {action && <Button compact variant="outline" style={styles.action} {...action} />}
       </Stack>
+      {right}
     </View>
   );
 }

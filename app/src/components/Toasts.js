@@ -1,12 +1,36 @@
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { shadows, space, widths } from '../constants/tokens';
+import { Icon } from './Icon';
 import { Notice } from './Notice';
 
+function Message({ text, tone, onPress }) {
+  if (!onPress)
+    return <Notice role="alert" tone={tone} title={text} style={[styles.toast, shadows.raised]} />;
+  function follow() {
+    Toast.hide();
+    onPress();
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={follow}
+      style={({ pressed }) => [styles.toast, pressed && styles.pressed]}
+    >
+      <Notice
+        role="alert"
+        tone={tone}
+        title={text}
+        right={<Icon name="chevron-right" tone={tone} />}
+        style={shadows.raised}
+      />
+    </Pressable>
+  );
+}
+
 const layouts = {
-  notice: ({ text1, props, isVisible }) =>
-    isVisible ? <Notice role="alert" tone={props.tone} title={text1} style={styles.toast} /> : null,
+  notice: ({ text1, props, isVisible }) => (isVisible ? <Message text={text1} {...props} /> : null),
 };
 
 /** Toasts lie over the header's title, where they hide no field and no button. */
@@ -17,5 +41,6 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '72%', maxWidth: widths.dialog, ...shadows.raised },
+  toast: { width: '72%', maxWidth: widths.dialog },
+  pressed: { opacity: 0.85 },
 });

@@ -1,9 +1,9 @@
+import { byField } from '#core/outbox/shelf.js';
 import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { queueFiles } from '../platform/queueFiles';
-import { listenForDeliveries, outboxOf } from '../store/outbox/current';
-import { byField } from '../store/outbox/shelf';
+import { listenForDeliveries, outboxOf } from '../store/outbox';
 import { useUser } from './session';
 
 const useOutbox = () => useDispatch()(outboxOf(useUser().id));

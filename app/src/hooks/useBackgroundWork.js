@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { serverAddress } from '../config/serverAddress';
 import { watchConnection } from '../platform/connection';
-import { outboxOf } from '../store/outbox/current';
+import { outboxOf } from '../store/outbox';
 import { refreshEverything } from '../store/serverApi';
 import { renewSession } from '../store/session';
 import { connectionChanged } from '../store/slices';
@@ -20,23 +20,16 @@ export function useBackgroundWork(offlineEndpoints) {
   useEffect(() => watchConnection(serverAddress(), (now) => dispatch(connectionChanged(now))), [dispatch]);
 
   useEffect(() => {
-    const subscriptions = offlineEndpoints.map((endpoint) =>
-      dispatch(endpoint.initiate(undefined, { subscribe: false })),
-    );
-    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
-  }, [dispatch, offlineEndpoints, online]);
-
-  useEffect(() => {
     if (!online) return undefined;
     const outbox = dispatch(outboxOf(userId));
     function catchUp() {
+      outbox.resume();
       if (AppState.currentState === 'background') return;
       // A refusal ends the session by itself; after any other failure the next round tries again.
       dispatch(renewSession()).catch(() => {});
       dispatch(refreshEverything());
-      outbox.resume();
+      for (const endpoint of offlineEndpoints) dispatch(endpoint.initiate(undefined, { subscribe: false }));
     }
-    outbox.resume();
     catchUp();
     const timer = setInterval(catchUp, CATCH_UP_EVERY_MS);
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
@@ -45,5 +38,5 @@ export function useBackgroundWork(offlineEndpoints) {
       foreground.remove();
       outbox.pause();
     };
-  }, [dispatch, userId, online]);
+  }, [dispatch, userId, online, offlineEndpoints]);
 }

@@ -1,10 +1,7 @@
 import { getIn, setIn, useFormik } from 'formik';
 import { useEffect, useState } from 'react';
-import { useDispatch, useStore } from 'react-redux';
-import { remember } from '../store/remembered';
 import { withoutBlanks } from '../utils/withoutBlanks';
-
-const DRAFT_DELAY_MS = 400;
+import { useDraft } from './useDraft';
 
 function schemaErrors(schema, body) {
   const issues = schema?.safeParse(body).error?.issues ?? [];
@@ -38,13 +35,8 @@ export function useForm({
   onSubmit,
   draftKey,
 }) {
-  const dispatch = useDispatch();
-  const store = useStore();
-  const [{ userId, draft }] = useState(() => {
-    const { session, remembered } = store.getState();
-    return { userId: session.user?.id, draft: draftKey && remembered[`draft/${draftKey}`] };
-  });
-  const [restored, setRestored] = useState(Boolean(draft));
+  const draft = useDraft(draftKey);
+  const [restored, setRestored] = useState(Boolean(draft?.found));
 
   // Blanks are left out, except where one clears a value that the form opened with.
   function bodyOf(values) {
@@ -52,36 +44,43 @@ export function useForm({
     const cleared = Object.entries(body).filter(([name, value]) => value === '' && initialValues[name]);
     return { ...withoutBlanks(body), ...Object.fromEntries(cleared) };
   }
-  const forgetDraft = () => draftKey && dispatch(remember(userId, `draft/${draftKey}`, undefined));
+  const check = (values) =>
+    nest([...Object.entries(validate?.(values) ?? {}), ...schemaErrors(schema, bodyOf(values))]);
 
   const form = useFormik({
-    initialValues: draft || initialValues,
-    validate: (values) =>
-      nest([...Object.entries(validate?.(values) ?? {}), ...schemaErrors(schema, bodyOf(values))]),
+    initialValues: draft?.found ?? initialValues,
+    validate: check,
+    // Formik would check after a render and then render again, so the errors are worked out below instead.
+    validateOnChange: false,
+    validateOnBlur: false,
     async onSubmit(values, { setStatus, resetForm }) {
       setStatus(undefined);
+      // The queue holds it from here, so a restart must not offer it again. A refusal saves the draft anew.
+      draft?.forget();
       try {
         await onSubmit(bodyOf(values), values);
-        forgetDraft();
+        setRestored(false);
         resetForm({ values });
       } catch (failure) {
+        draft?.keep(values);
         setStatus({ message: failure.message, fields: failure.fields ?? {}, values });
       }
     },
   });
 
-  const { values, dirty, isSubmitting } = form;
+  const { values, dirty, touched, submitCount } = form;
+  const nothingToKeep = !dirty && !restored;
   useEffect(() => {
-    if (!draftKey || !dirty || isSubmitting) return undefined;
-    const timer = setTimeout(() => dispatch(remember(userId, `draft/${draftKey}`, values)), DRAFT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, userId, draftKey, values, dirty, isSubmitting]);
+    if (nothingToKeep) draft?.forget();
+    else draft?.keep(values);
+  }, [draft, values, nothingToKeep]);
 
   function discardDraft() {
-    forgetDraft();
+    draft?.forget();
     setRestored(false);
     form.resetForm({ values: initialValues });
   }
 
-  return { ...form, restored, discardDraft };
+  const errors = dirty || submitCount > 0 || Object.keys(touched).length > 0 ? check(values) : {};
+  return { ...form, errors, restored, discardDraft, keepsDraft: Boolean(draft) };
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, IconButton, Row, Text } from '../components';
 import { OfflineStrip } from '../components/OfflineStrip';
-import { palette, sizes, space } from '../constants/tokens';
+import { palette, radius, sizes, space } from '../constants/tokens';
 import { useUser, useWide } from '../hooks';
 
 /** A page that the drawer opens has the menu button; any other has Back. */
@@ -12,16 +12,6 @@ export function PageHeader({ navigation, title, topLevel }) {
   const { name } = useUser();
   const wide = useWide();
   const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
-  const person = (
-    <Row style={styles.person}>
-      {(wide || topLevel) && (
-        <Text variant="label" tone="onDark" numberOfLines={1}>
-          {wide ? name : name.split(' ')[0]}
-        </Text>
-      )}
-      <Avatar onBrand name={name} />
-    </Row>
-  );
 
   return (
     <View>
@@ -40,18 +30,20 @@ export function PageHeader({ navigation, title, topLevel }) {
           >
             {title}
           </Text>
-          {wide ? (
-            person
-          ) : (
+          <Row style={styles.person}>
+            {(wide || topLevel) && (
+              <Text variant="label" tone="onDark" numberOfLines={1}>
+                {wide ? name : name.split(' ')[0]}
+              </Text>
+            )}
+            <Avatar onBrand name={name} />
             <Pressable
               role="button"
               aria-label={`${name}, account`}
-              onPress={openMenu}
-              style={({ pressed }) => [styles.account, pressed && styles.pressed]}
-            >
-              {person}
-            </Pressable>
-          )}
+              onPress={wide ? () => navigation.navigate('Account') : openMenu}
+              style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+            />
+          </Row>
         </Row>
       </View>
       <OfflineStrip />
@@ -64,7 +56,6 @@ const styles = StyleSheet.create({
   bar: { minHeight: sizes.header, paddingHorizontal: space.xs },
   title: { flex: 1 },
   inset: { marginLeft: space.ms },
-  account: { maxWidth: '36%' },
-  person: { minHeight: sizes.touch, paddingLeft: space.xs, paddingRight: space.ms },
-  pressed: { opacity: 0.7 },
+  person: { maxWidth: '36%', minHeight: sizes.touch, paddingLeft: space.xs, paddingRight: space.ms },
+  pressed: { borderRadius: radius.round, backgroundColor: palette.onBrandWash },
 });

@@ -9,9 +9,11 @@ export function watchConnection(address, onChange) {
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
   });
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    onChange(isConnected !== false && isInternetReachable !== false),
-  );
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // While a check is under way the answer is null, and the last one stands.
+    const online = isConnected === false ? false : isInternetReachable;
+    if (typeof online === 'boolean') onChange(online);
+  });
   const stopBrowser = onBrowserConnectionChange(recheckConnection);
   return () => {
     stopNetInfo();

@@ -1,12 +1,10 @@
+import { describeFailure, isTemporary, pause, RETRIES, unreachable } from '#core/failures.js';
 import { newId } from '../utils/newId';
 import { withoutBlanks } from '../utils/withoutBlanks';
-import { describeFailure, isTemporary, pause, RETRIES, unreachable } from './failures';
 import { callAs } from './http';
 import { savedCopies } from './savedCopies';
 
 const FIRST_RETRY_MS = 400;
-const PATIENCE_MS = 2500;
-const SLOW = Symbol('slow');
 
 async function callWithRetries(userId, request, store) {
   for (let attempt = 0; ; attempt += 1) {
@@ -21,39 +19,29 @@ async function callWithRetries(userId, request, store) {
   }
 }
 
-async function withinPatience(promise) {
-  let timer;
-  const slow = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS, SLOW)));
-  return Promise.race([promise, slow]).finally(() => clearTimeout(timer));
-}
-
-/** The server's answer, or the saved copy of it when there is no signal or only a weak one. */
-async function read(userId, { reference, ...request }, store, onLateAnswer) {
+/**
+ * A screen with nothing to show gets the saved copy at once, and `refresh` is called if the server then says
+ * otherwise. One that already shows something, or asks for `fresh`, gets the copy only when there is no answer.
+ */
+async function read(userId, { reference, fresh, ...request }, store, refresh) {
   const params = withoutBlanks(request.params ?? {});
   const name = `${request.url}?${JSON.stringify(Object.entries(params).sort())}`;
-  const worthSaving = userId && !params.q;
   const { connection, server } = store.getState();
+  const copy = await savedCopies.read(userId, name);
 
-  const fresh = (
-    connection.online ? callWithRetries(userId, { ...request, params }, store) : Promise.reject(unreachable())
-  ).then((data) => {
-    if (worthSaving && store.getState().session.user?.id === userId)
-      savedCopies.write(userId, name, data, { reference });
+  async function ask() {
+    if (!connection.online && userId) throw unreachable();
+    const data = await callWithRetries(userId, { ...request, params }, store);
+    const worthSaving = userId && !params.q && store.getState().session.user?.id === userId;
+    if (worthSaving) savedCopies.write(userId, name, data, { reference });
     return data;
-  });
-
-  try {
-    const alreadyShown = server.queries[store.queryCacheKey]?.data !== undefined;
-    if (alreadyShown || (await withinPatience(fresh)) !== SLOW) return await fresh;
-    const copy = await savedCopies.read(userId, name);
-    if (!copy) return await fresh;
-    fresh.then(onLateAnswer, () => {});
-    return copy;
-  } catch (failure) {
-    const copy = failure.status === 0 && (await savedCopies.read(userId, name));
-    if (!copy) throw failure;
-    return copy;
   }
+  const askOrCopy = () =>
+    ask().catch((failure) => (copy && failure.status === 0 ? copy : Promise.reject(failure)));
+
+  if (!copy || fresh || server.queries[store.queryCacheKey]?.data !== undefined) return askOrCopy();
+  askOrCopy().then((data) => JSON.stringify(data) === JSON.stringify(copy) || refresh(), refresh);
+  return copy;
 }
 
 export const createBaseQuery = (refreshAction) => async (args, store) => {

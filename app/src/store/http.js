@@ -1,12 +1,12 @@
+import { RequestFailure, unreachable } from '#core/failures.js';
 import axios from 'axios';
 import { serverAddress } from '../config/serverAddress';
 import { recheckConnection } from '../platform/connection';
 import { fileForm } from '../platform/fileForm';
-import { RequestFailure, unreachable } from './failures';
 import { tokenRefused } from './slices';
 
-const TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 180_000;
+const SILENCE_MS = 30_000;
+const UPLOAD_SILENCE_MS = 90_000;
 
 function failureOf(response) {
   if (!response) return unreachable();
@@ -30,27 +30,41 @@ export async function callServer({
   ...rest
 }) {
   const data = file ? await fileForm(file) : body;
-  try {
-    return await axios.request({
+  // The limit is on silence, so a large file on a weak signal may take as long as it keeps moving.
+  const silence = new AbortController();
+  let timer;
+  function restartTimer() {
+    clearTimeout(timer);
+    timer = setTimeout(() => silence.abort(), file ? UPLOAD_SILENCE_MS : SILENCE_MS);
+  }
+  function onUploadProgress({ progress = 0 }) {
+    restartTimer();
+    onProgress?.(Math.min(progress, 1));
+  }
+  restartTimer();
+  const response = await axios
+    .request({
       // This SDK's fetch refuses `{ uri }` parts, and only XHR reports upload progress.
       adapter: 'xhr',
       baseURL: serverAddress(),
-      timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      signal: silence.signal,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         ...(file && { 'Content-Type': 'multipart/form-data' }),
       },
-      onUploadProgress: onProgress && (({ progress }) => onProgress(Math.min(progress ?? 0, 1))),
+      onUploadProgress: file && onUploadProgress,
       method,
       url,
       params,
       data,
       ...rest,
-    });
-  } catch (error) {
-    throw failureOf(error.response);
-  }
+    })
+    .catch((error) => Promise.reject(failureOf(error.response)))
+    .finally(() => clearTimeout(timer));
+  // A Wi-Fi sign-in page or a proxy's holding page also says 200, and must not pass for a saved record.
+  if (typeof response.data !== 'object') throw unreachable();
+  return response;
 }
 
 /** A call on behalf of `userId`, which never goes out under anyone else's token. */

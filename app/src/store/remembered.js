@@ -1,6 +1,6 @@
+import { storageFull } from '#core/failures.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { showError } from '../utils/showToast';
-import { storageFull } from './failures';
 import { rememberedLoaded, valueRemembered } from './slices';
 
 const prefixOf = (userId) => `remembered/${userId}/`;

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Android gives AsyncStorage 6 MB in all and a browser about 5; the rest is left for the queue and drafts.
-export const MAX_CHARACTERS = 1_500_000;
+export const MAX_CHARACTERS = 2_000_000;
 export const MAX_COPIES = 300;
-const MAX_CHARACTERS_EACH = 500_000;
+const MAX_CHARACTERS_EACH = 1_500_000;
 const ROOT = 'copies/';
 
 const indexKey = (userId) => `${ROOT}${userId}/index`;
@@ -18,7 +18,7 @@ const inTurn = (change) => (turn = turn.then(change).catch(() => {}));
 function fitting(entries) {
   let characters = 0;
   return [...entries.filter((entry) => entry.reference), ...entries.filter((entry) => !entry.reference)]
-    .filter((entry) => (characters += entry.size) <= MAX_CHARACTERS)
+    .filter(({ size }) => characters + size <= MAX_CHARACTERS && (characters += size))
     .slice(0, MAX_COPIES);
 }
 

@@ -3,7 +3,7 @@ import { loadServerAddress } from '../config/serverAddress';
 import { resetPath } from '../platform/addressBar';
 import { tokenStore } from '../platform/tokenStore';
 import { callAs, callServer } from './http';
-import { openOutbox, outboxOf } from './outbox/current';
+import { openOutbox, outboxOf } from './outbox';
 import { loadRemembered } from './remembered';
 import { savedCopies } from './savedCopies';
 import { serverApi } from './serverApi';

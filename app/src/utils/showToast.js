@@ -1,11 +1,11 @@
 import Toast from 'react-native-toast-message';
 
-export function showToast(message, tone = 'success') {
+export function showToast(message, tone = 'success', { onPress } = {}) {
   Toast.show({
     type: 'notice',
     text1: message,
-    props: { tone },
-    visibilityTime: tone === 'success' ? 3000 : 6000,
+    props: { tone, onPress },
+    visibilityTime: tone === 'success' && !onPress ? 3000 : 6000,
   });
 }
 

@@ -1,36 +1,40 @@
-import { getIn, useField, useFormikContext } from 'formik';
-import { useState } from 'react';
+import { getIn, useFormikContext } from 'formik';
+import { useContext, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { palette, radius, sizes, space, tones, typography } from '../../constants/tokens';
 import { Icon } from '../Icon';
 import { Stack } from '../Layout';
 import { Notice } from '../Notice';
 import { IconRow } from '../Rows';
+import { steady } from '../steady';
 import { Text } from '../Text';
+import { ErrorSpots } from './errorSpots';
 
 /** A field's value and the error to show: the form's own, or the server's until the value is changed. */
 export function useFormField(name) {
-  const [{ value }, { error, touched }, { setValue, setTouched }] = useField(name);
-  const { status, submitCount } = useFormikContext();
-  const ownError = (touched || submitCount > 0) && typeof error === 'string' ? error : undefined;
+  const { values, errors, touched, status, submitCount, setFieldValue, setFieldTouched } = useFormikContext();
+  const value = getIn(values, name);
+  const error = getIn(errors, name);
+  const ownError = (getIn(touched, name) || submitCount > 0) && typeof error === 'string' ? error : undefined;
   const serverError = status && getIn(status.values, name) === value ? status.fields[name] : undefined;
   return {
     value,
     error: ownError ?? serverError,
-    onChange: (next) => setValue(next),
-    onBlur: () => setTouched(true),
+    onChange: (next) => setFieldValue(name, next),
+    onBlur: () => setFieldTouched(name, true),
   };
 }
 
 /** Makes a form field, which takes `name`, from an input that takes `value` and `onChange`. */
 export function asField(Control) {
+  const SteadyControl = steady(Control);
   return function FormField({ name, onChange, ...rest }) {
     const field = useFormField(name);
     function change(next) {
       field.onChange(next);
       onChange?.(next);
     }
-    return <Control {...field} {...rest} onChange={change} />;
+    return <SteadyControl {...field} {...rest} onChange={change} />;
   };
 }
 
@@ -47,9 +51,14 @@ export function FormProblems() {
 }
 
 export function FieldError({ error }) {
+  const spots = useContext(ErrorSpots);
   if (!error) return null;
+  function mark(view) {
+    if (view) spots?.add(view);
+    return () => spots?.delete(view);
+  }
   return (
-    <View role="alert">
+    <View ref={mark} collapsable={false} role="alert">
       <IconRow icon="error-outline" tone="danger" text={error} />
     </View>
   );
@@ -137,6 +146,11 @@ export function Input({
 export function Opener({ label, text, placeholder, icon, error, disabled, onPress, right }) {
   return (
     <View style={boxStyle({ error, disabled })}>
+      {!text && (
+        <Text aria-hidden tone="muted" numberOfLines={1} style={styles.placeholder}>
+          {placeholder}
+        </Text>
+      )}
       <Pressable
         role="button"
         aria-label={text ? `${label}: ${text}` : label}
@@ -144,9 +158,7 @@ export function Opener({ label, text, placeholder, icon, error, disabled, onPres
         onPress={onPress}
         style={({ pressed }) => [styles.opener, pressed && styles.disabled]}
       >
-        <Text tone={text ? 'text' : 'muted'} numberOfLines={2}>
-          {text || placeholder}
-        </Text>
+        <Text numberOfLines={2}>{text}</Text>
         <Icon name={icon} size={sizes.iconLarge} />
       </Pressable>
       {right}
@@ -186,6 +198,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.ms,
     textAlignVertical: 'top',
   },
+  placeholder: { position: 'absolute', left: space.ms, right: sizes.touch },
   opener: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,4 +1,5 @@
 import { formatInstant } from '#core/days.js';
+import { isTemporary } from '#core/failures.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Notice, PendingBadge, ProgressBar, RecordCard, Row, Text } from '../../components';
@@ -37,7 +38,7 @@ export function OutboxCard({ item }) {
   const { retry, setAside } = useOutboxActions();
   const { id, state, error, correct } = item;
   // After a timeout or a server fault the write may have arrived, so only a refusal can be edited.
-  const correctable = correct && error?.status >= 400 && error.status < 500;
+  const correctable = correct && error && !isTemporary(error);
   const openForm = () => navigation.navigate(correct.screen, { ...correct.params, correcting: id });
 
   return (

@@ -1,11 +1,12 @@
+import { createOutbox } from '#core/outbox/engine.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { queueFiles } from '../../platform/queueFiles';
-import { newId } from '../../utils/newId';
-import { showToast } from '../../utils/showToast';
-import { callAs } from '../http';
-import { refreshEverything } from '../serverApi';
-import { outboxChanged } from '../slices';
-import { createOutbox } from './engine';
+import { exclusively } from '../platform/exclusively';
+import { queueFiles } from '../platform/queueFiles';
+import { newId } from '../utils/newId';
+import { showToast } from '../utils/showToast';
+import { callAs } from './http';
+import { refreshEverything } from './serverApi';
+import { outboxChanged } from './slices';
 
 const deliveryListeners = new Set();
 
@@ -29,6 +30,7 @@ function connectOutbox(userId, store) {
   return createOutbox({
     userId,
     newId,
+    exclusively,
     storage: AsyncStorage,
     fileStore: queueFiles,
     transport: { send: call, upload: (upload) => call({ method: 'POST', url: '/media', ...upload }) },
@@ -36,7 +38,7 @@ function connectOutbox(userId, store) {
     onParked: forAuthor((item) => showToast(`${item.label} was not accepted. See the Outbox.`, 'danger')),
     onDelivered: forAuthor((item, reply, { awaited }) => {
       store.dispatch(refreshEverything());
-      if (!awaited) showToast(`Sent: ${item.label}`);
+      if (!awaited && !item.quiet) showToast(`Sent: ${item.label}`);
       deliveryListeners.forEach((listener) => listener(item, reply));
     }),
   });

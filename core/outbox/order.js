@@ -18,3 +18,10 @@ export function nextToSend(items) {
   const first = markHeld(items).find(({ state }) => state === 'pending' || state === 'failed');
   return first?.state === 'pending' ? first : undefined;
 }
+
+/** The items that were refused only because the record which `delivered` makes did not exist yet. */
+export const orphansOf = (delivered, items) =>
+  items.filter(
+    ({ state, error, dependsOn }) =>
+      state === 'parked' && error.status === 404 && dependsOn.includes(delivered.recordId),
+  );
