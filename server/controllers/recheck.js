@@ -31,7 +31,7 @@ export async function recheckCovered(context, list, reply) {
     await otherCallsTurn();
     if (!['', booking.modelKey].some((key) => groups.get(key)?.some((row) => covers(row, booking)))) continue;
     await inTransaction(context, async (writing) =>
-      auditSale(writing, await bookings.get(writing, booking.id), rules),
+      auditSale(writing, await bookings.get(writing, booking.id), rules, `The ${list.name} were changed`),
     );
   }
 }

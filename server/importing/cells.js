@@ -1,5 +1,5 @@
 /** Reads one filled cell of each type. Each gives `{ value }` for the row's schema, or `{ problem }`. */
-import { parseDay } from '#core/days.js';
+import { addDays, parseDay } from '#core/days.js';
 import { DISCOUNT_KINDS } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
 
@@ -22,6 +22,8 @@ function money(text, cell) {
     return { problem: 'This looks like a percentage. Write the amount in rupees' };
   }
   if (typeof cell === 'number') return { value: cell };
+  if (/\de\+?\d+$/i.test(text))
+    return { problem: 'Digits may be lost in this form. Format the cell as a number' };
   if (/\d\.\d{3}\b/.test(text)) {
     return { problem: 'The point could mean thousands or paise. Write 20,000 or 20000.50' };
   }
@@ -29,8 +31,9 @@ function money(text, cell) {
   return { value: text.replace(/^\?/, '').replace(/(?<=\d) (?=\d)/g, ',') };
 }
 
-function day(text, cell) {
-  if (typeof cell === 'number') return { problem: 'This is a plain number. Format the cell as a date' };
+function day(text) {
+  // A date cell that lost its format shows Excel's count of days. These are the years 2009 to 2064.
+  if (/^[45]\d{4}$/.test(text)) return { value: addDays('1899-12-30', Number(text)) };
   const written = text.replace(TIME_OF_DAY, '');
   const value = parseDay(written);
   if (value) return { value };

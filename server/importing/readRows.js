@@ -21,14 +21,21 @@ async function sheetsIn(bytes, layout) {
   return readCsv(bytes, { headingsIn: (cells) => headingsIn(layout, cells), maxLines: MAX_LINES });
 }
 
+/** An amount that its own commas cut in pieces pushes values into the next columns, or past the last. */
+function isCutUp({ columns, delimiter, width }, cells) {
+  const at = columns.findIndex((column) => column?.type === 'money');
+  const looksCut = /^\D*\d{1,3},\d{2,3}(?:\.\d+)?$/.test(`${cells[at]}${delimiter}${cells[at + 1]}`);
+  return Boolean(delimiter) && (looksCut || cells.slice(width).some(textOf));
+}
+
 /** The row's `values` as its schema gives them, or its `problems`. */
-function readRow({ schema }, { columns, delimiter, width }, { cells, place }, outlets) {
-  if (delimiter && cells.slice(width).some(textOf)) {
+function readRow({ schema }, table, { cells, place }, outlets) {
+  if (isCutUp(table, cells)) {
     const cause =
       'It has more values than there are headings. Put quotes around an amount such as "1,25,000"';
     return { problems: [[place, cause]] };
   }
-  const read = columns.flatMap((column, at) =>
+  const read = table.columns.flatMap((column, at) =>
     column ? [{ ...column, text: textOf(cells[at]), ...readCell(cells[at], column, outlets) }] : [],
   );
   const { data, error } = schema.safeParse(Object.fromEntries(read.map(({ key, value }) => [key, value])));

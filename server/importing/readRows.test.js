@@ -34,6 +34,7 @@ const SAVED_AS = {
     `\ufeff${HEADINGS.join('\t')}\r\nsales\t"₹1,25,000"\t1/2/26\tAria\tn1\r\n`,
     'utf16le',
   ),
+  'a date that lost its format': under('sales,125000,46054,Aria,N1'),
   'old Mac line ends': under('sales,125000,2026-02-01,Aria,N1').replace('\n', '\r'),
   'titles, empty rows and notes': `Schemes, February\n,,\n\n${under('', 'sales,125000,1-Feb-26,Aria,N1', ',,,,', 'Total,125000', 'Subject to change')}`,
   'other headings in another order':
@@ -51,6 +52,8 @@ for (const [form, file] of Object.entries(SAVED_AS)) {
 
 const REFUSED = [
   [under('sales,20.000,01-02-2026'), /Row 2, Max amount: "20\.000"\. The point could mean/],
+  [under('sales,1.25E+05,01-02-2026'), /Digits may be lost/],
+  ['Kind,From,Cap,Remarks\nsales,01-02-2026,20,000', /Row 2: .*Put quotes around an amount/],
   [under('sales,5%,01-02-2026'), /Row 2, Max amount: "5%"\. This looks like a percentage/],
   [under('sales,,01-02-2026'), /Row 2, Max amount: Fill this in/],
   [under('sales,1,02/25/2026'), /Row 2, Valid from: "02\/25\/2026"\. This looks month first.*25\/02\/2026/],

@@ -1,4 +1,4 @@
-import { FIGURES, GROUPINGS } from '#core/discountReport.js';
+import { GROUPINGS } from '#core/discountReport.js';
 import { formatRupees } from '#core/money.js';
 import { countOf } from '#core/text.js';
 import { useState } from 'react';
@@ -13,6 +13,7 @@ const CHOICES = GROUPINGS.map(({ list, title }) => ({ value: list, label: title 
 
 function Group({ group, onOpen }) {
   const wide = useWide();
+  const format = wide ? formatRupees : shortRupees;
   return (
     <View style={[styles.group, wide && styles.inOneLine]}>
       <Row spread={!wide} style={wide ? styles.nameBeside : styles.nameAbove}>
@@ -26,7 +27,7 @@ function Group({ group, onOpen }) {
           <Pressable
             key={figure}
             role="button"
-            aria-label={`${group.name}, ${FIGURES[figure]}: ${formatRupees(group[figure])}`}
+            aria-label={`${group.name}, ${short} ${format(group[figure])}`}
             onPress={() => onOpen(figure)}
             style={({ pressed }) => [styles.figure, pressed && styles.pressed]}
           >
@@ -34,7 +35,7 @@ function Group({ group, onOpen }) {
               {short}
             </Text>
             <Text variant={group[figure] ? 'label' : 'small'} tone={group[figure] ? tone : 'muted'}>
-              {(wide ? formatRupees : shortRupees)(group[figure])}
+              {format(group[figure])}
             </Text>
           </Pressable>
         ))}
@@ -54,7 +55,9 @@ export function Breakdown({ report, onOpen }) {
 
   return (
     <Section title="Where it went" hint="Most at stake first. Any figure opens its bookings.">
-      <Pills scroll label="Split by" options={CHOICES} value={list} onChange={setList} />
+      <View style={styles.toCardEdge}>
+        <Pills scroll label="Split by" options={CHOICES} value={list} onChange={setList} />
+      </View>
       <View>
         {shown.map((group) => (
           <Group
@@ -71,6 +74,7 @@ export function Breakdown({ report, onOpen }) {
 
 const styles = StyleSheet.create({
   group: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: palette.border },
+  toCardEdge: { marginRight: -space.md },
   inOneLine: { flexDirection: 'row' },
   nameAbove: { paddingTop: space.xs },
   nameBeside: {

@@ -1,4 +1,4 @@
-import { LinkRow, Section, StatusPill } from '../../components';
+import { LinkRow, Section, Stack, StatusPill } from '../../components';
 import { shareOf } from './figures';
 import { useFirstFew } from './useFirstFew';
 
@@ -18,8 +18,12 @@ export function BufferHabits({ approvers, onOpen }) {
         <LinkRow
           key={key}
           title={name}
-          subtitle={`${fullBufferCount} of ${bookingCount} cars approved`}
-          right={<StatusPill tone="warning" label={shareOf(fullBufferCount, bookingCount)} />}
+          subtitle={`${fullBufferCount} of ${bookingCount} cars that they approved`}
+          right={
+            <Stack>
+              <StatusPill tone="warning" label={shareOf(fullBufferCount, bookingCount)} />
+            </Stack>
+          }
           onPress={() =>
             onOpen({ approver: name, kind: 'buffer', fullBuffer: 'true', figure: 'givenAmount' })
           }

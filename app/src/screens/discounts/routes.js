@@ -11,7 +11,7 @@ export const routes = [
   },
   {
     name: 'ReportBookings',
-    title: 'Behind the figure',
+    title: 'Discounted bookings',
     path: 'discounts/bookings',
     component: ReportBookingsScreen,
   },
