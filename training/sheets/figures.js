@@ -25,7 +25,8 @@ export function someDay(chance) {
 /** Shares a total among rows, as among car models. */
 export function shareOut(chance, total, rows) {
   const shares = Array(rows).fill(0);
-  for (let unit = 0; unit < total; unit++) shares[chance.whole(0, rows - 1)]++;
+  const step = total > 1000 ? 500 * Math.ceil(total / 10000) : 1;
+  for (let left = total; left > 0; left -= step) shares[chance.whole(0, rows - 1)] += Math.min(step, left);
   return shares;
 }
 

@@ -21,6 +21,7 @@ export class Form {
     this.colour = chance.pick(['#151515', '#151515', '#333333', '#1b2a66', '#6b1a1a']);
     this.ruleWidth = chance.between(1, 2.4);
     this.capitals = chance.odds(0.2);
+    this.headingFill = chance.pick(['#dddddd', '#dddddd', '#ffffff', '#c9d8ee', this.colour]);
     this.align = chance.pick(['left', 'center', 'center', 'right']);
     this.context.fillStyle = '#ffffff';
     this.context.fillRect(0, 0, this.width, this.height);
@@ -42,17 +43,17 @@ export class Form {
   }
 
   /** Prints in a box, wrapping and then shrinking to fit. Answers where the longest line ends. */
-  print(text, place, { align = 'left', size = this.size, bold } = {}) {
+  print(text, place, { align = 'left', size = this.size, bold, colour = this.colour } = {}) {
     const room = place.width - 20;
     const lines = this.#wrap(text, room, { size, bold });
     const widths = lines.map((line) => this.measure(line, { size, bold }));
     if (size > 12 && (lines.length * size * 1.15 > place.height || Math.max(...widths) > room)) {
-      return this.print(text, place, { align, size: size - 1, bold });
+      return this.print(text, place, { align, size: size - 1, bold, colour });
     }
     const lefts = widths.map(
       (width) => place.x + 10 + (room - width) * { left: 0, center: 0.5, right: 1 }[align],
     );
-    this.context.fillStyle = this.colour;
+    this.context.fillStyle = colour;
     lines.forEach((line, row) => {
       const offset = (row - (lines.length - 1) / 2) * size * 1.15;
       this.context.fillText(line, lefts[row], place.y + place.height / 2 + size * 0.35 + offset);
@@ -69,6 +70,10 @@ export class Form {
     this.context.setLineDash([]);
   }
 
+  upright(x, y0, y1) {
+    this.outline(box(x, y0, 0.01, y1 - y0));
+  }
+
   rule(x0, x1, y, dash = []) {
     this.#stroke(dash, (context) => {
       context.moveTo(x0, y);
@@ -80,7 +85,7 @@ export class Form {
     this.#stroke([], (context) => context.roundRect(x, y, width, height, radius));
   }
 
-  shade({ x, y, width, height }, colour = '#dddddd') {
+  shade({ x, y, width, height }, colour) {
     this.context.fillStyle = colour;
     this.context.fillRect(x, y, width, height);
   }
@@ -96,11 +101,23 @@ export class Form {
     return { label: this.capitals ? label.toUpperCase() : label, value, money, field, written };
   }
 
-  fieldEntry(field) {
-    return this.entry(this.chance.pick(this.words[field]), this.day[field], {
-      money: field === 'cashTally',
-      field,
-    });
+  fieldEntry(field, label = this.chance.pick(this.words[field])) {
+    return this.entry(label, this.day[field], { money: field === 'cashTally', field });
+  }
+
+  /** A field as a bare label among others, with the `title` that gives them their meaning. */
+  section(field) {
+    const { chance } = this;
+    const { titles, own, others } = this.words.sections[field];
+    const money = field === 'cashTally';
+    const rest = chance
+      .shuffle(others)
+      .slice(0, chance.whole(1, 2))
+      .map((label) => this.entry(label, (money ? someAmount : someCount)(chance), { money }));
+    return {
+      title: chance.pick(titles),
+      entries: chance.shuffle([this.fieldEntry(field, chance.pick(own)), ...rest]),
+    };
   }
 
   /** A field among its near misses or other payment modes, in any order. */

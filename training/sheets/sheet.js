@@ -6,11 +6,11 @@ import { box, Form } from './form.js';
 import { otherPaper, standard } from './layouts/common.js';
 import { blot, stamp, strikeOut } from './marks.js';
 import { SETS } from './sets.js';
-import { createWriter } from './writer.js';
+import { createPaster, createWriter } from './writer.js';
 
 const TRAPS = ['blank', 'blot', 'struck', 'cut-off', 'blank', 'blurred', 'not-dsr'];
 const TRAP_EVERY = 8.5;
-const INKS = ['hand', 'script', 'hand', 'script', 'printed'];
+const INKS = ['hand', 'script', 'pasted', 'script', 'printed', 'hand', 'pasted', 'hand'];
 const NOTHING = Object.fromEntries(['reportDate', ...FIELDS].map((field) => [field, null]));
 
 function trapFor(index) {
@@ -26,6 +26,16 @@ function writeCorrected(form, writer, { place, value, money, written }) {
   return writer.write(written, half(1), 'left');
 }
 
+/** One digit to a box, ending in the last. */
+function writeInCells(writer, { place, written, cells }) {
+  const width = place.width / cells;
+  const left = place.x + place.width - written.length * width;
+  [...written].forEach((digit, i) =>
+    writer.write(digit, box(left + i * width - 4, place.y, width + 8, place.height), 'center'),
+  );
+  return box(left, place.y + 12, written.length * width, place.height - 24);
+}
+
 /** Writes every slot, spoiling one field for a trap. Answers what was written for each field. */
 function fillIn(form, writer, { trap, spoiled, corrected }) {
   const fields = {};
@@ -39,7 +49,8 @@ function fillIn(form, writer, { trap, spoiled, corrected }) {
       const correcting = field === corrected && place.width > (slot.money ? 400 : 170);
       let taken = place;
       if (correcting) taken = writeCorrected(form, writer, slot);
-      else if (spoiling !== 'blank') taken = writer.write(written, place, slot.align);
+      else if (spoiling !== 'blank')
+        taken = slot.cells ? writeInCells(writer, slot) : writer.write(written, place, slot.align);
       if (spoiling === 'blot') blot(form, taken, writer.pen);
       if (spoiling === 'struck') strikeOut(form, taken, writer.pen);
       if (field) fields[field] = { label, written, taken, corrected: correcting };
@@ -69,7 +80,7 @@ export async function makeSheet(setName, index) {
   const form = new Form({ chance, set, day, landscape: layout.landscape });
   layout.draw(form);
 
-  const writer = createWriter(form, ink, set);
+  const writer = ink === 'pasted' ? createPaster(form, set) : createWriter(form, ink, set);
   const spoiled = ['blank', 'blot', 'struck'].includes(trap) ? chance.pick(FIELDS) : null;
   const corrected = !trap && ink !== 'printed' && chance.odds(0.14) ? chance.pick(FIELDS) : null;
   const fields = fillIn(form, writer, { trap, spoiled, corrected });

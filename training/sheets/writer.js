@@ -7,7 +7,7 @@ const PENS = ['#1b2f9c', '#14206a', '#1d1d24', '#2a49b8', '#1f5a3a'];
 const SHIFT = { left: 0, center: 0.5, right: 1 };
 
 /** Fills in a form as `printed`, in a handwriting font (`script`), or with people's digits (`hand`). */
-export function createWriter(form, ink, set) {
+export function createWriter(form, ink, set, { large = false } = {}) {
   const { chance, context } = form;
   const printed = ink === 'printed';
   const hand = printed ? null : chance.pick(set.hands);
@@ -19,7 +19,7 @@ export function createWriter(form, ink, set) {
   const spacing = wobble * chance.between(-0.04, 0.12);
   const nib = wobble * chance.between(0, 0.03);
   const thinning = chance.between(0.3, 1);
-  const usualHeight = printed ? form.size * 0.75 : chance.between(25, 38);
+  const usualHeight = printed ? form.size * 0.75 : chance.between(25, large ? 56 : 40);
 
   // Sizes are in digit heights, since fonts of one size differ widely.
   context.font = `100px ${font}`;
@@ -54,7 +54,11 @@ export function createWriter(form, ink, set) {
     const length = glyphs.reduce((total, { advance }) => total + advance, 0);
     const wanted =
       usualHeight * (place.height > 120 && !printed ? 1.4 : 1) * (1 + wobble * chance.around(0.1));
-    const height = Math.min(wanted, place.height * 0.62, ((place.width - 24) / length) * 1.25);
+    const height = Math.min(
+      wanted,
+      place.height * (large ? 0.92 : 0.68),
+      ((place.width - 24) / length) * 1.25,
+    );
     const width = Math.min(length * height, place.width - 24);
     const slack = place.width - 24 - width;
     const shift = Math.abs(SHIFT[align] - wobble * chance.between(0, Math.min(0.25, 40 / (slack + 1))));
@@ -82,4 +86,22 @@ export function createWriter(form, ink, set) {
   }
 
   return { hand, pen, write };
+}
+
+/** Each value by another hand and pen, on a slip of other paper that may show bits of its old box. */
+export function createPaster(form, set) {
+  const { chance, context } = form;
+  function write(text, place, align) {
+    const writer = createWriter(form, chance.pick(['hand', 'hand', 'script']), set, { large: true });
+    const taken = writer.write(text, place, align);
+    const slip = box(taken.x - 10, taken.y - 5, taken.width + 20, taken.height + 10);
+    context.save();
+    context.globalCompositeOperation = 'multiply';
+    form.shade(slip, chance.pick(['#ffffff', '#f4f4f4', '#eef3f8', '#f6f0e2', '#e6e6e6']));
+    if (chance.odds(0.25))
+      form.shade(box(slip.x, slip.y + slip.height, slip.width * chance.between(0.3, 1), 1.5), '#777777');
+    context.restore();
+    return taken;
+  }
+  return { pen: chance.pick(PENS), write };
 }

@@ -16,4 +16,4 @@ export function toAnswer(readings, { warnings, rotation }) {
   };
 }
 
-export const unreadSheet = (warnings = []) => toAnswer({}, { warnings, rotation: 0 });
+export const unreadSheet = (warnings = [], rotation = 0) => toAnswer({}, { warnings, rotation });

@@ -1,32 +1,43 @@
+function flood(waiting, width, start) {
+  const pixels = [start];
+  waiting[start] = 0;
+  for (let next = 0; next < pixels.length; next++) {
+    for (let i = pixels[next] - width, last = i + 2 * width; i <= last; i += width) {
+      if (waiting[i - 1]) pixels.push(i - 1);
+      if (waiting[i]) pixels.push(i);
+      if (waiting[i + 1]) pixels.push(i + 1);
+      waiting[i - 1] = waiting[i] = waiting[i + 1] = 0;
+    }
+  }
+  return pixels;
+}
+
+export function boxOfPixels(pixels, width) {
+  let [left, right, first, last] = [width, 0, pixels[0], 0];
+  for (let i = 0; i < pixels.length; i++) {
+    const x = pixels[i] % width;
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (pixels[i] < first) first = pixels[i];
+    if (pixels[i] > last) last = pixels[i];
+  }
+  return [left, (first / width) | 0, right + 1, ((last / width) | 0) + 1];
+}
+
 /**
  * The 8-connected regions of pixels at or above `threshold`. Each is `{ pixels, box }`,
  * with `pixels` as offsets into the plane and `box` as `[x0, y0, x1, y1]`, ends exclusive.
  */
-export function findComponents({ data, width, height }, threshold, minPixels = 1) {
-  const seen = new Uint8Array(data.length);
+export function findComponents({ data, width }, threshold, minPixels = 1) {
+  const waiting = new Uint8Array(data.length);
+  // The outermost pixels are left out, so that every pixel met has all eight neighbours.
+  for (let row = width; row < data.length - width; row += width) {
+    for (let i = row + 1; i < row + width - 1; i++) waiting[i] = (threshold - 1 - data[i]) >>> 31;
+  }
   const components = [];
-  for (let start = 0; start < data.length; start++) {
-    if (data[start] < threshold || seen[start]) continue;
-    const pixels = [start];
-    const box = [width, height, 0, 0];
-    seen[start] = 1;
-    for (let next = 0; next < pixels.length; next++) {
-      const y = (pixels[next] / width) | 0;
-      const x = pixels[next] - y * width;
-      if (x < box[0]) box[0] = x;
-      if (y < box[1]) box[1] = y;
-      if (x >= box[2]) box[2] = x + 1;
-      if (y >= box[3]) box[3] = y + 1;
-      for (let ny = Math.max(0, y - 1); ny <= y + 1 && ny < height; ny++) {
-        for (let nx = Math.max(0, x - 1); nx <= x + 1 && nx < width; nx++) {
-          const i = ny * width + nx;
-          if (data[i] < threshold || seen[i]) continue;
-          seen[i] = 1;
-          pixels.push(i);
-        }
-      }
-    }
-    if (pixels.length >= minPixels) components.push({ pixels, box });
+  for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
+    const pixels = flood(waiting, width, start);
+    if (pixels.length >= minPixels) components.push({ pixels, box: boxOfPixels(pixels, width) });
   }
   return components;
 }

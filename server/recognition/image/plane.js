@@ -23,7 +23,10 @@ export function resample(plane, { origin, across, down }, width, height) {
   const out = createPlane(width, height);
   const tapsX = Math.max(1, Math.round(Math.hypot(...across) / width + 0.2));
   const tapsY = Math.max(1, Math.round(Math.hypot(...down) / height + 0.2));
-  const [stepX, stepY] = across.map((length) => length / (width * tapsX));
+  const stepX = across[0] / (width * tapsX);
+  const stepY = across[1] / (width * tapsX);
+  // Planes come with all sorts of extra properties; one shape keeps `sample` fast.
+  const source = { data: plane.data, width: plane.width, height: plane.height };
   const sums = new Float32Array(width);
   for (let y = 0; y < height; y++) {
     sums.fill(0);
@@ -32,7 +35,7 @@ export function resample(plane, { origin, across, down }, width, height) {
       let px = origin[0] + down[0] * v + stepX / 2 - 0.5;
       let py = origin[1] + down[1] * v + stepY / 2 - 0.5;
       for (let x = 0; x < width; x++) {
-        for (let k = 0; k < tapsX; k++, px += stepX, py += stepY) sums[x] += sample(plane, px, py);
+        for (let k = 0; k < tapsX; k++, px += stepX, py += stepY) sums[x] += sample(source, px, py);
       }
     }
     for (let x = 0; x < width; x++) out.data[y * width + x] = sums[x] / (tapsX * tapsY) + 0.5;
@@ -47,9 +50,10 @@ export const resize = (plane, width, height) =>
 
 export function halve({ data, width, height }) {
   const out = createPlane(width >> 1, height >> 1);
-  for (let y = 0; y < out.height; y++) {
-    for (let x = 0, i = 2 * y * width; x < out.width; x++, i += 2) {
-      out.data[y * out.width + x] = (data[i] + data[i + 1] + data[i + width] + data[i + width + 1]) >> 2;
+  const halved = out.data;
+  for (let y = 0, to = 0; y < out.height; y++) {
+    for (let i = 2 * y * width, end = to + out.width; to < end; to++, i += 2) {
+      halved[to] = (data[i] + data[i + 1] + data[i + width] + data[i + width + 1]) >> 2;
     }
   }
   return out;
@@ -57,12 +61,22 @@ export function halve({ data, width, height }) {
 
 export function transpose({ data, width, height }) {
   const out = createPlane(height, width);
-  for (let band = 0; band < height; band += 32) {
-    const end = Math.min(height, band + 32);
+  const turned = out.data;
+  for (let band = 0; band < height; band += 64) {
+    const rows = Math.min(64, height - band);
     for (let x = 0; x < width; x++) {
-      for (let y = band; y < end; y++) out.data[x * height + y] = data[y * width + x];
+      let from = band * width + x;
+      for (let to = x * height + band, end = to + rows; to < end; to++, from += width)
+        turned[to] = data[from];
     }
   }
+  return out;
+}
+
+/** Marks with 1 each pixel that is darker than `share` of the same pixel in `reference`. */
+export function darkerThan({ data, width, height }, share, reference) {
+  const out = createPlane(width, height);
+  for (let i = 0; i < data.length; i++) out.data[i] = data[i] < share * reference.data[i] ? 1 : 0;
   return out;
 }
 
@@ -78,7 +92,8 @@ export function percentile({ data }, share) {
 export function stretchContrast(plane) {
   const light = percentile(plane, 0.98);
   const dark = Math.min(percentile(plane, 0.01), light * 0.7);
-  const tones = Uint8ClampedArray.from({ length: 256 }, (_, tone) => (255 * (tone - dark)) / (light - dark));
+  const tones = new Uint8ClampedArray(256);
+  for (let tone = 0; tone < 256; tone++) tones[tone] = (255 * (tone - dark)) / (light - dark);
   const out = createPlane(plane.width, plane.height);
   for (let i = 0; i < out.data.length; i++) out.data[i] = tones[plane.data[i]];
   return out;

@@ -1,6 +1,7 @@
 import { grow, heightOf, holdsCentreOf, midX, midY, overlapX, overlapY } from '../image/boxes.js';
 import { maxBy } from '../statistics.js';
-import { entriesIn } from './entries.js';
+import { gutterIn } from './columns.js';
+import { slotAt } from './entries.js';
 import { cellAround, floorsAlong, rulesAround } from './grid.js';
 import { headingFit, isQualifier } from './meaning.js';
 import { rowAt } from './rows.js';
@@ -21,16 +22,9 @@ function columnOf(sheet, label) {
       return { from: left.at, to: right.at, end: Math.max(left.rule.to, right.rule.to) };
     }
   }
-  const leftAligned = sheet.loose.some(
-    (mark) =>
-      Math.abs(mark.box[0] - box[0]) < unit && mark.box[1] > box[3] && mark.box[1] < box[3] + 3 * unit,
-  );
-  const from = Math.max((before + box[0]) / 2, box[0] - 5 * unit);
-  const to = Math.min(
-    leftAligned ? Math.max(after - 2 * unit, (after + box[2]) / 2) : (after + box[2]) / 2,
-    box[2] + 8 * unit,
-  );
-  return { from, to, end: null };
+  const lane = (x0, x1) => gutterIn(sheet, [x0, box[3], x1, box[3] + 12 * unit]);
+  const from = lane(Math.max(before, box[0] - 16 * unit), box[0]);
+  return { from, to: lane(box[2], Math.min(after, box[2] + 16 * unit)), end: null };
 }
 
 /** The labels that head the rows beside a column, for as long as they follow on from one another. */
@@ -47,26 +41,21 @@ function rowLabelsBeside(sheet, column, top, bottom) {
   return rows;
 }
 
-function slotAt(sheet, box, asked) {
-  return { box, entries: entriesIn(sheet, box), asked, doubt: null, addends: [] };
-}
-
-/** The column's cells from `top` down to `bottom`. */
-export function cellsDown(sheet, { from, to }, top, bottom) {
+/** The column's cells from `top` down to `bottom`. */ function cellsDown(sheet, { from, to }, top, bottom) {
   const floors = floorsAlong(sheet, (from + to) / 2)
     .map(({ at }) => at)
     .filter((y) => y > top && y < bottom - 4);
   const edges = [top, ...floors, bottom];
   return edges
     .slice(1)
-    .map((y, i) => slotAt(sheet, [from, edges[i], to, y], true))
+    .map((y, i) => slotAt(sheet, [from, edges[i], to, y]))
     .filter(({ box }) => heightOf(box) > 1.2 * sheet.unit);
 }
 
 function placeInRows(sheet, column, rows, field, top) {
   const slotOf = (row) => {
     const band = rowAt(sheet, row, (column.from + column.to) / 2);
-    return slotAt(sheet, [column.from, band.top, column.to, band.bottom], true);
+    return slotAt(sheet, [column.from, band.top, column.to, band.bottom]);
   };
   const best = maxBy(rows, ({ sense }) =>
     isQualifier(sense) || sense.has('total') ? headingFit(sense, field) : 0,

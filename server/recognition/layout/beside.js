@@ -1,5 +1,6 @@
-import { holdsCentreOf, midX, midY, overlapX, widthOf } from '../image/boxes.js';
+import { grow, holdsCentreOf, midX, midY, overlapX, widthOf } from '../image/boxes.js';
 import { maxBy } from '../statistics.js';
+import { gutterIn, lineOf } from './columns.js';
 import { entriesIn } from './entries.js';
 import { cellAround, floorsAlong, wallsAlong } from './grid.js';
 import { headingFit, isQualifier } from './meaning.js';
@@ -49,17 +50,22 @@ function stretchesOf(sheet, label, end) {
   return stretches.slice(0, gap < 0 ? undefined : gap).filter(({ from, to }) => to - from > sheet.unit);
 }
 
+/** "Nos." heads a column only in a row of headings; beside a figure it is that figure's unit. */
+function headsColumn(sheet, label) {
+  const { box, sense } = label;
+  if (!isQualifier(sense) && !sense.has('aside')) return false;
+  return (
+    !isUnitWord(label) ||
+    entriesIn(sheet, grow(box, 16 * sheet.unit, 0.3 * sheet.unit)).length === 0 ||
+    lineOf(sheet, label).length > 2
+  );
+}
+
 /** The nearest row of column headings above a stretch. */
 function headingsOver(sheet, label, { from, to }) {
-  const over = sheet.labels.filter(
-    ({ box, sense }) =>
-      box[3] < label.box[1] &&
-      box[0] > from - sheet.unit &&
-      midX(box) < to &&
-      (isQualifier(sense) || (headingFit(sense) < 0 && sense.has('heading'))),
-  );
-  const nearest = over.at(-1);
-  return over.filter(({ box }) => nearest && box[3] > nearest.box[1]).sort((a, b) => a.box[0] - b.box[0]);
+  const isOver = ({ box }) => box[3] < label.box[1] && box[0] > from - sheet.unit && midX(box) < to;
+  const nearest = sheet.labels.findLast((other) => isOver(other) && headsColumn(sheet, other));
+  return nearest ? lineOf(sheet, nearest).filter(isOver) : [];
 }
 
 /** A heading that spans several columns, such as "Today" over "Nos." and "Amount". */
@@ -73,17 +79,10 @@ function groupHeading(sheet, heading) {
 
 function slotsIn(sheet, label, stretch) {
   const headings = headingsOver(sheet, label, stretch);
-  const cuts = headings.slice(1).map(({ box }, i) => (headings[i].box[2] + box[0]) / 2);
-  const { top, bottom } = rowAt(sheet, label, (stretch.from + stretch.to) / 2);
-  // Without rules between columns, a long figure can cross the halfway mark, so cut in the gap beside it.
-  const whole = cuts.length > 0 ? entriesIn(sheet, [stretch.from, top, stretch.to, bottom]) : [];
-  const moved = cuts.map((cut, i) => {
-    const crossing = whole.find(({ box }) => box[0] < cut && box[2] > cut);
-    if (!crossing || widthOf(crossing.box) > 1.2 * (midX(headings[i + 1].box) - midX(headings[i].box)))
-      return cut;
-    return midX(crossing.box) < cut ? crossing.box[2] : crossing.box[0];
-  });
-  const edges = [stretch.from, ...moved, stretch.to];
+  const cuts = headings
+    .slice(1)
+    .map(({ box }, i) => gutterIn(sheet, [headings[i].box[2], box[3], box[0], label.box[3] + sheet.unit]));
+  const edges = [stretch.from, ...cuts, stretch.to];
   return edges.slice(1).map((to, i) => {
     const from = edges[i];
     const row = rowAt(
@@ -107,7 +106,7 @@ function slotsIn(sheet, label, stretch) {
 }
 
 /** Every slot along a label's row, up to the next label. */
-export function slotsBeside(sheet, label) {
+function slotsBeside(sheet, label) {
   const following = labelsRightOf(sheet, label);
   const next = following.find((other) => !isUnitWord(other));
   const end = next ? next.box[0] : paperEnd(sheet, midY(label.box));
@@ -160,7 +159,7 @@ export function placeBeside(sheet, label, field) {
   const isTotal = best.headings.some(({ sense }) => sense.has('total'));
   return {
     ...best,
-    doubt: fit(best) < 0 ? 'other heading' : rivals.length > 0 ? 'several columns' : null,
+    doubt: fit(best) < 0 || rivals.length > 0 ? 'several columns' : null,
     addends: isTotal ? slots.filter((slot) => slot.box[0] < best.box[0] && fit(slot) >= 0) : [],
   };
 }

@@ -1,4 +1,14 @@
-import { grow, heightOf, holdsCentreOf, midX, midY, overlapX, union, widthOf } from '../image/boxes.js';
+import {
+  grow,
+  heightOf,
+  holdsCentreOf,
+  midX,
+  midY,
+  overlapX,
+  overlapY,
+  union,
+  widthOf,
+} from '../image/boxes.js';
 import { maxBy, sum } from '../statistics.js';
 
 const boxOf = (marks) => union(marks.map(({ box }) => box));
@@ -69,6 +79,24 @@ function dashIn(marks, { loose, unit }, slot) {
         ),
       ]
     : [];
+}
+
+export const isFilled = (place) => place?.entries.length > 0;
+
+export const slotAt = (sheet, box) => ({ box, entries: entriesIn(sheet, box), doubt: null, addends: [] });
+
+/** A slot for each line of writing in a stretch of a column, top to bottom. */
+export function linesIn(sheet, [x0, y0, x1, y1]) {
+  const boxes = sheet.loose
+    .filter((mark) => isFigure(mark, sheet.unit) && holdsCentreOf([x0, y0, x1, y1], mark.box))
+    .map(({ box }) => box)
+    .sort((a, b) => heightOf(b) - heightOf(a));
+  const lines = [];
+  for (const box of boxes)
+    if (!lines.some((line) => overlapY(line, box) > 0.25 * heightOf(box))) lines.push(box);
+  lines.sort((a, b) => a[1] - b[1]);
+  const edges = [y0, ...lines.slice(1).map((line, i) => (lines[i][3] + line[1]) / 2), y1];
+  return lines.map((_, i) => slotAt(sheet, [x0, edges[i], x1, edges[i + 1]]));
 }
 
 /** What is written in a slot of the sheet: its separate entries from left to right, each `{ marks, box }`. */

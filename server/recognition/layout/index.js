@@ -1,10 +1,10 @@
 import { grow, holdsCentreOf, midY, overlapX } from '../image/boxes.js';
-import { cellsDown, placeBeneath, placeWithin } from './beneath.js';
+import { placeBeneath, placeWithin } from './beneath.js';
 import { placeBeside } from './beside.js';
+import { isFilled } from './entries.js';
 import { findLabels } from './labels.js';
-import { CLEAR, fieldOf, isBareTotal, namesOtherFigure, namesSubject } from './meaning.js';
-
-const isFilled = (place) => place?.entries.length > 0;
+import { CLEAR, fieldOf, isBareTotal, namesSubject } from './meaning.js';
+import { inOtherSection, placeInSection } from './sections.js';
 
 /** The page with its `labels`, and the `loose` marks that belong to none of them. */
 export function toSheet(page, phrases) {
@@ -18,7 +18,9 @@ export function toSheet(page, phrases) {
 }
 
 /** Where a label's value is written, or would be: `{ box, entries, addends, doubt }`, or null for a mere heading. */
-export function placeOf(sheet, label, field) {
+function placeOf(sheet, label, field) {
+  const inSection = field !== 'reportDate' && placeInSection(sheet, label, field);
+  if (inSection) return inSection;
   const within = placeWithin(sheet, label);
   const beside = placeBeside(sheet, label, field);
   if (within && (!isFilled(beside) || beside.inLabelCell)) return within;
@@ -56,40 +58,17 @@ function totalCandidate(sheet, label, wordings) {
   return [];
 }
 
-/** The figures above a total's slot, back to the heading of its column. */
-function addendsAbove(sheet, { box }) {
-  const heading = sheet.labels.findLast(
-    (label) => label.box[3] < box[1] && overlapX(label.box, box) > sheet.unit,
-  );
-  return heading ? cellsDown(sheet, { from: box[0], to: box[2] }, heading.box[3] + 2, box[1]) : [];
-}
-
-/** Whether the label stands in a section for another period, such as "Month to date". */
-function inOtherPeriod(sheet, { label, place }) {
-  if (place.headings?.some(({ sense }) => sense.has('today'))) return false;
-  const section = labelsAbove(sheet, label, place).find(
-    (above) =>
-      above.box[0] < place.box[0] &&
-      above.sense.has('today', 'otherPeriod') &&
-      !namesSubject(above.sense) &&
-      !isFilled(placeBeside(sheet, above)),
-  );
-  return Boolean(section) && namesOtherFigure(section.sense) && !section.sense.has('today');
-}
-
 function weigh(sheet, candidate) {
-  const { label, place, field, strength } = candidate;
-  const otherPeriod = field !== 'reportDate' && inOtherPeriod(sheet, candidate);
-  const sums = place.addends.length === 0 && (label.sense.has('total') || field === 'cashTally');
+  const { place, field, strength } = candidate;
+  const elsewhere = field !== 'reportDate' && inOtherSection(sheet, candidate);
   return {
     ...candidate,
-    place: sums ? { ...place, addends: addendsAbove(sheet, place) } : place,
-    doubt: place.doubt ?? (otherPeriod ? 'other period' : strength < CLEAR ? 'unclear label' : null),
-    rank: strength - (otherPeriod ? 0.3 : 0) - (place.doubt ? 0.15 : 0) - (isFilled(place) ? 0 : 0.06),
+    doubts: [place.doubt, elsewhere && 'other section', strength < CLEAR && 'unclear label'].filter(Boolean),
+    rank: strength - (elsewhere ? 0.3 : 0) - (place.doubt ? 0.15 : 0) - (isFilled(place) ? 0 : 0.06),
   };
 }
 
-/** Every place that a label offers for a field, best first: `{ field, label, place, rank, doubt }`. */
+/** Every place that a label offers for a field, best first: `{ field, label, place, rank, doubts }`. */
 export function findCandidates(sheet, wordings) {
   return sheet.labels
     .flatMap((label) => {

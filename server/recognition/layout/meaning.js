@@ -29,12 +29,17 @@ export const namesOtherFigure = ({ has }) => has(...OTHER_FIGURE);
 export const isBareTotal = (sense) =>
   sense.has('total') && !namesSubject(sense) && !namesOtherFigure(sense) && sense.unknown <= 3;
 
+/** A label that says nothing of what is counted, and so takes that from a heading. */
+export const isBare = (sense) =>
+  !sense.has('booking', 'cash', 'delivery', 'ndc', 'otherSubject', 'denomination', 'aside');
+
 /** "Today", "MTD", "Target", "Amount": says which figure, but not of what. */
 export const isQualifier = (sense) =>
   sense.has(
     'today',
     'otherPeriod',
     'actual',
+    'done',
     'count',
     'amount',
     'figure',
@@ -106,10 +111,27 @@ export function fieldOf(sense, wordings = []) {
 /** How well a column or row heading suits the day's figure for `field`. Below zero rules it out. */
 export function headingFit(sense, field) {
   const { has } = sense;
-  if (has('otherPeriod', 'nearMiss', 'opening', 'otherMode')) return -10;
-  if (sense.words.some(({ word }) => /^(remark|comment|sign|initials|sr$|sl$|serial)/.test(word))) return -10;
+  if (has('otherPeriod', 'nearMiss', 'opening', 'otherMode', 'aside')) return -10;
   const [own, other] = field === 'cashTally' ? ['amount', 'count'] : ['count', 'amount'];
   const measure = has(own) ? 1.5 : has(other) ? -1 : has('figure') ? 1 : 0;
-  const source = has('actual', 'dms', 'receipt', 'tally') ? 2 : has('balance') ? 0.5 : 0;
+  const source =
+    has('dms') && field === 'dmsBookings'
+      ? 4.5
+      : has('actual', 'done', 'receipt', 'tally')
+        ? 3
+        : has('balance', 'dms')
+          ? 0.5
+          : 0;
   return (has('today') ? 4 : 0) + (has('total') ? 2.5 : 0) + source + measure;
+}
+
+/** Of some row or column headings, the `label` that best suits the day's figure, and whether another is `tied` with it. */
+export function bestHeading(labels, field) {
+  const fits = labels.map(({ sense }) =>
+    isQualifier(sense) || sense.has('total') ? headingFit(sense, field) : 0,
+  );
+  const best = Math.max(...fits);
+  return best > 0
+    ? { label: labels[fits.lastIndexOf(best)], tied: fits.indexOf(best) !== fits.lastIndexOf(best) }
+    : null;
 }

@@ -47,16 +47,18 @@ export const WORDS_BY_CONCEPT = {
     workshop spares parts leads calls visits follow followups registration registrations rto noc nocs gate pass passes
     loan loans quotation quotations allotment allotments pdi used`,
   heading: `particulars description details item items parameter parameters activity head metric model models variant segment
-    sr sl serial remarks remark comments sign signature signed prepared checked verified approved cashier manager
-    accountant executive consultant leader outlet branch code name mode coins coin initials time`,
+    kpi line period category type prepared checked verified approved cashier manager accountant executive consultant
+    leader outlet branch code name mode time`,
+  aside: 'sr sl sno serial remarks remark comments comment sign signature signed initials uom',
+  coins: 'coins coin',
   title: 'dsr',
 
   // Words that change nothing.
-  report: 'report',
+  report: 'report statement mis',
+  done: `made done taken issued issue given entered logged created recorded posted generated raised completed complete
+    confirmed obtained cleared released effected executed registered updated uploaded new fresh`,
   sales: 'sales sale',
-  filler: `of in on the for as per at by to and from with new fresh made done taken issued issue given entered entries entry
-    logged created recorded posted generated raised completed complete confirmed certificate certificates cert certs
-    certi letter letters slips form forms customer customers showroom counter over out all final end eod during only
-    obtained cleared clearance released effected executed registered updated uploaded payment payments summary box
-    drawer safe position status gross this business via`,
+  filler: `of in on the for as per at by to and from with entries entry certificate certificates cert certs certi letter
+    letters slips form forms customer customers showroom counter over out all final end eod during only clearance
+    payment payments summary box drawer safe position status gross this business via`,
 };

@@ -1,6 +1,6 @@
 import { heightOf, widthOf } from '../image/boxes.js';
 import { findComponents } from '../image/components.js';
-import { createPlane } from '../image/plane.js';
+import { createPlane, darkerThan } from '../image/plane.js';
 import { median } from '../statistics.js';
 import { BLOCK, blockMeans, close } from './ink.js';
 
@@ -40,7 +40,7 @@ function redraw({ data, width }, columns, { fill, paper }) {
 export function invertDarkBands(grey) {
   const blocks = blockMeans(grey);
   const paper = close(blocks, BAND_HEIGHT.max / 2);
-  const dark = { ...blocks, data: blocks.data.map((tone, i) => tone < DARKNESS * paper.data[i]) };
+  const dark = darkerThan(blocks, DARKNESS, paper);
   for (const { pixels, box } of findComponents(slabsOf(dark), 1)) {
     if (
       heightOf(box) < BAND_HEIGHT.min ||

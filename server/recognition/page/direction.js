@@ -26,7 +26,11 @@ export function mainDirection(bars) {
 
 async function chanceOfFlipped(photo, bar) {
   const patch = { ...bar, length: Math.min(bar.length, 5 * bar.thickness) };
-  const { data } = await runPaddle(FLIP_MODEL, stretchContrast(resample(photo, frameOfBar(patch), 192, 48)));
+  const { data } = await runPaddle(
+    FLIP_MODEL,
+    stretchContrast(resample(photo, frameOfBar(patch), 192, 48)),
+    3,
+  );
   return data[1];
 }
 

@@ -3,11 +3,12 @@ import { createPlane } from '../image/plane.js';
 
 const MIN_CONTRAST = 0.045;
 const MAX_TILT = Math.tan(0.4);
-const MIN_LENGTH = 36;
+const MIN_LENGTH = 18;
 
-/** Straight edges (rule lines, the paper's sides) that run roughly along or across `angle`, in a half-size photo, as full-size bars. */
+/** Straight edges (rule lines, the paper's sides) that run roughly along or across `angle`, as bars. */
 export function findEdges({ data, width, height }, angle) {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
   // One mask for each way that an edge can face, so that the two sides of a line stay apart.
   const facing = Array.from({ length: 4 }, () => createPlane(width, height));
   for (let i = width + 1; i < data.length - width - 1; i++) {
@@ -27,12 +28,6 @@ export function findEdges({ data, width, height }, angle) {
   return facing
     .flatMap((mask) => findComponents(mask, 1, 20))
     .map(({ pixels }) => fitBar(pixels, width))
-    .map((bar) => ({
-      ...bar,
-      x: 2 * bar.x,
-      y: 2 * bar.y,
-      length: 2 * bar.length,
-      thickness: 2 * bar.thickness,
-    }))
+
     .filter((bar) => bar.length >= MIN_LENGTH && bar.length > 7 * bar.thickness);
 }

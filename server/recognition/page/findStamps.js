@@ -14,10 +14,8 @@ function centreVotes(writing, unit) {
   votes.data = new Uint16Array(votes.width * votes.height);
   for (let i = width + 1; i < data.length - width - 1; i++) {
     if (data[i] < 12) continue;
-    const [falling, rising] = [
-      data[i + width + 1] - data[i - width - 1],
-      data[i - width + 1] - data[i + width - 1],
-    ];
+    const falling = data[i + width + 1] - data[i - width - 1];
+    const rising = data[i - width + 1] - data[i + width - 1];
     const dx = 2 * (data[i + 1] - data[i - 1]) + falling + rising;
     const dy = 2 * (data[i + width] - data[i - width]) + falling - rising;
     const strength = Math.sqrt(dx * dx + dy * dy);
@@ -25,7 +23,8 @@ function centreVotes(writing, unit) {
     const [x, y] = [(i % width) / CELL, i / width / CELL];
     for (let reach = (RADIUS.min * unit) / 2 / CELL; reach < (RADIUS.max * unit) / 2 / CELL; reach++) {
       for (let sign = -1; sign <= 1; sign += 2) {
-        const [cx, cy] = [x + (sign * reach * dx) / strength, y + (sign * reach * dy) / strength];
+        const cx = x + (sign * reach * dx) / strength;
+        const cy = y + (sign * reach * dy) / strength;
         if (cx >= 0 && cy >= 0 && cx < votes.width && cy < votes.height)
           votes.data[(cy | 0) * votes.width + (cx | 0)]++;
       }
@@ -80,11 +79,13 @@ function traceRing(polar, radius) {
 function outerRing(ink, centre, unit) {
   const polar = unroll(ink, centre, Math.ceil(RADIUS.max * unit * 1.1));
   for (let radius = Math.floor(RADIUS.max * unit); radius > RADIUS.min * unit; radius -= 6) {
-    const near = polar.data.subarray((radius - 8) * SPOKES, (radius + 9) * SPOKES);
-    const touched = SPOKE_COS.filter((_, spoke) =>
-      near.some((tone, i) => i % SPOKES === spoke && tone > RING_INK),
-    );
-    if (touched.length < 0.8 * SPOKES) continue;
+    let touched = 0;
+    for (let spoke = 0; spoke < SPOKES; spoke++) {
+      let r = radius - 8;
+      while (r <= radius + 8 && !(polar.data[r * SPOKES + spoke] > RING_INK)) r++;
+      if (r <= radius + 8) touched++;
+    }
+    if (touched < 0.8 * SPOKES) continue;
     const ring = traceRing(polar, radius);
     if (ring.inked > 0.8 && ring.closed) return ring;
   }

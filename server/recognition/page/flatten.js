@@ -1,6 +1,6 @@
 import { boxAround, heightOf, midX, midY, widthOf } from '../image/boxes.js';
 import { findComponents } from '../image/components.js';
-import { createPlane, sample } from '../image/plane.js';
+import { createPlane } from '../image/plane.js';
 import { inkOf } from './ink.js';
 import { invert, project } from './perspective.js';
 
@@ -18,21 +18,30 @@ export function writtenPoints(half) {
     )
     .map(({ box }) => [2 * midX(box), 2 * midY(box)]);
   if (blobs.length > MAX_BLOBS) return blobs;
-  const near = ([x, y]) =>
-    blobs.filter((other) => Math.abs(other[0] - x) < 70 && Math.abs(other[1] - y) < 70);
-  return blobs.filter((point) => near(point).length >= 3);
+  const hasCompany = ([x, y]) => {
+    let near = 0;
+    return blobs.some((other) => Math.abs(other[1] - y) < 70 && Math.abs(other[0] - x) < 70 && ++near >= 3);
+  };
+  return blobs.filter(hasCompany);
 }
 
-function warp(photo, [a, b, c, d, e, f, g, h, i], width, height) {
+/** Bilinear, in whole numbers: positions are in 256ths of a pixel. */
+function warp({ data, width: stride, height: rows }, matrix, width, height) {
+  const m = Float64Array.from(matrix);
   const flat = createPlane(width, height);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const shrink = 1 / (g * x + h * y + i);
-      const px = (a * x + b * y + c) * shrink;
-      const py = (d * x + e * y + f) * shrink;
-      if (px >= 0 && py >= 0 && px < photo.width && py < photo.height) {
-        flat.data[y * width + x] = sample(photo, px, py);
-      }
+  const tones = flat.data;
+  for (let y = 0, to = 0; y < height; y++) {
+    let across = m[1] * y + m[2];
+    let down = m[4] * y + m[5];
+    let depth = m[7] * y + m[8];
+    for (let x = 0; x < width; x++, to++, across += m[0], down += m[3], depth += m[6]) {
+      const px = ((256 * across) / depth) | 0;
+      const py = ((256 * down) / depth) | 0;
+      if (px < 0 || py < 0 || px >> 8 >= stride - 1 || py >> 8 >= rows - 1) continue;
+      const i = (py >> 8) * stride + (px >> 8);
+      const upper = (data[i] << 8) + (data[i + 1] - data[i]) * (px & 255);
+      const lower = (data[i + stride] << 8) + (data[i + stride + 1] - data[i + stride]) * (px & 255);
+      tones[to] = ((upper << 8) + (lower - upper) * (py & 255)) >> 16;
     }
   }
   return flat;

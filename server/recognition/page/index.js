@@ -21,6 +21,14 @@ const MIN_LETTERS = 20;
 const LONG_RULE = 250;
 const MAX_SLOPE = 0.009;
 
+const doubled = ({ x, y, angle, length, thickness }) => ({
+  x: 2 * x,
+  y: 2 * y,
+  angle,
+  length: 2 * length,
+  thickness: 2 * thickness,
+});
+
 /** About the height of a printed capital, which is the measure for every distance on the sheet. */
 function printHeight(ink) {
   const heights = findComponents(ink, LETTER_INK, 20)
@@ -59,12 +67,13 @@ function slopingRules({ level, toPhoto }) {
  * Returns null when the photo holds no legible text.
  */
 export async function findPage(photo) {
-  const direction = mainDirection(await detectText(photo, GLANCE_SIDE / Math.max(photo.width, photo.height)));
+  const half = halve(photo);
+  const bars = await detectText(half, GLANCE_SIDE / Math.max(half.width, half.height));
+  const direction = mainDirection(bars.map(doubled));
   if (!direction) return null;
   const { lines } = direction;
   const angle = direction.angle + ((await isUpsideDown(photo, direction)) ? Math.PI : 0);
-  const half = halve(photo);
-  const edges = findEdges(half, angle);
+  const edges = findEdges(half, angle).map(doubled);
   const written = [...writtenPoints(half), ...lines.map(({ x, y }) => [x, y])];
 
   const first = flatView(photo, { lines, angle, edges }, written);

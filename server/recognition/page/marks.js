@@ -1,5 +1,5 @@
-import { boxAround, heightOf, midX } from '../image/boxes.js';
-import { findComponents } from '../image/components.js';
+import { heightOf, midX } from '../image/boxes.js';
+import { boxOfPixels, findComponents } from '../image/components.js';
 
 const FAINTEST_INK = 34;
 const MIN_PEAK = 52;
@@ -7,9 +7,7 @@ const MIN_PEAK = 52;
 function toMark(pixels, { data, width }) {
   return {
     pixels,
-    box: boxAround(pixels.map((i) => [i % width, (i / width) | 0])).map((edge, side) =>
-      side < 2 ? edge : edge + 1,
-    ),
+    box: boxOfPixels(pixels, width),
     peak: pixels.reduce((peak, i) => Math.max(peak, data[i]), 0),
   };
 }

@@ -46,9 +46,19 @@ export function blank(form, entry, place, dash = []) {
   form.slot(entry, box(start, y + height / 2 - 30, Math.min(x + width - start, 380), 54), 'left');
 }
 
+export const someRules = ({ chance }) =>
+  chance.pick(['grid', 'grid', 'grid', 'grid', 'rows', 'rows', 'columns', 'stripes', 'none']);
+
+function printHeading(form, text, place, rules) {
+  const fill = rules === 'none' ? '#ffffff' : form.headingFill;
+  form.shade(place, fill);
+  const align = ['grid', 'columns'].includes(rules) ? 'center' : form.align;
+  form.print(text, place, { bold: true, align, colour: fill === form.colour ? '#ffffff' : form.colour });
+}
+
 /**
  * Cells are text, a `heading`, an entry to write in, or null. `shares` divide the width, and `rules` is
- * grid, rows, stripes or none. Answers where the table ends.
+ * grid, rows, columns, stripes or none. Answers where the table ends.
  */
 export function table(
   form,
@@ -62,20 +72,21 @@ export function table(
     if (rules === 'stripes' && row % 2) form.shade(box(x, top, width, rowHeight), '#ebebeb');
     cells.forEach((cell, column) => {
       const place = box(x + sum(widths.slice(0, column)), top, widths[column], rowHeight);
-      if (cell?.heading && rules !== 'none') form.shade(place);
-      if (cell?.heading) form.print(cell.heading, place, { bold: true, align: 'center' });
+      if (cell?.heading) printHeading(form, cell.heading, place, rules);
       else if (typeof cell === 'string') form.print(cell, place);
       else if (cell) form.slot(cell, place);
       if (rules === 'grid') form.outline(place);
+      if (rules === 'columns' && column > 0) form.upright(place.x, top, top + rowHeight);
     });
     top += rowHeight;
-    if (rules === 'rows') form.rule(x, x + width, top);
+    if (rules === 'rows' || (rules !== 'grid' && cells[0]?.heading)) form.rule(x, x + width, top);
   });
+  if (rules === 'columns') form.outline(box(x, y, width, top - y));
   return top;
 }
 
 export const labelled = (entries) => entries.map((entry) => [entry.label, entry]);
-export const rowHeight = (form, rows, room = 1080) => Math.min(form.chance.whole(58, 84), room / rows);
+export const rowHeight = (form, rows, room = 1080) => Math.min(form.chance.whole(48, 84), room / rows);
 export const plain = (form, value, money) => form.entry('', value, { money });
 export const chunks = (items, size) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, row) =>
@@ -94,9 +105,14 @@ export function periodCell(form, entry, period) {
 /** A row for each name and a total row, under a column for each entry. */
 export function breakdown(form, title, names, entries) {
   const shares = entries.map(({ value }) => shareOut(form.chance, value, names.length));
+  const zeroIsBlank = form.chance.odds(0.3);
+  const cellFor = (part, { money }) => (part === 0 && zeroIsBlank ? null : plain(form, part, money));
   return [
     [title, ...entries.map(({ label }) => label)].map(heading),
-    ...names.map((name, row) => [name, ...shares.map((column) => plain(form, column[row]))]),
+    ...names.map((name, row) => [
+      name,
+      ...shares.map((parts, column) => cellFor(parts[row], entries[column])),
+    ]),
     [form.chance.pick(form.words.total), ...entries],
   ];
 }

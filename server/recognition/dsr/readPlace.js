@@ -1,0 +1,78 @@
+import { grow, heightOf, midY, overlapX, overlapY, union } from '../image/boxes.js';
+import { maxBy, sum } from '../statistics.js';
+import { readEntry as readInk } from '../values/readEntry.js';
+import { isInFrame } from './frame.js';
+
+async function readEntry(...request) {
+  const reading = await readInk(...request);
+  const [best] = reading.choices;
+  return { legible: best ? Math.max(best.own, best.general) : 0, ...reading };
+}
+
+const MAX_ENTRIES = 4;
+const LEGIBLE = 0.3;
+
+const inkIn = ({ marks }) => sum(marks.map(({ pixels }) => pixels.length));
+
+/** Figure-sized ink that stands in line with the entry, as close as one more digit would. */
+function hasStrayInk({ loose }, { box, marks }) {
+  const height = heightOf(box);
+  return loose.some(
+    (mark) =>
+      overlapX(mark.box, box) > -0.35 * height &&
+      overlapY(mark.box, box) > 0.5 * height &&
+      !marks.includes(mark),
+  );
+}
+
+const isStamped = ({ stamps }, { box }) =>
+  stamps.some(({ centre: [x, y], radius }) => {
+    const nearest = [Math.min(Math.max(x, box[0]), box[2]), Math.min(Math.max(y, box[1]), box[3])];
+    return Math.hypot(nearest[0] - x, nearest[1] - y) < radius + 0.5 * heightOf(box);
+  });
+
+function doubtsAbout(sheet, place, entry) {
+  const { box } = entry;
+  const fromEdge = Math.min(midY(box) - place.box[1], place.box[3] - midY(box));
+  return [
+    hasStrayInk(sheet, entry) && 'stray ink',
+    fromEdge < 0.12 * heightOf(box) && 'between rows',
+    !isInFrame(sheet, grow(box, 2.5 * sheet.unit, 0.5 * sheet.unit)) && 'cut off',
+    isStamped(sheet, entry) && 'stamped',
+  ].filter(Boolean);
+}
+
+/** Of several entries in one place, the one that is the value, or else all of them read as one. */
+async function chooseAmong(sheet, readings, kind, options) {
+  const best = maxBy(readings, ({ legible, entry }) => legible * inkIn(entry) ** 0.3);
+  const others = readings.filter((reading) => reading !== best && reading.empty < 0.7);
+  const isNear = ({ entry }) => overlapX(entry.box, best.entry.box) > -3.5 * heightOf(best.entry.box);
+  const rivals = others.filter(({ legible }) => legible > LEGIBLE);
+  if (rivals.length === 0) return { ...best, doubts: others.some(isNear) ? ['corrected'] : [] };
+
+  const parts = [best, ...rivals.filter(isNear)].map(({ entry }) => entry);
+  const joined = { marks: parts.flatMap(({ marks }) => marks), box: union(parts.map(({ box }) => box)) };
+  const whole = parts.length > 1 && kind !== 'count' ? await readEntry(sheet, joined, kind, options) : best;
+  return { ...(whole.legible > 0.5 ? whole : best), doubts: ['several entries'] };
+}
+
+/** What is written in a place: `{ choices, box, doubts }`. A blank, a blot or half a figure has no choices. */
+export async function readPlace(sheet, place, kind, options) {
+  const readings = [];
+  for (const entry of place.entries.slice(0, MAX_ENTRIES))
+    readings.push(await readEntry(sheet, entry, kind, options));
+  if (readings.length === 0) return { choices: [], box: place.box, doubts: [] };
+
+  const { entry, choices, spoilt, empty, legible, doubts } = await chooseAmong(
+    sheet,
+    readings,
+    kind,
+    options,
+  );
+  const unreadable = (spoilt + empty > 0.6 && legible < 0.15) || !isInFrame(sheet, grow(entry.box, 4));
+  return {
+    choices: unreadable ? [] : choices,
+    box: entry.box,
+    doubts: [...doubts, ...doubtsAbout(sheet, place, entry)],
+  };
+}
