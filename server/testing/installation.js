@@ -20,7 +20,7 @@ export const peopleAt = async (url) =>
   addPeople(await signedIn(url, { email: ADMIN_EMAIL }), (user) => signedIn(url, user));
 
 async function startProcess(args, options) {
-  const child = spawn(process.execPath, [COMMAND, ...args, '--port', '0'], options);
+  const child = spawn(process.execPath, [...args, '--port', '0'], options);
   const exited = once(child, 'close').then(([code]) => code);
   const server = { pid: child.pid, output: '', stop: (signal) => (child.kill(signal), exited) };
   await new Promise((resolve, reject) => {
@@ -40,7 +40,7 @@ async function startProcess(args, options) {
  * An empty folder in which to `run` commands and `serve` as real processes, all cleared when the test ends.
  * Its database is PostgreSQL with TEST_DATABASE_URL. `env` overrides the environment.
  */
-export async function newInstallation(t, env) {
+export async function newInstallation(t, env, command = COMMAND) {
   const folder = await fs.mkdtemp(join(tmpdir(), 'sales-audit-test-'));
   const database = await scratchDatabase();
   const own = { ...process.env, ADMIN_EMAIL, ADMIN_PASSWORD: PASSWORD, DATABASE_URL: database?.url, ...env };
@@ -53,7 +53,7 @@ export async function newInstallation(t, env) {
   });
 
   async function start(args, more) {
-    const server = await startProcess(args, optionsWith(more));
+    const server = await startProcess([command, ...args], optionsWith(more));
     servers.push(server);
     return server;
   }
@@ -65,7 +65,7 @@ export async function newInstallation(t, env) {
     serve: (args = [], more) => start(['serve', '--threads', '1', ...args], more),
     run: (args, more) =>
       new Promise((resolve) =>
-        execFile(process.execPath, [COMMAND, ...args], optionsWith(more), (error, stdout, stderr) =>
+        execFile(process.execPath, [command, ...args], optionsWith(more), (error, stdout, stderr) =>
           resolve({ code: error?.code ?? 0, output: stdout + stderr }),
         ),
       ),
