@@ -99,5 +99,8 @@ export async function recordFindings(context, subject, rules, findings, { reason
 }
 
 /** The open observations of `{ bookingId }`, `{ dsrId }` or `{ gatePassId }`, oldest first. */
-export const openObservations = async (context, record) =>
-  observationCards(context, await observationsOf(context, { ...record, status: 'open' }));
+export async function openObservations(context, record) {
+  // Given a status, SQLite would start from every open observation instead of the record's few.
+  const open = (await observationsOf(context, record)).filter(({ status }) => status === 'open');
+  return observationCards(context, open);
+}

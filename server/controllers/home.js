@@ -1,6 +1,23 @@
 import { dayOf, instantAt } from '#core/days.js';
-import { homeCounts } from '../models/homeCounts.js';
+import { distinctViolations, eachCount, homeCounts } from '../models/homeCounts.js';
 import { ownOutlet, ownOutlets } from '../models/outlets.js';
+
+const dayStartIn = ({ now }, zone) => instantAt(dayOf(now, zone), '00:00', zone);
+
+async function totalOf(context, items, zone) {
+  const sum = (pick) => items.reduce((total, item) => total + pick(item), 0);
+  const outletIds = items.map(({ outletId }) => outletId);
+  const violations = await distinctViolations(context, outletIds, dayStartIn(context, zone));
+  return {
+    ...eachCount((name) => sum((item) => item[name])),
+    openViolations: violations.total,
+    waitingOnMe: sum((item) => item.waitingOnMe),
+    newToday: {
+      ...eachCount((name) => sum((item) => item.newToday[name])),
+      openViolations: violations.fresh,
+    },
+  };
+}
 
 export async function showHome(context, { outletId }) {
   const outlets = outletId ? [await ownOutlet(context, outletId)] : await ownOutlets(context);
@@ -8,8 +25,7 @@ export async function showHome(context, { outletId }) {
   const countsByZone = new Map();
   for (const zone of new Set(outlets.map(({ timeZone }) => timeZone))) {
     const ids = outlets.filter(({ timeZone }) => timeZone === zone).map(({ id }) => id);
-    const dayStart = instantAt(dayOf(context.now, zone), '00:00', zone);
-    countsByZone.set(zone, await homeCounts(context, ids, dayStart));
+    countsByZone.set(zone, await homeCounts(context, ids, dayStartIn(context, zone)));
   }
 
   const items = outlets.map(({ id, name, timeZone }) => ({
@@ -17,5 +33,5 @@ export async function showHome(context, { outletId }) {
     outletName: name,
     ...countsByZone.get(timeZone).get(id),
   }));
-  return { items, next: null };
+  return { items, next: null, total: await totalOf(context, items, outlets[0]?.timeZone) };
 }

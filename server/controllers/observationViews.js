@@ -16,7 +16,7 @@ export async function observationCards(context, rows) {
   const bookings = await captions.bookings(context, each('bookingId'));
   const dsrs = await captions.dsrs(context, each('dsrId'));
   const users = await captions.users(context, each('resolvedBy'));
-  const previewOf = await threadPreviews(context, each('id'));
+  const previewOf = await threadPreviews(context, 'observations', each('id'));
 
   return rows.map((row) => {
     const dueAt = new Date(Date.parse(row.openedAt) + timeAllowed(row.priority, thresholds)).toISOString();
@@ -27,7 +27,7 @@ export async function observationCards(context, rows) {
       reportDate: dsrs.get(row.dsrId)?.reportDate,
       outletName: outlets.get(row.outletId).name,
       resolvedByName: users.get(row.resolvedBy)?.name ?? null,
-      waitingOnMe: row.waitingOn === context.user?.role,
+      waitingOnMe: row.waitingOn === context.user.role,
       dueAt,
       overdue: row.status === 'open' && dueAt < context.now,
     };

@@ -2,7 +2,8 @@ import { turnAfter } from '#core/observations.js';
 import { bookings } from '../models/bookings.js';
 import { dsrs } from '../models/dsrs.js';
 import { currentThresholds } from '../models/network.js';
-import { observationPage, observations, updateQuietly } from '../models/observations.js';
+import { observationPage } from '../models/observationLists.js';
+import { observations, updateQuietly } from '../models/observations.js';
 import { asThread, factsOf, raise } from './findings.js';
 import { observationCards, observationDetail } from './observationViews.js';
 import { addComment, listEntries, markRead } from './threads.js';
@@ -39,4 +40,4 @@ export const listObservationThread = async (context, { observationId, ...query }
   listEntries(context, (await observations.get(context, observationId)).id, query);
 
 export const markObservationRead = async (context, { observationId, seq }) =>
-  markRead(context, (await observations.get(context, observationId)).id, seq);
+  markRead(context, 'observations', await observations.get(context, observationId), seq);

@@ -1,4 +1,5 @@
 /** The one thread that observations and violations share. A parent is `{ type, id, outletIds, belongsTo }`. */
+import { updateQuietly } from '../models/observations.js';
 import { addToTimeline } from '../models/table.js';
 import {
   advanceMark,
@@ -13,12 +14,13 @@ import { attachMedia } from './media.js';
 const shown = (entry) => ({ ...entry, attachmentKeys: entry.attachments.map(({ key }) => key) });
 
 /** Adds an event, such as 'resolved'. One with `text` counts as a comment too. */
-export function addEntry(
+export async function addEntry(
   context,
   parent,
   kind,
   { attachments = [], writtenAt = context.now, ...values } = {},
 ) {
+  if (parent.type === 'observation') await updateQuietly(context, parent, { lastEntryAt: context.now });
   return threadEntries.insert(context, {
     ...values,
     parentType: parent.type,
@@ -61,19 +63,19 @@ export async function listEntries(context, parentId, query) {
   return { items: items.map(shown), next };
 }
 
-export async function markRead(context, parentId, seq) {
-  await advanceMark(context, parentId, seq);
-  return { unread: (await unreadCounts(context, [parentId])).get(parentId) ?? 0 };
+export async function markRead(context, parents, { id }, seq) {
+  await advanceMark(context, id, seq);
+  return { unread: (await unreadCounts(context, parents, [id])).get(id) };
 }
 
-/** For a page of records: a function from an id to what its card says of its thread. */
-export async function threadPreviews(context, parentIds) {
-  const unread = context.user ? await unreadCounts(context, parentIds) : new Map();
+/** For a page of the table `parents`: a function from an id to what its card says of its thread. */
+export async function threadPreviews(context, parents, parentIds) {
+  const unread = await unreadCounts(context, parents, parentIds);
   const latest = new Map(
     (await lastComments(context, parentIds)).map(({ parentId, userId, userName, text, createdAt }) => [
       parentId,
       { userId, userName, text, createdAt },
     ]),
   );
-  return (id) => ({ unread: unread.get(id) ?? 0, lastComment: latest.get(id) ?? null });
+  return (id) => ({ unread: unread.get(id), lastComment: latest.get(id) ?? null });
 }

@@ -25,7 +25,7 @@ async function violationCards(context, rows) {
   const named = await captions.outlets(context, each('outletIds'));
   const ownBookings = await captions.bookings(context, each('bookingId'));
   const users = await captions.users(context, each('raisedBy'));
-  const previewOf = await threadPreviews(context, each('id'));
+  const previewOf = await threadPreviews(context, 'violations', each('id'));
 
   return rows.map(({ bookingOutletId, ...row }) => {
     const booking = ownBookings.get(row.bookingId);
@@ -110,4 +110,4 @@ export const listViolationThread = async (context, { violationId, ...query }) =>
   listEntries(context, (await violations.get(context, violationId)).id, query);
 
 export const markViolationRead = async (context, { violationId, seq }) =>
-  markRead(context, (await violations.get(context, violationId)).id, seq);
+  markRead(context, 'violations', await violations.get(context, violationId), seq);

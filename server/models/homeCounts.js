@@ -1,51 +1,65 @@
 import { undecidedStatuses } from '#core/violations.js';
 
-const openObservations = (db) => db.selectFrom('observations').where('status', '=', 'open');
+const openObservations = (priority) => (db) =>
+  db.selectFrom('observations').where('status', '=', 'open').where('priority', '=', priority);
 
-/** Each of Home's counts: its rows, and the column that says when one arrived. */
+const openViolations = (db) =>
+  db
+    .selectFrom('violations')
+    .innerJoin('violationOutlets', 'violationOutlets.violationId', 'violations.id')
+    .where('status', 'in', undecidedStatuses);
+
+/** Each of Home's counts: its rows, the column that says when one arrived, and whether one waits on a role. */
 const COUNTS = {
-  dsrsPendingReview: ['submittedAt', (db) => db.selectFrom('dsrs').where('status', '=', 'pending_review')],
-  unmatchedGatePasses: [
-    'confirmedAt',
-    (db) => db.selectFrom('gatePasses').where('matchStatus', '=', 'unmatched'),
-  ],
-  priorityObservations: ['createdAt', (db) => openObservations(db).where('priority', '=', 'priority')],
-  standardObservations: ['createdAt', (db) => openObservations(db).where('priority', '=', 'standard')],
-  openViolations: [
-    'violations.createdAt',
-    (db) =>
-      db
-        .selectFrom('violations')
-        .innerJoin('violationOutlets', 'violationOutlets.violationId', 'violations.id')
-        .where('status', 'in', undecidedStatuses),
-  ],
+  dsrsPendingReview: {
+    rowsIn: (db) => db.selectFrom('dsrs').where('status', '=', 'pending_review'),
+    arrival: 'submittedAt',
+  },
+  unmatchedGatePasses: {
+    rowsIn: (db) => db.selectFrom('gatePasses').where('matchStatus', '=', 'unmatched'),
+    arrival: 'confirmedAt',
+  },
+  priorityObservations: { rowsIn: openObservations('priority'), arrival: 'createdAt', waits: true },
+  standardObservations: { rowsIn: openObservations('standard'), arrival: 'createdAt', waits: true },
+  openViolations: { rowsIn: openViolations, arrival: 'violations.createdAt' },
 };
 
-const byOutlet = (query, outletIds) =>
-  query
-    .select(['outletId', (eb) => eb.fn.countAll().as('total')])
-    .where('outletId', 'in', outletIds)
-    .groupBy('outletId');
+/** An object with `valueOf(name)` under the name of each count. */
+export const eachCount = (valueOf) =>
+  Object.fromEntries(Object.keys(COUNTS).map((name) => [name, valueOf(name)]));
 
 /** The counts of outlets whose day began at the same instant, as a Map by outlet id. */
 export async function homeCounts({ db, user }, outletIds, dayStart) {
-  const zeros = () => Object.fromEntries(Object.keys(COUNTS).map((name) => [name, 0]));
+  const zeros = () => eachCount(() => 0);
   const counts = new Map(outletIds.map((id) => [id, { ...zeros(), waitingOnMe: 0, newToday: zeros() }]));
 
-  for (const [name, [arrival, rowsIn]] of Object.entries(COUNTS)) {
-    const rows = await byOutlet(rowsIn(db), outletIds)
-      .select((eb) => eb.fn.countAll().filterWhere(arrival, '>=', dayStart).as('fresh'))
+  for (const [name, { rowsIn, arrival, waits = false }] of Object.entries(COUNTS)) {
+    const rows = await rowsIn(db)
+      .select(({ fn }) => [
+        'outletId',
+        fn.countAll().as('total'),
+        fn.countAll().filterWhere(arrival, '>=', dayStart).as('fresh'),
+        ...(waits ? [fn.countAll().filterWhere('waitingOn', '=', user.role).as('waiting')] : []),
+      ])
+      .where('outletId', 'in', outletIds)
+      .groupBy('outletId')
       .execute();
-    for (const { outletId, total, fresh } of rows) {
-      counts.get(outletId)[name] = total;
-      counts.get(outletId).newToday[name] = fresh;
+    for (const { outletId, total, fresh, waiting = 0 } of rows) {
+      const outlet = counts.get(outletId);
+      outlet[name] = total;
+      outlet.newToday[name] = fresh;
+      outlet.waitingOnMe += waiting;
     }
   }
-
-  const waiting = await byOutlet(
-    openObservations(db).where('waitingOn', '=', user.role),
-    outletIds,
-  ).execute();
-  for (const { outletId, total } of waiting) counts.get(outletId).waitingOnMe = total;
   return counts;
 }
+
+/** `{ total, fresh }` over these outlets, where a violation between two of them counts once. */
+export const distinctViolations = ({ db }, outletIds, dayStart) =>
+  openViolations(db)
+    .select(({ fn }) => [
+      fn.count('violations.seq').distinct().as('total'),
+      fn.count('violations.seq').distinct().filterWhere('violations.createdAt', '>=', dayStart).as('fresh'),
+    ])
+    .where('outletId', 'in', ['', ...outletIds])
+    .executeTakeFirst();

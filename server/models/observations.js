@@ -1,7 +1,5 @@
 import { priorities, timeAllowed } from '#core/observations.js';
-import { bookingsMatching } from './bookingMatch.js';
 import { inOutletsOf, table } from './table.js';
-import { unreadEntries } from './threads.js';
 
 const COLUMNS = {
   noun: 'observation',
@@ -10,7 +8,14 @@ const COLUMNS = {
 };
 
 /** Columns that serve the server, and mean nothing to a reader. */
-export const INNER_COLUMNS = ['subjectId', 'stake', 'reasonKeys', 'lastCheck', 'secondsToResolve'];
+export const INNER_COLUMNS = [
+  'subjectId',
+  'stake',
+  'reasonKeys',
+  'lastCheck',
+  'secondsToResolve',
+  'lastEntryAt',
+];
 
 export const observations = table('observations', {
   ...COLUMNS,
@@ -24,38 +29,12 @@ export const updateQuietly = table('observations', COLUMNS).update;
 export const observationsOf = (context, filters) =>
   observations.all(observations.visible(context, filters).orderBy('seq'));
 
-const ORDERS = {
-  // "priority" sorts before "standard".
-  priority: { by: ['priority'], direction: 'asc' },
-  oldest: { direction: 'asc' },
-  newest: { direction: 'desc' },
-  amount: { by: ['stake'], direction: 'desc' },
-};
-
-function isOverdue(eb, now, thresholds) {
+export function isOverdue(eb, now, thresholds) {
   const late = (priority) => {
     const cutOff = new Date(Date.parse(now) - timeAllowed(priority, thresholds)).toISOString();
     return eb('priority', '=', priority).and('openedAt', '<', cutOff);
   };
   return eb.and([eb('status', '=', 'open'), eb.or(priorities.map(late))]);
-}
-
-export function observationPage(context, thresholds, query) {
-  const { after, limit, order = 'newest', q, waitingOnMe, unread, overdue, ...filters } = query;
-  const { user, now } = context;
-  const hasUnread = (eb) =>
-    eb.exists(
-      unreadEntries(eb, user)
-        .select('threadEntries.seq')
-        .whereRef('threadEntries.parentId', '=', 'observations.id'),
-    );
-  const narrowed = observations
-    .visible(context, filters)
-    .$if(Boolean(waitingOnMe), (rows) => rows.where('status', '=', 'open').where('waitingOn', '=', user.role))
-    .$if(Boolean(overdue), (rows) => rows.where((eb) => isOverdue(eb, now, thresholds)))
-    .$if(Boolean(unread), (rows) => rows.where(hasUnread))
-    .$if(Boolean(q?.trim()), (rows) => rows.where('bookingId', 'in', bookingsMatching(context, q.trim())));
-  return observations.page(narrowed, { after, limit, ...ORDERS[order] });
 }
 
 function tally({ db, user }, outletId) {

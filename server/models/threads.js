@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import moment from 'moment';
 import { networkWide, table } from './table.js';
+
+const UNREAD_DAYS = 30;
 
 /** Comments and events. They have no scope of their own: ask for them by a parent that the user may see. */
 export const threadEntries = table('threadEntries', { scope: networkWide, json: ['attachments', 'data'] });
@@ -35,23 +38,33 @@ export function lastComments(context, parentIds) {
   return threadEntries.all(withAuthors(context).where('threadEntries.seq', 'in', latest));
 }
 
-/** Entries by other people that lie beyond the user's mark. */
-export const unreadEntries = (source, user) =>
-  source
-    .selectFrom('threadEntries')
-    .leftJoin('readMarks', (join) =>
-      join.onRef('readMarks.parentId', '=', 'threadEntries.parentId').on('readMarks.userId', '=', user.id),
-    )
-    .where((eb) => eb('threadEntries.seq', '>', eb.fn.coalesce('readMarks.readSeq', eb.lit(0))))
-    .where('threadEntries.userId', 'is distinct from', user.id);
+/** Older entries are not unread, or a new Team Leader would start with years of them. */
+export const newsSince = (now) => moment.utc(now).subtract(UNREAD_DAYS, 'days').toISOString();
 
-export async function unreadCounts({ db, user }, parentIds) {
-  const rows = await unreadEntries(db, user)
-    .select(['threadEntries.parentId', (eb) => eb.fn.countAll().as('count')])
-    .where('threadEntries.parentId', 'in', parentIds)
-    .groupBy('threadEntries.parentId')
+/** A subquery: other people's entries beyond the user's mark, in the thread of the column `parent`. */
+export function unreadEntries(eb, { user, now }, parent) {
+  const mark = eb
+    .selectFrom('readMarks')
+    .select('readSeq')
+    .where('readMarks.userId', '=', user.id)
+    .whereRef('readMarks.parentId', '=', parent);
+  return eb
+    .selectFrom('threadEntries')
+    .whereRef('threadEntries.parentId', '=', parent)
+    .where('threadEntries.seq', '>', eb.fn.coalesce(mark, eb.lit(0)))
+    .where('threadEntries.createdAt', '>', newsSince(now))
+    .where('threadEntries.userId', 'is distinct from', user.id);
+}
+
+/** By id, for these records of the table `parents`. */
+export async function unreadCounts(context, parents, ids) {
+  const countOf = (eb) => unreadEntries(eb, context, `${parents}.id`).select(eb.fn.countAll().as('count'));
+  const rows = await context.db
+    .selectFrom(parents)
+    .select((eb) => ['id', countOf(eb).as('count')])
+    .where('id', 'in', ids)
     .execute();
-  return new Map(rows.map(({ parentId, count }) => [parentId, count]));
+  return new Map(rows.map(({ id, count }) => [id, count]));
 }
 
 /** Moves the user's mark forward to the last entry at or before `seq`. Reading is no Timeline event. */

@@ -38,7 +38,7 @@ test('Home counts what is open, how much of it is new today, and what waits on t
   assert.deepEqual([home.waitingOnMe, (await homeOf(pc)).waitingOnMe], [1, 2]);
 });
 
-test('users see their own outlets and an admin all, and a violation counts at both of its', async (t) => {
+test('users see their own outlets and an admin all, and a violation counts at both its outlets but once in all', async (t) => {
   const { admin, pc, otherTl, anonymous, outlet, otherOutlet, addUser } = await startTestServer({ t });
   await breach(pc);
   await raiseViolation(pc, { outletIds: [outlet.id, otherOutlet.id] });
@@ -50,6 +50,8 @@ test('users see their own outlets and an admin all, and a violation counts at bo
   assert.deepEqual(await rows(otherTl), [south]);
   for (const user of [admin, await addUser('Area TL', 'tl', [outlet.id, otherOutlet.id])]) {
     assert.deepEqual(await rows(user), [north, south]);
+    const { total } = await user.get('/home');
+    for (const counted of [total, total.newToday]) assert.deepEqual(countsOf(counted), [0, 0, 1, 0, 1]);
     assert.deepEqual(await rows(user, `?outletId=${outlet.id}`), [north]);
   }
   await otherTl.refused(404, 'GET', `/home?outletId=${outlet.id}`);

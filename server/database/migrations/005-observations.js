@@ -1,3 +1,4 @@
+import { isPostgres } from '../dialect.js';
 import { createIndex, createTable, reference } from '../schema.js';
 
 const optional = (table) => reference(table, { required: false });
@@ -26,6 +27,7 @@ async function createObservations(db) {
     waitingOn: 'text',
     raisedBy: optional('users'),
     openedAt: 'text not null',
+    lastEntryAt: 'text',
     resolvedBy: optional('users'),
     resolvedAt: 'text',
     secondsToResolve: 'integer',
@@ -38,27 +40,30 @@ async function createObservations(db) {
     superseded: 'integer not null',
     violationId: 'text',
   });
-  await createIndex(db, 'observations', ['subjectId', 'rule'], {
-    name: 'one_open',
-    unique: true,
-    where: `status = 'open'`,
-  });
-  const indexes = [
-    ['subjectId', 'seq'],
-    ['bookingId', 'seq'],
-    ['dsrId', 'seq'],
-    ['gatePassId', 'seq'],
-    ['outletId', 'seq'],
-    ['rule', 'seq'],
+}
+
+async function indexObservations(db) {
+  const index = (columns, options) => createIndex(db, 'observations', columns, options);
+  await index(['subjectId', 'rule'], { name: 'one_open', unique: true, where: `status = 'open'` });
+  for (const column of ['subjectId', 'bookingId', 'dsrId', 'gatePassId', 'paymentId', 'resolvedAt']) {
+    await index([column], { where: `"${column}" is not null` });
+  }
+  await index(['lastEntryAt', 'outletId'], { name: 'news' });
+
+  const run = ['status', 'priority', 'outletId'];
+  await index([...run, 'waitingOn', 'createdAt'], { name: 'home' });
+  await index([...run, 'rule', 'seq', 'waitingOn', 'openedAt'], { name: 'by_arrival' });
+  await index([...run, 'rule', 'stake', 'seq', 'waitingOn', 'openedAt', 'corrected'], { name: 'by_stake' });
+  if (!isPostgres(db)) return;
+
+  // PostgreSQL does not merge the runs of those two indexes. It walks one that is already in the list's order.
+  const orders = [
     ['priority', 'seq'],
     ['stake', 'seq'],
-    ['status', 'seq'],
-    ['status', 'priority', 'seq'],
-    ['status', 'stake', 'seq'],
-    ['status', 'outletId', 'priority', 'waitingOn', 'createdAt'],
-    ['resolvedAt'],
   ];
-  for (const columns of indexes) await createIndex(db, 'observations', columns);
+  const withinStatus = [['seq'], ...orders].map((order) => ['status', ...order]);
+  for (const columns of [['outletId', 'seq'], ['rule', 'seq'], ...orders, ...withinStatus])
+    await index(columns);
 }
 
 async function createViolations(db) {
@@ -114,6 +119,7 @@ async function createThreads(db) {
 
 export async function up(db) {
   await createObservations(db);
+  await indexObservations(db);
   await createViolations(db);
   await createThreads(db);
 }

@@ -5,19 +5,10 @@ import { useDownload } from '../../hooks';
 
 const isPdf = (type) => !type.startsWith('image/');
 
-function PdfButton({ fileKey, number }) {
+function PdfButton({ fileKey, label }) {
   const [download, busy] = useDownload();
   const open = () => download({ url: `/media/${fileKey}`, name: `attachment-${fileKey.slice(0, 8)}.pdf` });
-  return (
-    <Button
-      compact
-      variant="outline"
-      icon="picture-as-pdf"
-      label={`Open PDF ${number}`}
-      busy={busy}
-      onPress={open}
-    />
-  );
+  return <Button compact variant="outline" icon="picture-as-pdf" label={label} busy={busy} onPress={open} />;
 }
 
 function LocalFile({ file, number, size }) {
@@ -40,11 +31,16 @@ export function DraftAttachment({ file, number, onRemove }) {
 /** A comment's files: on the server, or still on this device while the comment is queued. */
 export function Attachments({ entry: { attachments = [], item } }) {
   if (attachments.length === 0 && !item?.files.length) return null;
+  const pdfs = attachments.filter(({ contentType }) => isPdf(contentType)).map(({ key }) => key);
   return (
     <Row wrap>
       {attachments.map(({ key, contentType }, index) =>
         isPdf(contentType) ? (
-          <PdfButton key={key} fileKey={key} number={index + 1} />
+          <PdfButton
+            key={key}
+            fileKey={key}
+            label={pdfs.length > 1 ? `Open PDF ${pdfs.indexOf(key) + 1}` : 'Open PDF'}
+          />
         ) : (
           <Thumbnail key={key} imageKey={key} label={`photo ${index + 1}`} />
         ),

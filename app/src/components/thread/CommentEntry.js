@@ -1,4 +1,3 @@
-import { formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { StyleSheet } from 'react-native';
 import { Avatar, Button, FieldError, PendingBadge, Row, Stack, Text } from '..';
@@ -6,14 +5,15 @@ import { palette, radius, space, tones } from '../../constants/tokens';
 import { useOutboxActions, useUser } from '../../hooks';
 import { Attachments } from './Attachments';
 import { useCommentDraft } from './useComposer';
+import { timeOf } from './wording';
 
 const NOTICEABLE_DELAY_MS = 60_000;
 
 /** A comment that was written offline shows both its times. */
 function timesOf({ writtenAt, createdAt }, timeZone) {
-  const written = formatInstant(writtenAt, timeZone);
+  const written = timeOf(writtenAt, timeZone);
   const delayed = Date.parse(createdAt) - Date.parse(writtenAt) >= NOTICEABLE_DELAY_MS;
-  return delayed ? `Written ${written} · sent ${formatInstant(createdAt, timeZone)}` : written;
+  return delayed ? `Written: ${written}\nSent: ${timeOf(createdAt, timeZone)}` : written;
 }
 
 function Unsent({ item, path }) {
@@ -45,10 +45,12 @@ export function CommentEntry({ entry, path, timeZone }) {
     <Row align="flex-start" style={own ? styles.ownRow : styles.otherRow}>
       {!own && <Avatar name={entry.userName} size={space.xl} />}
       <Stack gap="xs" style={[styles.bubble, own ? styles.own : styles.other]}>
-        <Text variant="label">
-          {entry.userName}
-          <Text variant="caption" tone="charcoal">{`  ${labelOf(entry.userRole)}`}</Text>
-        </Text>
+        <Row wrap align="baseline" style={styles.author}>
+          <Text variant="label">{entry.userName}</Text>
+          <Text variant="caption" tone="charcoal">
+            {labelOf(entry.userRole)}
+          </Text>
+        </Row>
         <Text selectable>{entry.text}</Text>
         <Attachments entry={entry} />
         <Text variant="caption" tone={own ? 'charcoal' : 'muted'}>
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
   ownRow: { justifyContent: 'flex-end', paddingLeft: space.xl + space.sm },
   otherRow: { paddingRight: space.md },
   bubble: { flexShrink: 1, paddingVertical: space.sm, paddingHorizontal: space.ms, borderRadius: radius.md },
+  author: { rowGap: 0 },
   own: { backgroundColor: tones.info.tint, borderTopRightRadius: radius.xs },
   other: {
     backgroundColor: palette.card,

@@ -24,7 +24,7 @@ export function Composer({ path, about, action }) {
   }
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       {files.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.files}>
           {files.map((file, index) => (

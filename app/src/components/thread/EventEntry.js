@@ -1,14 +1,18 @@
-import { formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
-import { formatRupees } from '#core/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Button, Change, Icon, IconRow, Row, Stack, Text } from '..';
+import { Button, Icon, IconRow, Row, Stack, Text } from '..';
 import { statusLooks } from '../../constants/statuses';
 import { palette, radius, sizes, space, tones } from '../../constants/tokens';
+import { EventFigures } from './EventFigures';
+import { resolutionTitle, timeOf } from './wording';
 
 const EVENTS = {
-  raised: () => ({ title: 'Raised', icon: 'flag', tone: 'neutral' }),
+  raised: ({ byAudit }) => ({
+    title: byAudit ? 'Raised by the audit' : 'Raised',
+    icon: 'flag',
+    tone: 'neutral',
+  }),
   changed: () => ({ title: 'Figures changed', icon: 'sync-alt', tone: 'warning' }),
   corrected: () => ({ title: 'Corrected: the rule now passes', ...statusLooks.corrected }),
   returned: () => ({ title: 'The breach is back', icon: 'replay', tone: 'danger' }),
@@ -29,49 +33,15 @@ const EVENTS = {
   }),
 };
 
-export function resolutionTitle({ outcome, recoveredAmount }) {
-  if (outcome === 'recovered') return `Resolved: ${formatRupees(recoveredAmount)} recovered`;
-  return outcome ? `Resolved: ${labelOf(outcome).toLowerCase()}` : 'Resolved';
-}
-
 function authorOf({ userName, userRole, data }) {
-  const person = userName && `${userName}, ${labelOf(userRole)}`;
-  if (!data?.byAudit) return person;
-  return person ? `The audit, after a step by ${person}` : 'The audit';
-}
-
-const stakeOf = ({ amount }) => (amount ? formatRupees(amount) : null);
-
-function Figures({ before, after }) {
-  if (!before) {
-    const first = [after.actual, stakeOf(after) && `${stakeOf(after)} at stake`].filter(Boolean).join(' · ');
-    return first ? <Text variant="small">{first}</Text> : null;
-  }
-  const changes = [
-    after.expected && { label: 'Expected', before: before.expected, after: after.expected },
-    { label: 'Actual', before: before.actual, after: after.actual ?? 'Within the rule' },
-    { label: 'At stake', before: stakeOf(before) ?? 'Nothing', after: stakeOf(after) ?? 'Nothing' },
-  ].filter((change) => change && change.before !== change.after);
-  const newReasons = (after.reasons ?? []).filter((reason) => !before.reasons.includes(reason));
-  return (
-    <>
-      {changes.map((change) => (
-        <Change key={change.label} {...change} />
-      ))}
-      {newReasons.map((reason) => (
-        <Text key={reason} variant="small">
-          {reason}
-        </Text>
-      ))}
-    </>
-  );
+  if (!userName) return 'Automatic';
+  return data?.byAudit ? `After a save by ${userName}` : `${userName}, ${labelOf(userRole)}`;
 }
 
 export function EventEntry({ entry, timeZone }) {
   const navigation = useNavigation();
   const data = entry.data ?? {};
   const { title, icon, tone, link } = EVENTS[entry.kind](data);
-  const words = entry.text ?? (data.reason && `Reason for the edit: ${data.reason}`);
   return (
     <Row align="flex-start">
       <View style={[styles.disc, { backgroundColor: tones[tone].tint }]}>
@@ -83,13 +53,13 @@ export function EventEntry({ entry, timeZone }) {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {authorOf(entry)} · {formatInstant(entry.createdAt, timeZone)}
+            {authorOf(entry)} · {timeOf(entry.createdAt, timeZone)}
           </Text>
         </View>
-        {data.after && <Figures {...data} />}
-        {Boolean(words) && (
+        {data.after && <EventFigures {...data} />}
+        {Boolean(entry.text) && (
           <View style={[styles.quote, { borderLeftColor: tones[tone].solid }]}>
-            <Text selectable>{words}</Text>
+            <Text selectable>{entry.text}</Text>
           </View>
         )}
         {data.selfResolved && (

@@ -99,7 +99,7 @@ export function ThreadList({ path, record, timeZone, header, refreshControl }) {
       {!atEnd && (unseen > 0 || shown.length > 3) && (
         <Button
           compact
-          variant={unseen > 0 ? 'primary' : 'dark'}
+          variant="dark"
           icon="arrow-downward"
           label={unseen > 0 ? `${unseen} new` : 'Latest'}
           style={styles.jump}
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   rule: { flex: 1, height: 1, backgroundColor: palette.brand },
   jump: {
     position: 'absolute',
-    right: space.md,
+    alignSelf: 'center',
     bottom: space.sm,
     borderRadius: radius.round,
     ...shadows.raised,

@@ -42,7 +42,7 @@ export function ThreadScreen({ query, path, outletId, about, facts, banner, acti
             refreshControl={<RefreshControl colors={[palette.brand]} {...refresh} />}
           />
           {canComment && (
-            <Stack gap="sm" style={[styles.footer, { paddingBottom: bottom + space.xs }]}>
+            <Stack gap="sm" style={[styles.footer, { paddingBottom: bottom + space.sm }]}>
               {banner}
               <Composer path={path} about={about} action={action} />
             </Stack>
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   side: { flex: 1, borderRightWidth: 1, borderColor: palette.border },
   facts: { gap: space.md, padding: space.md },
-  thread: { flex: 1 },
+  thread: { flex: 1.25 },
   footer: {
     paddingTop: space.sm,
     paddingHorizontal: space.ms,

@@ -1,21 +1,19 @@
 import { Grid, Tile } from '../../components';
-import { counts, total } from './counts';
+import { counts } from './counts';
 
-export function OutletTiles({ outlets, onOpen }) {
+/** `figures` are one outlet's counts, or the total of several. */
+export function OutletTiles({ figures, onOpen }) {
   return (
     <Grid wideColumns={counts.length}>
-      {counts.map(({ key, caption, icon, dark, screen, filters }) => {
-        const newToday = total(outlets, (outlet) => outlet.newToday[key]);
-        return (
-          <Tile
-            key={key}
-            {...{ caption, icon, dark }}
-            value={total(outlets, (outlet) => outlet[key])}
-            note={newToday > 0 ? `${newToday} new today` : 'None new today'}
-            onPress={() => onOpen(screen, filters)}
-          />
-        );
-      })}
+      {counts.map(({ key, caption, icon, dark, screen, filters }) => (
+        <Tile
+          key={key}
+          {...{ caption, icon, dark }}
+          value={figures[key]}
+          note={`${figures.newToday[key] || 'None'} new today`}
+          onPress={() => onOpen(screen, filters)}
+        />
+      ))}
     </Grid>
   );
 }

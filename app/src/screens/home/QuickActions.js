@@ -1,35 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Grid } from '../../components';
 
+const ACTIONS = [
+  { screen: 'DsrCapture', icon: 'photo-camera', label: 'Capture DSR', variant: 'primary' },
+  { screen: 'BookingForm', icon: 'add', label: 'New booking' },
+  { screen: 'GatePassUpload', icon: 'upload-file', label: 'Add gate pass' },
+  { screen: 'BookingList', icon: 'search', label: 'Find booking' },
+];
+
 export function QuickActions() {
   const { navigate } = useNavigation();
   return (
     <Grid>
-      <Button compact grow icon="photo-camera" label="Capture DSR" onPress={() => navigate('DsrCapture')} />
-      <Button
-        compact
-        grow
-        variant="outline"
-        icon="add"
-        label="New booking"
-        onPress={() => navigate('BookingForm')}
-      />
-      <Button
-        compact
-        grow
-        variant="outline"
-        icon="upload-file"
-        label="Add gate pass"
-        onPress={() => navigate('GatePassUpload')}
-      />
-      <Button
-        compact
-        grow
-        variant="outline"
-        icon="search"
-        label="Find booking"
-        onPress={() => navigate('BookingList')}
-      />
+      {ACTIONS.map(({ screen, ...look }) => (
+        <Button key={screen} compact grow variant="outline" {...look} onPress={() => navigate(screen)} />
+      ))}
     </Grid>
   );
 }

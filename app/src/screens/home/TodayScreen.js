@@ -1,52 +1,17 @@
-import { formatDay, today } from '#core/days.js';
-import {
-  Blank,
-  Card,
-  ChoiceInput,
-  LinkRow,
-  Loaded,
-  Notice,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '../../components';
-import { useCan, useChosenOutlet, useOutlets, usePending, useWide } from '../../hooks';
+import { countOf } from '#core/text.js';
+import { useIsFocused } from '@react-navigation/native';
+import { Blank, Card, LinkRow, Loaded, Notice, Screen } from '../../components';
+import { useCan, useChosenOutlet, usePending } from '../../hooks';
 import { useHomeCountsQuery } from '../../store/serverApi';
 import { withoutBlanks } from '../../utils';
-import { total } from './counts';
+import { DraftsToConfirm } from '../dsr/DraftsToConfirm';
+import { GatePassesToConfirm } from '../gatepass/GatePassesToConfirm';
+import { DayHeading } from './DayHeading';
 import { OutletTable } from './OutletTable';
 import { OutletTiles } from './OutletTiles';
 import { QuickActions } from './QuickActions';
 
-function Heading({ outletId, onChoose }) {
-  const { mine, options, byId } = useOutlets();
-  const wide = useWide();
-  const Frame = wide ? Row : Stack;
-  const outlet = byId(outletId) ?? mine[0];
-  return (
-    <Frame gap="sm">
-      <Stack gap="xs" grow={wide}>
-        <Text variant="title">{formatDay(today(outlet?.timeZone), 'dddd, D MMMM')}</Text>
-        {mine.length === 1 && (
-          <Text variant="small" tone="muted">
-            {outlet.name}
-          </Text>
-        )}
-      </Stack>
-      {mine.length > 1 && (
-        <ChoiceInput
-          hideLabel
-          grow={wide}
-          label="Outlet"
-          value={outletId ?? ''}
-          options={[{ value: '', label: 'All outlets' }, ...options]}
-          onChange={(id) => onChoose(id || undefined)}
-        />
-      )}
-    </Frame>
-  );
-}
+const REFRESH_MS = 60_000;
 
 function WaitingOnMe({ count, onPress }) {
   if (count === 0) return null;
@@ -55,44 +20,49 @@ function WaitingOnMe({ count, onPress }) {
       <LinkRow
         icon="mark-chat-unread"
         title="Waiting on you"
-        subtitle={count === 1 ? '1 observation' : `${count} observations`}
+        subtitle={countOf(count, 'observation')}
         onPress={onPress}
       />
     </Card>
   );
 }
 
+function NoOutlets({ onAdd }) {
+  const advice = useCan('manage')
+    ? {
+        hint: 'Add your outlets first, then their users.',
+        action: { label: 'Set up outlets', onPress: onAdd },
+      }
+    : { hint: 'Ask your administrator to add you to one.' };
+  return <Blank icon="storefront" title="No outlets yet" {...advice} />;
+}
+
 export function TodayScreen({ navigation }) {
   const { outletId, choose } = useChosenOutlet();
-  const query = useHomeCountsQuery();
+  const query = useHomeCountsQuery(undefined, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 });
   const stuck = usePending({ state: ['parked', 'failed'] }).length;
-  const canManage = useCan('manage');
+  const canDecide = useCan('decide');
   const canRecord = useCan('record');
   const open = (screen, filters) => navigation.navigate(screen, withoutBlanks({ ...filters, outletId }));
 
-  function body({ items }) {
-    if (items.length === 0) {
-      const hint = canManage
-        ? 'Add your outlets and their users from the menu.'
-        : 'Ask your administrator to add you to one.';
-      return <Blank icon="storefront" title="No outlets yet" hint={hint} />;
-    }
-    const shown = items.filter((item) => !outletId || item.outletId === outletId);
+  function body({ items, total }) {
+    if (items.length === 0) return <NoOutlets onAdd={() => navigation.navigate('OutletList')} />;
+    const figures = items.find((item) => item.outletId === outletId || items.length === 1) ?? total;
     return (
       <>
         <WaitingOnMe
-          count={total(shown, (item) => item.waitingOnMe)}
+          count={figures.waitingOnMe}
           onPress={() => open('ObservationList', { status: 'open', waitingOnMe: 'true' })}
         />
-        <OutletTiles outlets={shown} onOpen={open} />
-        {shown.length > 1 && <OutletTable outlets={shown} onChoose={choose} />}
+        <OutletTiles figures={figures} onOpen={open} />
+        {figures === total && <OutletTable outlets={items} onChoose={choose} />}
       </>
     );
   }
 
   return (
     <Screen query={query}>
-      <Heading outletId={outletId} onChoose={choose} />
+      <DayHeading outletId={outletId} onChoose={choose} />
       {stuck > 0 && (
         <Notice
           tone="danger"
@@ -100,8 +70,12 @@ export function TodayScreen({ navigation }) {
           action={{ label: 'Open the Outbox', onPress: () => navigation.navigate('Outbox') }}
         />
       )}
-      {canRecord && <QuickActions />}
+      {canRecord && <DraftsToConfirm />}
+      {canRecord && <GatePassesToConfirm />}
+      {/* A PC comes to record something, and a TL to see what waits. */}
+      {canRecord && !canDecide && <QuickActions />}
       <Loaded query={query}>{body}</Loaded>
+      {canDecide && <QuickActions />}
     </Screen>
   );
 }

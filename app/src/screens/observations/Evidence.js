@@ -3,12 +3,10 @@ import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
 import { bookingTabOf } from '#core/observations.js';
 import { useNavigation } from '@react-navigation/native';
-import { Card, LinkRow } from '../../components';
+import { LinkRow } from '../../components';
 import { useOutlets } from '../../hooks';
 import { withoutBlanks } from '../../utils';
-import { recordTitle } from './wording';
-
-const listed = (...parts) => parts.filter(Boolean).join(' · ');
+import { listed, recordTitle } from './wording';
 
 function linksOf(observation, timeZone) {
   const { rule, dsrId, bookingId, bookingNo, model, variant, gatePassId, violationId, linked } = observation;
@@ -22,8 +20,8 @@ function linksOf(observation, timeZone) {
     },
     bookingNo && {
       icon: 'directions-car',
-      title: `Booking ${bookingNo}`,
-      subtitle: listed(`${model} ${variant}`, tab),
+      title: tab ? `${tab} of ${bookingNo}` : `Booking ${bookingNo}`,
+      subtitle: `${model} ${variant}`,
       to: ['BookingDetail', withoutBlanks({ id: bookingId, tab })],
     },
     gatePassId && { icon: 'logout', title: 'Gate pass', to: ['GatePassDetail', { id: gatePassId }] },
@@ -47,15 +45,10 @@ function linksOf(observation, timeZone) {
 }
 
 /** One tap to each record behind an observation. */
-export function Evidence({ observation, children }) {
+export function Evidence({ observation }) {
   const navigation = useNavigation();
   const timeZone = useOutlets().byId(observation.outletId)?.timeZone;
-  return (
-    <Card>
-      {linksOf(observation, timeZone).map(({ to: [screen, params], ...row }) => (
-        <LinkRow key={params.id} {...row} onPress={() => navigation.push(screen, params)} />
-      ))}
-      {children}
-    </Card>
-  );
+  return linksOf(observation, timeZone).map(({ to: [screen, params], ...row }) => (
+    <LinkRow key={params.id} {...row} onPress={() => navigation.push(screen, params)} />
+  ));
 }

@@ -3,32 +3,45 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { itemsOf, LinkRow } from '../../components';
-import { radius, space, tones } from '../../constants/tokens';
-import { useObservationPagesInfiniteQuery } from './api';
+import { useCommentDraft } from '../../components/thread';
+import { palette, radius, space, tones } from '../../constants/tokens';
+import { useUser } from '../../hooks';
+import { observationPath, useObservationPagesInfiniteQuery } from './api';
 import { useWorkList } from './useListFilters';
-import { recordTitle, ruleTitle } from './wording';
+import { listed, recordTitle, ruleTitle } from './wording';
 
-/** Once `offered`: the open observation that follows this one in the TL's list, skipping none. */
-export function NextObservation({ id, offered }) {
-  const navigation = useNavigation();
+/** The open observation that follows this one in the user's list, skipping none. Undefined while loading. */
+function useNextInList(id) {
   const [filters] = useWorkList();
   const items = itemsOf(useObservationPagesInfiniteQuery(filters, { refetchOnMountOrArgChange: false }));
   const open = (items ?? []).filter((item) => item.status === 'open' || item.id === id);
 
-  // A resolved observation leaves the list, so its place is noted while it is still there.
+  // An observation that is dealt with leaves the list, so its place is noted while it is still there.
   const [place, setPlace] = useState(0);
   const index = open.findIndex((item) => item.id === id);
   if (index >= 0 && index !== place) setPlace(index);
-  if (!offered || !items) return null;
 
   const others = open.filter((item) => item.id !== id);
-  const next = others[place] ?? others[0];
+  return items && (others[place] ?? others[0] ?? null);
+}
+
+/** Offered once the user has answered or resolved this one, and is not typing again. */
+export function NextObservation({ observation: { id, status, thread } }) {
+  const navigation = useNavigation();
+  const userId = useUser().id;
+  const next = useNextInList(id);
+  const typing = Boolean(useCommentDraft(observationPath(id)).text);
+  const [knownEntries] = useState(thread.length);
+  const dealtWith = thread.slice(knownEntries).some((entry) => entry.userId === userId);
+  const resolved = status === 'resolved';
+  if (!dealtWith || typing || next === undefined || (!next && !resolved)) return null;
+
   return (
-    <View style={styles.offer}>
+    <View style={[styles.offer, resolved && styles.done]}>
       {next ? (
         <LinkRow
           title={`Next: ${ruleTitle(next.rule)}`}
-          subtitle={[recordTitle(next), next.amount && formatRupees(next.amount)].filter(Boolean).join(' · ')}
+          subtitle={listed(recordTitle(next), next.amount && formatRupees(next.amount))}
           onPress={() => navigation.replace('ObservationDetail', { id: next.id })}
         />
       ) : (
@@ -47,6 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.ms,
     borderRadius: radius.md,
-    backgroundColor: tones.success.tint,
+    backgroundColor: palette.page,
   },
+  done: { backgroundColor: tones.success.tint },
 });

@@ -1,10 +1,9 @@
-import { formatRupees } from '#core/money.js';
 import { ruleSentence } from '#core/observations.js';
-import { StyleSheet, View } from 'react-native';
-import { Card, Divider, IconRow, KeyValue, Notice, Row, Stack, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Divider, IconRow, Notice, Row, Stack, Text } from '../../components';
 import { palette, radius, space, tones } from '../../constants/tokens';
+import { ObservationHeading } from './ObservationHeading';
 import { StatePills } from './StatePills';
-import { recordTitle, ruleTitle } from './wording';
 
 function Side({ label, value, tone }) {
   return (
@@ -13,65 +12,50 @@ function Side({ label, value, tone }) {
         {label}
       </Text>
       <Text variant="label" tone={tone} selectable>
-        {value || '—'}
+        {value.replaceAll('; ', '\n') || '—'}
       </Text>
     </Stack>
   );
 }
 
-export function ObservationFacts({ observation }) {
-  const { rule, amount, expected, actual, reasons, details, corrected, outletName, status } = observation;
-  const limits = details?.limits ?? [];
+/** What was found, against which rule and limits. `children` lead on to the records behind it. */
+export function ObservationFacts({ observation, children }) {
+  const { rule, expected, actual, reasons, details, corrected, status } = observation;
   return (
     <Card>
-      <Row spread align="flex-start">
-        <View style={styles.titles}>
-          <Text variant="heading">{ruleTitle(rule)}</Text>
-          <Text variant="small" tone="muted">
-            {recordTitle(observation)} · {outletName}
-          </Text>
-        </View>
-        {amount > 0 && (
-          <View>
-            <Text variant="title" role={undefined} aria-level={undefined} align="right">
-              {formatRupees(amount)}
-            </Text>
-            <Text variant="caption" tone="muted" align="right">
-              {corrected ? 'was at stake' : 'at stake'}
-            </Text>
-          </View>
-        )}
-      </Row>
-      <Row wrap>
-        <StatePills observation={observation} />
-      </Row>
+      <ObservationHeading whole observation={observation} />
+      <StatePills observation={observation} />
       {corrected && status === 'open' && (
         <Notice
           icon="build"
-          message="The record was changed and now passes. These are the figures from before. It stays open until a Team Leader resolves it."
+          message="The record now passes. This stays open until a Team Leader resolves it."
         />
       )}
-      {reasons.map((reason, index) => (
-        <Text key={index} selectable>
-          {reason}
-        </Text>
-      ))}
+      <Stack gap="xs">
+        {reasons.map((reason, index) => (
+          <Text key={index} variant={reasons.length > 1 ? 'small' : 'body'} selectable>
+            {reason}
+          </Text>
+        ))}
+      </Stack>
       {Boolean(expected || actual) && (
         <Row align="stretch">
           <Side label="Expected" value={expected} />
           <Side label={corrected ? 'Actual, before' : 'Actual'} value={actual} tone="danger" />
         </Row>
       )}
+      <Stack gap="xs">
+        <IconRow icon="rule" tone="muted" text={ruleSentence(rule)} />
+        {details?.limits?.map(({ label, text }, index) => (
+          <IconRow key={index} icon="straighten" tone="muted" text={`${label}: ${text}`} />
+        ))}
+      </Stack>
       <Divider />
-      <IconRow icon="rule" text={ruleSentence(rule)} />
-      {limits.map(({ label, text }, index) => (
-        <KeyValue key={index} label={label} value={text} />
-      ))}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
-  side: { padding: space.ms, borderRadius: radius.sm, backgroundColor: palette.page },
+  side: { padding: space.sm, borderRadius: radius.sm, backgroundColor: palette.page },
 });

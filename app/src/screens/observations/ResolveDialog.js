@@ -7,11 +7,11 @@ import { useCommentDraft } from '../../components/thread';
 import { useUser } from '../../hooks';
 import { optionsOf } from '../../utils';
 import { observationPath, useResolveObservationMutation } from './api';
-import { recordTitle, ruleTitle } from './wording';
+import { listed, recordTitle, ruleTitle } from './wording';
 
 const MEANINGS = {
   breach: 'The rule was broken, and the money is not coming back.',
-  recovered: 'The rule was broken, and money was got back.',
+  recovered: 'The rule was broken, and all or part of the money came back.',
   justified: 'There was a good reason.',
   entry_error: 'The record was typed wrongly.',
 };
@@ -19,11 +19,11 @@ const MEANINGS = {
 function summaryOf(observation) {
   const { rule, amount, corrected } = observation;
   const stake = corrected ? 'corrected' : amount > 0 && `${formatRupees(amount)} at stake`;
-  return [ruleTitle(rule), recordTitle(observation), stake].filter(Boolean).join(' · ');
+  return listed(ruleTitle(rule), recordTitle(observation), stake);
 }
 
 /** Starts from whatever the TL had begun to type in the thread. */
-export function ResolveDialog({ observation, onResolved, onClose }) {
+export function ResolveDialog({ observation, onClose }) {
   const { id, status, resolvedBy, resolvedByName, amount, thread } = observation;
   const [resolve] = useResolveObservationMutation();
   const draft = useCommentDraft(observationPath(id));
@@ -39,7 +39,6 @@ export function ResolveDialog({ observation, onResolved, onClose }) {
       throw failure;
     }
     if (body.comment.includes(draft.text.trim())) draft.setText('');
-    onResolved();
   }
 
   function keepAsComment(form) {

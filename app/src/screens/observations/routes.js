@@ -17,7 +17,6 @@ export const routes = [
     path: 'observations/summary',
     component: ObservationSummaryScreen,
     can: 'report',
-    drawer: { icon: 'insights', order: 65 },
   },
   {
     name: 'ObservationForm',

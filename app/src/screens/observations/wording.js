@@ -6,16 +6,18 @@ const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
+export const listed = (...parts) => parts.filter(Boolean).join(' · ');
+
 export const ruleTitle = (rule) => (rule === 'manual' ? 'Manual observation' : labelOf(rule));
 
 /** The record that an observation is about, in a few words. */
 export function recordTitle({ bookingNo, customerName, reportDate }) {
-  if (bookingNo) return `${customerName} · ${bookingNo}`;
+  if (bookingNo) return listed(bookingNo, customerName);
   return reportDate ? `DSR of ${formatDay(reportDate)}` : 'Gate pass';
 }
 
 export function spanOf(seconds) {
-  if (seconds < 59.5 * MINUTE) return countOf(Math.max(1, Math.round(seconds / MINUTE)), 'minute');
+  if (seconds < 59.5 * MINUTE) return `${Math.max(1, Math.round(seconds / MINUTE))} min`;
   if (seconds < 36 * HOUR) return countOf(Math.round(seconds / HOUR), 'hour');
   return countOf(Math.round(seconds / DAY), 'day');
 }

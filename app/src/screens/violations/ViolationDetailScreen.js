@@ -1,25 +1,11 @@
 import { labelOf } from '#core/labels.js';
 import { violationMove } from '#core/schemas/violations.js';
 import { mayMove, nextStatuses } from '#core/violations.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import {
-  Button,
-  Card,
-  Divider,
-  FormDialog,
-  IconRow,
-  KeyValue,
-  LinkRow,
-  Loaded,
-  Row,
-  StatusPill,
-  Text,
-  TextField,
-} from '../../components';
-import { ThreadScreen } from '../../components/thread';
+import { Button, FormDialog, Loaded, Row, TextField } from '../../components';
+import { ThreadScreen, useDecision } from '../../components/thread';
 import { useUser } from '../../hooks';
 import { useMoveViolationMutation, useViolationQuery, violationPath } from './api';
+import { ViolationFacts } from './ViolationFacts';
 
 const MOVES = {
   under_review: { label: 'Start review', message: 'Every outlet named will see that it is under review.' },
@@ -31,47 +17,6 @@ const MOVES = {
   },
 };
 
-function Facts({ violation, children }) {
-  const navigation = useNavigation();
-  const { type, status, description, outletIds, outletNames, raisedFromId, bookingId, observationId } =
-    violation;
-  const raisedFrom = outletNames[outletIds.indexOf(raisedFromId)];
-  const waitsForOthers = nextStatuses(status).length > 0 && !children;
-  return (
-    <Card>
-      <Row spread align="flex-start">
-        <Text variant="heading">{labelOf(type)}</Text>
-        <StatusPill code={status} />
-      </Row>
-      <Text selectable>{description}</Text>
-      <Divider />
-      <KeyValue label="Outlets" value={outletNames.join(', ')} />
-      <KeyValue label="Raised by" value={`${violation.raisedByName}, ${raisedFrom}`} />
-      {violation.bookingElsewhere && <KeyValue label="Booking" value="At another outlet" />}
-      {bookingId && (
-        <LinkRow
-          icon="directions-car"
-          title={`Booking ${violation.bookingNo}`}
-          subtitle={violation.customerName}
-          onPress={() => navigation.push('BookingDetail', { id: bookingId })}
-        />
-      )}
-      {observationId && (
-        <LinkRow
-          icon="flag"
-          title="Observation"
-          subtitle="This violation was made from it"
-          onPress={() => navigation.push('ObservationDetail', { id: observationId })}
-        />
-      )}
-      {waitsForOthers && (
-        <IconRow icon="hourglass-empty" text={`A Team Leader of ${raisedFrom} decides this.`} />
-      )}
-      {children}
-    </Card>
-  );
-}
-
 function MoveDialog({ id, status, onClose }) {
   const [move] = useMoveViolationMutation();
   return (
@@ -81,6 +26,7 @@ function MoveDialog({ id, status, onClose }) {
       message={MOVES[status].message}
       submitLabel="Confirm"
       initialValues={{ status, comment: '' }}
+      draftKey={`${status}/${id}`}
       schema={violationMove}
       onSubmit={(body) => move({ id, ...body }).unwrap()}
       onClose={onClose}
@@ -92,7 +38,7 @@ function MoveDialog({ id, status, onClose }) {
 
 function Violation({ query, violation }) {
   const { id, type, status, raisedFromId } = violation;
-  const [moveTo, setMoveTo] = useState(null);
+  const { dialog, opener, close } = useDecision();
   const moves = mayMove(useUser(), violation) ? nextStatuses(status) : [];
   const buttons = moves.length > 0 && (
     <Row>
@@ -103,7 +49,7 @@ function Violation({ query, violation }) {
           compact
           label={MOVES[next].label}
           variant={MOVES[next].variant}
-          onPress={() => setMoveTo(next)}
+          onPress={opener(next)}
         />
       ))}
     </Row>
@@ -115,9 +61,9 @@ function Violation({ query, violation }) {
         path={violationPath(id)}
         outletId={raisedFromId}
         about={`violation: ${labelOf(type)}`}
-        facts={<Facts violation={violation}>{buttons}</Facts>}
+        facts={<ViolationFacts violation={violation}>{buttons}</ViolationFacts>}
       />
-      {moveTo && <MoveDialog id={id} status={moveTo} onClose={() => setMoveTo(null)} />}
+      {dialog && <MoveDialog id={id} status={dialog} onClose={close} />}
     </>
   );
 }

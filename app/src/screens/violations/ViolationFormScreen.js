@@ -3,7 +3,7 @@ import { labelOf } from '#core/labels.js';
 import { violationTypes } from '#core/violations.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
-import { ChoiceField, FormScreen, PillField, Section, TextField } from '../../components';
+import { Card, ChoiceField, FormScreen, PillField, TextField } from '../../components';
 import { useChosenOutlet, useCorrection, useForm, useOutlets, useSubmit } from '../../hooks';
 import { newId, optionsOf, showToast } from '../../utils';
 import { useViolationBookingsQuery } from './api';
@@ -22,7 +22,7 @@ function BookingField() {
   );
   const options = (data?.items ?? []).map(({ id, bookingNo, customerName, model }) => ({
     value: id,
-    label: `${customerName} · ${bookingNo}`,
+    label: `${bookingNo} · ${customerName}`,
     hint: model,
   }));
   return (
@@ -84,14 +84,20 @@ export function ViolationFormScreen({ navigation }) {
 
   return (
     <FormScreen form={form} submitLabel="Raise violation">
-      <Section title="Violation">
+      <Card>
         <PillField name="type" label="Type" options={optionsOf(violationTypes)} />
         <ChoiceField
           name="ownOutletId"
           label="Your outlet"
           options={outlets.options}
           onChange={(ownOutletId) =>
-            form.setValues({ ...form.values, ownOutletId, bookingId: '', bookingLabel: '' })
+            form.setValues({
+              ...form.values,
+              ownOutletId,
+              otherOutletId: '',
+              bookingId: '',
+              bookingLabel: '',
+            })
           }
         />
         <ChoiceField
@@ -103,7 +109,7 @@ export function ViolationFormScreen({ navigation }) {
         />
         <BookingField />
         <TextField name="description" label="What happened?" multiline />
-      </Section>
+      </Card>
     </FormScreen>
   );
 }

@@ -1,8 +1,7 @@
-import { formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { violationStatuses, violationTypes } from '#core/violations.js';
 import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
-import { lastCommentRow, UnreadPill } from '../../components/thread';
+import { lastCommentRow, timeOf, UnreadPill } from '../../components/thread';
 import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
 import { optionsOf } from '../../utils';
 import { useViolationPagesInfiniteQuery } from './api';
@@ -17,8 +16,8 @@ function ViolationCard({ violation, onPress }) {
       pill={<StatusPill code={status} />}
       rows={[
         { icon: 'notes', text: description, lines: 2 },
-        bookingNo && { icon: 'directions-car', text: `${customerName} · ${bookingNo}` },
-        { icon: 'person-outline', text: `${raisedByName} · ${formatInstant(violation.createdAt, timeZone)}` },
+        bookingNo && { icon: 'directions-car', text: `${bookingNo} · ${customerName}`, lines: 1 },
+        { icon: 'person-outline', text: `${raisedByName} · ${timeOf(violation.createdAt, timeZone)}` },
         lastCommentRow(violation),
       ]}
       footer={unread > 0 && <UnreadPill count={unread} />}
