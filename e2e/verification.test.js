@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { verificationSteps } from '#core/verification.js';
 import { book, deliver } from '../server/testing/sales.js';
+import { chooseAction, enterBooking, openTab } from './steps/sales.js';
 import { submitVerification, takeVerificationPhotos, YARD } from './steps/verification.js';
-import { assertAccessible, button, screenshot, startApp, text } from './support/index.js';
+import { assertAccessible, button, DESKTOP, screenshot, startApp, text } from './support/index.js';
 
 async function openWizard(t, options) {
   const { pc, open } = await startApp(t);
@@ -85,4 +86,32 @@ test('a verification resumes after a restart, and is finished and retaken with n
     verifications.map(({ status, photos }) => [status, photos.map(({ accuracyM }) => accuracyM)]),
     [['submitted', [5, 12, 12, 12, 12, 12, 12]]],
   );
+});
+
+test('a booking that is itself still queued can be verified, and the TL then sees the photos', async (t) => {
+  const { pc, tl, open } = await startApp(t);
+  const page = await open(pc, { geolocation: YARD });
+  await text(page, 'DSRs pending review').waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await enterBooking(page, { bookingNo: 'BK-7' });
+  await chooseAction(page, 'Verify vehicle');
+  await takeVerificationPhotos(page, { to: 3 });
+  await button(page, 'Back').click();
+  await openTab(page, 'Verification');
+  await text(page, '3 of 7 photos taken').waitFor();
+  await button(page, 'Resume verification').click({ trial: true });
+  await screenshot(page, 'verification-tab');
+  await button(page, 'Resume verification').click();
+  await takeVerificationPhotos(page, { from: 4 });
+  await submitVerification(page);
+  await text(page, 'waiting to be sent').waitFor();
+
+  await page.context().setOffline(false);
+  await text(page, 'Submitted on').waitFor();
+  const [booking] = (await tl.get('/bookings')).items;
+  const desk = await open(tl, { path: `bookings/${booking.id}/verification`, viewport: DESKTOP });
+  await text(desk, 'VERIFIED-chassis_stamp-BK-7').waitFor();
+  await assertAccessible(desk);
+  await screenshot(desk, 'verification-tab-wide');
 });

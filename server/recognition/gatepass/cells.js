@@ -1,9 +1,10 @@
 import { beneath, boxAround, dropBetween, rightOf } from './geometry.js';
-import { hasKind, labelWords, meaningOf } from './labels.js';
+import { hasKind, labelWords, meaningOf, NUMBERS } from './labels.js';
 import { toPhrases } from './phrases.js';
 
 // These are labels even in the middle of a sentence, with no colon.
-const INLINE = ['vin', 'chassis', 'engine', 'out', 'issued', 'when', 'customer'];
+const INLINE = [...NUMBERS, 'out', 'issued', 'when', 'customer'];
+const LONGEST_LABEL = 9;
 const WRAP_GAP = 0.5;
 
 const isColon = (word) => word?.text.startsWith(':');
@@ -15,9 +16,20 @@ function cellOf(words) {
   return { text: words.map(({ text }) => text).join(' '), box: boxAround(words), size: words[0].size };
 }
 
+const knownOrNot = (text) => labelWords(text) ?? [text.toLowerCase().replaceAll('.', '')];
+
 function labelOf(words, colon) {
-  const known = words.flatMap(({ text }) => labelWords(text) ?? [text.toLowerCase()]);
+  const known = words.flatMap(({ text }) => labelWords(text) ?? text.split(/[/_(]/).flatMap(knownOrNot));
   return { ...cellOf(words), words: known, meaning: meaningOf(known) ?? (colon ? 'other' : null), colon };
+}
+
+/** A short phrase with no value in it is one label, unknown words and all: "VIN (17 characters)". */
+function isQualifiedLabel(words) {
+  const { text, meaning, words: known } = labelOf(words, false);
+  if (words.length > LONGEST_LABEL || /\d{3}|\d\D+\d|\d\s?[ap]\.?m/i.test(text)) return false;
+  return (
+    NUMBERS.includes(meaning) || (hasKind(known, 'out') && (hasKind(known, 'when') || known.includes('gate')))
+  );
 }
 
 /** Where the label that starts at this word ends, if one does. */
@@ -26,8 +38,12 @@ function labelEnd(words, start) {
   while (end < words.length && !isColon(words[end]) && labelWords(words[end].text)) end++;
   const colon = words.findIndex(isColon);
   const opensWithLabel =
-    start === 0 && colon > 0 && colon <= 6 && !words.slice(0, colon).some(({ text }) => /\d{3}/.test(text));
+    start === 0 &&
+    colon > 0 &&
+    colon <= LONGEST_LABEL &&
+    !words.slice(0, colon).some(({ text }) => /\d{3}/.test(text));
   if (opensWithLabel) return colon;
+  if (start === 0 && colon < 0 && isQualifiedLabel(words)) return words.length;
   if (end === start) return null;
   const label = labelOf(words.slice(start, end), isColon(words[end]));
   if (label.colon || INLINE.includes(label.meaning)) return end;
@@ -52,7 +68,7 @@ function splitPhrase(words) {
     at = end ?? at + 1;
   }
   closeValue();
-  return cells;
+  return cells.map((cell, place) => ({ ...cell, opens: place === 0, closes: place === cells.length - 1 }));
 }
 
 /** The second line of a label wrapped in a narrow cell, such as "Gate Out" over "Date & Time". */
@@ -67,7 +83,10 @@ function wrappedPart(label, cells) {
   return completes && !twoRows ? { next, words } : null;
 }
 
-/** A page's text as cells. A label has a `meaning` and its `words`; any other cell is a value. */
+/**
+ * A page's text as cells. A label has a `meaning` and its `words`; any other cell is a value.
+ * `opens` and `closes` say whether a cell is the first and the last of its phrase.
+ */
 export function toCells(fragments) {
   const cells = toPhrases(fragments)
     .flatMap(splitPhrase)

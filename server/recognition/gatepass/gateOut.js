@@ -1,7 +1,7 @@
 import { instantAt, parseDay } from '#core/days.js';
 import { leftOf } from './geometry.js';
 import { hasKind } from './labels.js';
-import { only, placesFor } from './values.js';
+import { labelsAround, only, placesFor } from './values.js';
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}';
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
@@ -59,6 +59,25 @@ function followsOtherEvent(label, cells) {
   return label.meaning === 'when' && Boolean(before) && hasKind(before.words, 'event');
 }
 
+/** Whether a label is a place to write the time in, and no title or sentence. */
+function asksWhen({ label: { words, text, colon, opens, closes } }) {
+  const isSentence = !colon && (!opens || !closes || /\p{Ll}{3}\.$/u.test(text));
+  return !isSentence && (hasKind(words, 'when') || (words.includes('gate') && !words.includes('pass')));
+}
+
+/** Full dates with times in a sentence about the car's leaving, or under a label that names no other event. */
+function unlabelled(cells) {
+  return cells.flatMap((cell) => {
+    const when = cell.meaning ? {} : parseWhen(cell.text);
+    if (!when.day || !when.time) return [];
+    const labels = labelsAround(cell, cells);
+    const inSentence = /\d,? at \d/.test(cell.text);
+    const isOtherEvent =
+      labels.some(({ words }) => hasKind(words, 'event')) || /print|generat/i.test(cell.text);
+    return (inSentence || labels.some(({ colon }) => colon)) && !isOtherEvent ? [when] : [];
+  });
+}
+
 /**
  * When the car left. A gate-out label may borrow its missing half from the pass's own date or time, but one
  * left blank means that the car has not left. A day with no time is unread.
@@ -72,16 +91,15 @@ export function findGateOut(pages, timeZone) {
     ),
   );
   const filled = ({ day, time }) => day || time;
-  const asksWhen = ({ label }) =>
-    hasKind(label.words, 'when') || (label.words.includes('gate') && !label.words.includes('pass'));
   if (!out.some(filled) && out.some(asksWhen)) return null;
 
   const firstOf = (part, groups) =>
     only(groups.find((group) => group.some((when) => when[part]))?.map((when) => when[part]) ?? []);
-  const day = firstOf('day', [out, issued, plain]);
-  const timeLeftBlank = out.some((when) => when.label.words.includes('time') && !when.time);
+  const fallbacks = [issued, plain, pages.flatMap(unlabelled)];
+  const day = firstOf('day', [out, ...fallbacks]);
+  const timeLeftBlank = out.some((when) => asksWhen(when) && when.label.words.includes('time') && !when.time);
   const sameDay = (group) => group.filter((when) => !when.day || when.day === day);
-  const time = firstOf('time', timeLeftBlank ? [out] : [out, sameDay(issued), sameDay(plain)]);
+  const time = firstOf('time', timeLeftBlank ? [out] : [out, ...fallbacks.map(sameDay)]);
   if (!day || !time) return null;
   return time.endsWith('Z') ? instantAt(day, time.slice(0, -1), 'UTC') : instantAt(day, time, timeZone);
 }

@@ -3,12 +3,11 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readLines } from '../ocr/index.js';
 import { readGatePass } from './index.js';
-import { LAYOUTS, OLD_VIN, PASS } from './testing/layouts.js';
+import { LAYOUTS, list, OLD_VIN, PASS } from './testing/layouts/index.js';
 import { printPdf, scanPdf } from './testing/print.js';
 import { faxPdf, formPdf } from './testing/rawPdf.js';
 
 const fixture = (name) => readFileSync(new URL(`../../../fixtures/gatepass/${name}`, import.meta.url));
-const list = (...texts) => texts.map((text, row) => [text, 40, 120 + 20 * row]);
 const read = (...texts) => readGatePass(printPdf([list(...texts)]));
 const PLAIN = list(
   `Customer: ${PASS.customerName}`,

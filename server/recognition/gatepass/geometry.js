@@ -27,3 +27,8 @@ export const beneath = (item, all) =>
   all
     .filter((other) => middleY(other) > middleY(item) && !sameRow(item, other) && sameColumn(item, other))
     .sort((a, b) => a.box[1] - b.box[1]);
+
+export const above = (item, all) =>
+  all
+    .filter((other) => middleY(other) < middleY(item) && !sameRow(item, other) && sameColumn(item, other))
+    .sort((a, b) => b.box[1] - a.box[1]);

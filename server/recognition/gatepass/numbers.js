@@ -1,8 +1,8 @@
 import { isVin, normalizeVin } from '#core/vin.js';
-import { boxAround, dropBetween, gapBetween } from './geometry.js';
-import { hasKind, placeOfKind } from './labels.js';
+import { boxAround, dropBetween, gapBetween, sameRow } from './geometry.js';
+import { hasKind, NUMBERS, placeOfKind } from './labels.js';
 import { tradeInTest } from './tradeIn.js';
-import { headsColumn, isClaimed, valuesBeneath, valuesRight } from './values.js';
+import { labelsAround, placesFor, valuesBeneath } from './values.js';
 
 const VIN_LENGTH = 17;
 const NEARLY_A_VIN = 14;
@@ -17,8 +17,8 @@ export const looksLikeVin = (text) =>
 /** The number that a text opens with. Its pieces are joined; words after it are left. */
 function leadingNumber(text) {
   const words = text
-    .replace(/^[\s*.#=-]+/, '')
-    .split(/[,;(/*]|\.(?:\s|$)/)[0]
+    .replace(/^[^\p{L}\d]+/u, '')
+    .split(/[,;()/*]|\.(?:\s|$)/)[0]
     .split(' ')
     .map(normalizeVin);
   const joins = words.map((_, last) => words.slice(0, last + 1).join(''));
@@ -28,11 +28,13 @@ function leadingNumber(text) {
   return isNumber(number) ? number : null;
 }
 
-/** "Chassis / Engine No." holds two numbers, in the label's order. */
+/** "Chassis / Engine No." and "VIN / Chassis No." may hold two numbers, in the label's order. */
 function ownPart({ words, meaning }, text) {
-  if (!hasKind(words, 'engine')) return text;
+  const named = NUMBERS.filter((kind) => hasKind(words, kind));
+  const order = named.sort((a, b) => placeOfKind(words, a) - placeOfKind(words, b));
   const parts = text.split(/[/,&]/).filter((part) => /\d/.test(part));
-  return parts.length === 2 ? parts[placeOfKind(words, 'engine') < placeOfKind(words, meaning) ? 1 : 0] : '';
+  if (order.length > 1 && parts.length === order.length) return parts[order.indexOf(meaning)];
+  return named.includes('engine') ? '' : text;
 }
 
 /** A VIN printed in pieces: spread along the row, or wrapped onto a second line. */
@@ -51,12 +53,12 @@ function pieceTogether(first, row, cells) {
   return joined.find(({ number }) => looksLikeVin(number));
 }
 
-function numbersIn(label, run, cells, alongRow) {
+function numbersIn(label, run, cells) {
   const found = [];
   for (let at = 0; at < run.length; at++) {
     const cell = run[at];
-    const pieced =
-      !hasKind(label.words, 'engine') && pieceTogether(cell, alongRow ? run.slice(at + 1) : [], cells);
+    const row = run.slice(at + 1).filter((next) => sameRow(cell, next));
+    const pieced = !hasKind(label.words, 'engine') && pieceTogether(cell, row, cells);
     const { parts, number } = pieced || { parts: [cell], number: leadingNumber(ownPart(label, cell.text)) };
     if (!number) break;
     found.push({ number, box: boxAround(parts), size: cell.size });
@@ -65,44 +67,56 @@ function numbersIn(label, run, cells, alongRow) {
   return found;
 }
 
-/** Every number under a VIN or chassis label on a page: `{ number, box, meaning, isChassis, tradeIn }`. */
+/** A label that names both numbers is read once for each. */
+const perNumber = (label) =>
+  label.meaning === 'vin' && hasKind(label.words, 'chassis')
+    ? [label, { ...label, meaning: 'chassis' }]
+    : [label];
+
+/** Every number under a VIN or chassis label on a page: `{ number, box, isChassis, tradeIn }`. */
 export function findNumbers(cells) {
-  const isTradeIn = tradeInTest(cells);
+  const tradeInSign = tradeInTest(cells);
+  function numbersOf(label, places) {
+    const found =
+      places.map((run) => numbersIn(label, run, cells)).find((numbers) => numbers.length > 0) ?? [];
+    const isChassis = label.meaning === 'chassis';
+    const numbers = found.map((value) => ({ ...value, isChassis, tradeIn: tradeInSign(label, value) }));
+    // A table may list several cars. Past the first number, a short one matters only if the first was a trade-in's.
+    return numbers.filter(
+      ({ number }, at) => at === 0 || numbers[0].tradeIn || number.length >= NEARLY_A_VIN,
+    );
+  }
   return cells
     .filter(({ meaning }) => meaning === 'vin' || meaning === 'chassis')
-    .flatMap((label) => {
-      const right = headsColumn(label, cells) ? [] : numbersIn(label, valuesRight(label, cells), cells, true);
-      const found = right.length ? right : numbersIn(label, valuesBeneath(label, cells), cells, false);
-      const isChassis = hasKind(label.words, 'chassis');
-      const numbers = found.map((value) => ({
-        ...value,
-        meaning: label.meaning,
-        isChassis,
-        tradeIn: isTradeIn(label, value),
-      }));
-      // A table may list several cars. Past the first number, a short one matters only if the first was a trade-in's.
-      return numbers.filter(
-        ({ number }, at) => at === 0 || numbers[0].tradeIn || number.length >= NEARLY_A_VIN,
-      );
-    });
+    .flatMap((label) => perNumber(label).flatMap((each) => numbersOf(each, placesFor(label, cells))));
 }
 
-/** VINs with no label at all, as under a barcode. They count only if the chassis number bears them out. */
+/** VINs under no known label, as beneath a barcode. They count only if the chassis number bears them out. */
 export function findBareVins(cells) {
-  return cells
-    .map((cell) => ({ ...cell, number: normalizeVin(cell.text.replaceAll('*', '')) }))
-    .filter((cell) => looksLikeVin(cell.number) && !isClaimed(cell, cells));
+  return cells.flatMap((cell) => {
+    const words = cell.text.split(/[^a-z\d-]+/i);
+    const number = [words.join(''), ...words].map(normalizeVin).find(looksLikeVin);
+    const labels = number ? labelsAround(cell, cells) : [];
+    if (!number || labels.some(({ words }) => hasKind(words, 'engine') || hasKind(words, 'event'))) return [];
+    return [{ ...cell, number, tradeIn: hasKind(labels[0]?.words ?? [], 'tradeIn') && 'named' }];
+  });
 }
+
+const isLong = ({ number }) => number.length >= NEARLY_A_VIN;
 
 const agreed = (found) =>
   found.every(({ number }) => number === found[0].number) ? (found[0] ?? null) : null;
 
 /** The sold car's VIN and chassis number among those found. Rivals leave it unread, even a misprinted one. */
 export function chooseNumbers(found, bareVins) {
-  const tradeIns = found.filter(({ tradeIn }) => tradeIn);
+  const suspects = [...found, ...bareVins].filter(({ tradeIn }) => tradeIn);
+  const named = suspects.filter(({ tradeIn }) => tradeIn === 'named');
+  // Once the trade-in's VIN is named as such, another that merely follows it is not the trade-in's too.
+  const tradeIns = named.some(isLong) ? named : suspects;
   const own = found.filter(({ number }) => !tradeIns.some((tradeIn) => tradeIn.number.endsWith(number)));
-  const long = own.filter(({ number }) => number.length >= NEARLY_A_VIN);
-  const chassisNumbers = own.filter(({ isChassis }) => isChassis);
+  const long = own.filter(isLong);
+  const endsVin = ({ number }) => long.some((vin) => vin.number.endsWith(number));
+  const chassisNumbers = own.filter((each) => each.isChassis && (!each.tradeIn || endsVin(each)));
   const chassis =
     agreed(chassisNumbers.filter(({ number }) => number.length < VIN_LENGTH)) ?? agreed(chassisNumbers);
   const borneOut = bareVins.filter(({ number }) => chassis && number.endsWith(chassis.number));

@@ -5,7 +5,7 @@ import { isVin } from '#core/vin.js';
 import { parseWhen } from './gateOut.js';
 import { readGatePass } from './index.js';
 import { parseGatePass } from './parse.js';
-import { LAYOUTS, OLD_VIN, PASS } from './testing/layouts.js';
+import { LAYOUTS, OLD_VIN, PASS } from './testing/layouts/index.js';
 import { printPdf } from './testing/print.js';
 
 const SEEDED = { seed: 20270105, numRuns: 300 };

@@ -8,6 +8,8 @@ const WITHIN_COMB = 2.6;
 
 const isOneCharacter = ({ text }) => /^[a-z\d]$/i.test(text);
 
+const blank = (text) => ' '.repeat(text.length);
+
 function continues(last, next) {
   const size = Math.min(last.size, next.size);
   // A form may give each character a box of its own.
@@ -22,7 +24,7 @@ const repeats = (last, next) =>
 /** Cuts a fragment at its spaces and colons, sharing its width by length. A time keeps its colons. */
 function wordsOf({ text, box: [x0, y0, x1, y1], size }) {
   const at = (index) => x0 + ((x1 - x0) * index) / text.length;
-  return [...text.matchAll(/:-?|(?:\d:(?=\d)|[^\s:|])+/g)].map(({ 0: word, index }) => ({
+  return [...text.matchAll(/:-?|(?:\d:(?=\d)|[^\s:|=])+/g)].map(({ 0: word, index }) => ({
     text: word,
     box: [at(index), y0, at(index + word.length), y1],
     size,
@@ -58,7 +60,15 @@ function tidy(text) {
       const mended = word.replace(/(?<=[a-z])\p{C}(?=[a-z])/gu, 'ti');
       return labelWords(mended) ? mended : word;
     })
-    .replace(/[_.]{2,}|\p{C}/gu, (filler) => ' '.repeat(filler.length));
+    .replace(/[_.]{2,}|\p{C}/gu, blank)
+    .replace(/(?<=\b(?:vin|no|number|chassis|out|date|time))[.#–—-]+(?=[A-Z]*\d)/gi, blank);
+}
+
+/** A label set with wide letter spacing arrives in scraps: "G AT E O U T". */
+function closeUp(words) {
+  const text = words.map((word) => word.text).join('');
+  const isSpacedOut = words.filter(isOneCharacter).length >= 2 && labelWords(text);
+  return isSpacedOut ? wordsOf({ text, box: boxAround(words), size: words[0].size }) : words;
 }
 
 /** Gathers fragments, drawn in any order, into phrases: lists of words that lie close on one line. */
@@ -75,5 +85,5 @@ export function toPhrases(fragments) {
     if (!run) runs.push([fragment]);
     else if (!repeats(run.at(-1), fragment)) run.push(fragment);
   }
-  return runs.map(joinWords);
+  return runs.map(joinWords).map(closeUp);
 }

@@ -1,6 +1,6 @@
 import { newUser } from '#core/schemas/accounts.js';
 import { useState } from 'react';
-import { Button, ConfirmDialog, FormDialog, Section } from '../../components';
+import { Button, ConfirmDialog, FormDialog, Row, Section } from '../../components';
 import { useUser } from '../../hooks';
 import { showToast } from '../../utils';
 import { NewPasswordField } from '../auth/fields';
@@ -26,20 +26,22 @@ export function UserAccess({ user: { id, name, active } }) {
       title="Sign-in"
       hint={active ? `${name} can sign in.` : `${name} is deactivated and cannot sign in.`}
     >
-      <Button
-        compact
-        variant="outline"
-        icon="lock-reset"
-        label="Reset password"
-        onPress={() => setDialog('password')}
-      />
-      <Button
-        compact
-        variant="outline"
-        icon={active ? 'block' : 'how-to-reg'}
-        label={`${switchLabel} user`}
-        onPress={() => setDialog('active')}
-      />
+      <Row wrap>
+        <Button
+          compact
+          variant="outline"
+          icon="lock-reset"
+          label="Reset password"
+          onPress={() => setDialog('password')}
+        />
+        <Button
+          compact
+          variant="outline"
+          icon={active ? 'block' : 'how-to-reg'}
+          label={`${switchLabel} user`}
+          onPress={() => setDialog('active')}
+        />
+      </Row>
       <FormDialog
         visible={dialog === 'password'}
         title="Reset password"

@@ -2,7 +2,7 @@ import { labelOf } from '#core/labels.js';
 import { verificationSteps } from '#core/verification.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { LiveCamera, ProgressBar, Row, Stack, Text } from '../../components';
+import { IconButton, LiveCamera, ProgressBar, Row, Stack, Text } from '../../components';
 import { palette, space } from '../../constants/tokens';
 import { PhotoCheck } from './PhotoCheck';
 import { prompts } from './wording';
@@ -10,7 +10,7 @@ import { prompts } from './wording';
 const LONGEST_SIDE = 1600;
 
 /** One step: its prompt over the live camera, then over the photo taken. */
-export function PhotoStep({ step, onPhoto }) {
+export function PhotoStep({ step, onPhoto, onCancel }) {
   const [shot, setShot] = useState(null);
   const number = verificationSteps.indexOf(step) + 1;
   const position = `Step ${number} of ${verificationSteps.length}`;
@@ -33,6 +33,11 @@ export function PhotoStep({ step, onPhoto }) {
       ) : (
         <LiveCamera
           maxSide={LONGEST_SIDE}
+          left={
+            onCancel && (
+              <IconButton tone="onDark" icon="close" label="Keep the earlier photo" onPress={onCancel} />
+            )
+          }
           onPhoto={(file) => setShot({ step, file, takenAt: new Date().toISOString() })}
         />
       )}

@@ -2,7 +2,7 @@ import { nextStep } from '#core/verification.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Blank, Loaded, Loading } from '../../components';
-import { useVerifiedBookingQuery } from './api';
+import { useBooking } from '../bookings/useBooking';
 import { LocationGate } from './LocationGate';
 import { PhotoStep } from './PhotoStep';
 import { useVerification } from './useVerification';
@@ -28,6 +28,7 @@ function Wizard({ booking }) {
       <PhotoStep
         key={step}
         step={step}
+        onCancel={retaking && (() => setRetaking(null))}
         onPhoto={(photo) => verification.addPhoto(photo).then(() => setRetaking(null))}
       />
     </LocationGate>
@@ -35,9 +36,5 @@ function Wizard({ booking }) {
 }
 
 export function VerificationWizardScreen({ route }) {
-  return (
-    <Loaded query={useVerifiedBookingQuery(route.params.id)}>
-      {(booking) => <Wizard booking={booking} />}
-    </Loaded>
-  );
+  return <Loaded query={useBooking(route.params.id)}>{(booking) => <Wizard booking={booking} />}</Loaded>;
 }

@@ -1,8 +1,7 @@
 import { oneRecord, serverApi } from '../../store';
 
-export const { useVerificationsQuery, useVerifiedBookingQuery } = serverApi.injectEndpoints({
+export const { useVerificationsQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     verifications: oneRecord(build, '/verifications'),
-    verifiedBooking: oneRecord(build, (id) => `/bookings/${id}`),
   }),
 });

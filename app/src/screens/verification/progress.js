@@ -1,4 +1,4 @@
-import { verificationSteps } from '#core/verification.js';
+import { nextStep, verificationSteps } from '#core/verification.js';
 
 const isRefused = (item) => item?.state === 'parked' || item?.state === 'set_aside';
 
@@ -22,12 +22,16 @@ export function progressOf({ records, noted, outbox }) {
     .filter(({ item }) => !isRefused(item));
   const stored = records.find((record) => record.id === id)?.photos ?? [];
   const oldestFirst = [...takenHere, ...stored].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+  const photos = verificationSteps.flatMap(
+    (step) => oldestFirst.findLast((photo) => photo.step === step) ?? [],
+  );
 
-  const handedIn = own?.submitted && !isRefused(items.findLast(({ kind }) => kind === 'verificationSubmit'));
+  const submission = items.findLast(({ kind }) => kind === 'verificationSubmit');
+  const handedIn = own?.submitted && !isRefused(submission) && !nextStep(photos);
   return {
     id,
     status: id && (handedIn ? 'submitted' : 'in_progress'),
-    photos: verificationSteps.flatMap((step) => oldestFirst.findLast((photo) => photo.step === step) ?? []),
+    photos,
     unsent: items.filter(({ state }) => state !== 'set_aside'),
   };
 }

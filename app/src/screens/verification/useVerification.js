@@ -1,6 +1,6 @@
 import { labelOf } from '#core/labels.js';
 import { useSelector } from 'react-redux';
-import { usePending, useRemembered, useSubmit } from '../../hooks';
+import { useRemembered, useSubmit } from '../../hooks';
 import { newId } from '../../utils';
 import { useVerificationsQuery } from './api';
 import { progressOf } from './progress';
@@ -13,7 +13,6 @@ const IN_BACKGROUND = { waitMs: 0, quiet: true, isPresent: () => false };
 /** A booking's verification, with or without a connection, and the two things to do to it. */
 export function useVerification({ id: bookingId, bookingNo }) {
   const submit = useSubmit();
-  const bookingIsQueued = usePending({ kind: 'booking', recordId: bookingId }).length > 0;
   const query = useVerificationsQuery({ bookingId });
   const outbox = useSelector((state) => state.outbox);
   const [notes, setNotes] = useRemembered('verifications', []);
@@ -70,6 +69,5 @@ export function useVerification({ id: bookingId, bookingNo }) {
     return outcome;
   }
 
-  const loading = query.isLoading && !noted && !bookingIsQueued;
-  return { ...progress, loading, addPhoto, handIn };
+  return { ...progress, loading: query.isLoading && !noted, addPhoto, handIn };
 }

@@ -1,7 +1,7 @@
 import { createCanvas, loadImage, PDFDocument } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import { REGULAR } from '../../../printing/fonts.js';
-import { LETTERHEAD } from './layouts.js';
+import { LETTERHEAD } from './layouts/parts.js';
 
 const [WIDTH, HEIGHT] = [595, 842];
 

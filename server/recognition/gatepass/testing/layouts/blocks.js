@@ -1,6 +1,6 @@
-import { ENGINE, lines, OLD_VIN, row, rows } from './layouts.js';
+import { ENGINE, lines, OLD_VIN, row, rows } from './parts.js';
 
-export const MORE_LAYOUTS = {
+export const BLOCKS = {
   'numbered rows with a column of colons': ({ vin, chassisNo, customerName }) =>
     rows(
       [
