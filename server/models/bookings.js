@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
+import { seesEveryOutlet } from '#core/access.js';
 import { searchable, searchTextOf } from '#core/sale.js';
-import { characterCount, matchKey } from '#core/text.js';
-import { isPostgres } from '../database/dialect.js';
+import { matchKey } from '#core/text.js';
+import { searched } from './bookingSearch.js';
+import { pageOf } from './paging.js';
 import { encode, table } from './table.js';
-
-const TRIGRAM = 3;
 
 export const bookings = table('bookings', {
   entity: 'booking',
@@ -27,22 +27,19 @@ export const asEntered = ({ seq, bookingKey, modelKey, searchText, audit, ...boo
 /** Whether one booking's row holds the text, for a query that has already found the row. */
 export const mentions = (text) => sql`replace("searchText", ${searchable(text)}, '') <> "searchText"`;
 
-function containing(db, text) {
-  if (isPostgres(db)) return sql`"searchText" like ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
-  const phrase = `"${text.replaceAll('"', '""')}"`;
-  // Text too short for a trigram is looked for in a narrow index, not in the wide rows.
-  return characterCount(text) < TRIGRAM
-    ? sql`seq in (select seq from bookings indexed by bookings_search where instr(searchText, ${text}))`
-    : sql`seq in (select rowid from bookingSearch where bookingSearch match ${phrase})`;
-}
-
-export function bookingPage(context, { after, limit, q, from, to, model, ...filters }) {
-  const query = bookings
+/** Newest first: by arrival or, over a range of booking dates, by those, which is how the index holds them. */
+export async function bookingPage(context, { after, limit, q, from, to, model, ...filters }) {
+  const { db, user } = context;
+  const filtered = bookings
     .visible(context, { ...filters, modelKey: model && matchKey(model) })
     .$if(Boolean(from), (narrowed) => narrowed.where('bookingDate', '>=', from))
-    .$if(Boolean(to), (narrowed) => narrowed.where('bookingDate', '<=', to))
-    .$if(Boolean(q), (narrowed) => narrowed.where(containing(context.db, searchable(q))));
-  return bookings.page(query, { after, limit });
+    .$if(Boolean(to), (narrowed) => narrowed.where('bookingDate', '<=', to));
+  if (!q) return bookings.page(filtered, { after, limit, by: from || to ? ['bookingDate'] : [] });
+
+  const ownOutletIds = seesEveryOutlet(user) ? [] : user.outletIds;
+  const { query, keys } = searched(db, filtered, q, filters.outletId ? [filters.outletId] : ownOutletIds);
+  const { items, next } = await pageOf(query, { keys, direction: 'desc', after, limit });
+  return { items: items.map(({ rowid, ...row }) => bookings.decode(row)), next };
 }
 
 export const bookingNumbered = (context, outletId, bookingNo) =>

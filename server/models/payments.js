@@ -14,11 +14,14 @@ export const paymentsOf = async (context, bookingIds) =>
       )
     : [];
 
+/** Not a join, with which SQLite would sort every payment of a TL's outlets for each page. */
+const ofItsBooking = (column) => (select) =>
+  select.selectFrom('bookings').select(column).whereRef('bookings.id', '=', 'payments.bookingId').as(column);
+
 export function paymentPage(context, { after, limit, voided, ...filters }) {
   const query = payments
     .visible(context, filters)
-    .innerJoin('bookings', 'bookings.id', 'payments.bookingId')
-    .select(['bookings.bookingNo', 'bookings.customerName'])
+    .select(['bookingNo', 'customerName'].map(ofItsBooking))
     .$if(voided !== undefined, (narrowed) => narrowed.where('voidedAt', voided ? 'is not' : 'is', null));
   return payments.page(query, { after, limit });
 }

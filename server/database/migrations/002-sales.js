@@ -1,28 +1,33 @@
 import { isPostgres } from '../dialect.js';
 import { createIndex, createTable, reference, runStatements } from '../schema.js';
 
-/** A trigram index over `searchText`, so that a substring is found without reading every booking. */
-function indexForSearch(db) {
-  if (isPostgres(db)) {
-    return runStatements(
-      db,
-      'create extension if not exists pg_trgm',
-      'create index bookings_search on bookings using gin ("searchText" gin_trgm_ops)',
-    );
-  }
-  const add = 'insert into bookingSearch (rowid, searchText) values (new.seq, new.searchText);';
-  return runStatements(
-    db,
-    `create virtual table bookingSearch using fts5
-       (searchText, content = bookings, content_rowid = seq, tokenize = 'trigram case_sensitive 1')`,
-    `create trigger bookings_search_add after insert on bookings begin ${add} end`,
-    `create trigger bookings_search_change after update of searchText on bookings begin
-       insert into bookingSearch (bookingSearch, rowid, searchText) values ('delete', old.seq, old.searchText);
-       ${add}
-     end`,
-    'create index bookings_search on bookings (searchText)',
-  );
-}
+/** Trigrams find a text of three characters or more, and single characters and pairs a shorter one. */
+const POSTGRES_SEARCH = [
+  'create extension if not exists pg_trgm',
+  'create index bookings_search on bookings using gin ("searchText" gin_trgm_ops) with (gin_pending_list_limit = 256)',
+  `create function short_grams(whole text) returns text[] language sql immutable strict parallel safe cost 2000 as
+     $$ select array(select substr(whole, place, size)
+                     from generate_series(1, length(whole)) place, generate_series(1, 2) size) $$`,
+  'create index bookings_short_search on bookings using gin (short_grams("searchText")) with (gin_pending_list_limit = 256)',
+];
+
+/** With a line break around each character, one or two characters make a trigram too. */
+const SPACED = `(with recursive built (place, text) as (
+    select 1, char(10)
+    union all select place + 1, text || substr(new.searchText, place, 1) || char(10)
+      from built where place <= length(new.searchText))
+  select text from built order by place desc limit 1)`;
+
+const INDEX_NEW_ROW = `insert or replace into bookingSearch (rowid, whole, spaced, outlet)
+  values (new.seq, new.searchText, ${SPACED}, substr(new.outletId, 1, 3));`;
+
+const SQLITE_SEARCH = [
+  `create virtual table bookingSearch using fts5
+     (whole, spaced, outlet, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+  `create trigger bookings_search_add after insert on bookings begin ${INDEX_NEW_ROW} end`,
+  `create trigger bookings_search_change after update of searchText, outletId on bookings
+     begin ${INDEX_NEW_ROW} end`,
+];
 
 async function createBookings(db) {
   await createTable(db, 'bookings', {
@@ -59,10 +64,10 @@ async function createBookings(db) {
   for (const column of ['status', 'modelKey']) await createIndex(db, 'bookings', [column, 'seq']);
   for (const column of ['vin', 'chassisNo']) await createIndex(db, 'bookings', [column]);
   for (const day of ['bookingDate', 'deliveryDate', 'ndcDate']) {
-    await createIndex(db, 'bookings', ['outletId', day]);
-    await createIndex(db, 'bookings', [day]);
+    await createIndex(db, 'bookings', ['outletId', day, 'seq']);
+    await createIndex(db, 'bookings', [day, 'seq']);
   }
-  await indexForSearch(db);
+  await runStatements(db, ...(isPostgres(db) ? POSTGRES_SEARCH : SQLITE_SEARCH));
 
   await createTable(
     db,
