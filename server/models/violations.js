@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { undecidedStatuses } from '#core/violations.js';
 import { inOutletsOf, table } from './table.js';
 
@@ -23,7 +22,7 @@ export const violations = table('violations', {
 export async function insertViolation(context, values) {
   const violation = await violations.insert(context, values, { action: 'raised' });
   const link = (outletId) => ({
-    id: randomUUID(),
+    id: `${violation.id} ${outletId}`,
     violationId: violation.id,
     outletId,
     createdAt: context.now,

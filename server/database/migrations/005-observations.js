@@ -49,21 +49,20 @@ async function indexObservations(db) {
     await index([column], { where: `"${column}" is not null` });
   }
   await index(['lastEntryAt', 'outletId'], { name: 'news' });
+  await index(['status', 'priority', 'outletId', 'waitingOn', 'createdAt'], { name: 'home' });
 
-  const run = ['status', 'priority', 'outletId'];
-  await index([...run, 'waitingOn', 'createdAt'], { name: 'home' });
-  await index([...run, 'rule', 'seq', 'waitingOn', 'openedAt'], { name: 'by_arrival' });
-  await index([...run, 'rule', 'stake', 'seq', 'waitingOn', 'openedAt', 'corrected'], { name: 'by_stake' });
-  if (!isPostgres(db)) return;
+  const run = ['status', 'outletId', 'rule', 'priority'];
+  const tested = ['waitingOn', 'openedAt', 'outcome', 'corrected'];
+  await index([...run, 'seq', ...tested], { name: 'runs_by_arrival' });
+  await index([...run, 'stake', 'seq', ...tested], { name: 'runs_by_stake' });
 
-  // PostgreSQL does not merge the runs of those two indexes. It walks one that is already in the list's order.
-  const orders = [
-    ['priority', 'seq'],
-    ['stake', 'seq'],
-  ];
-  const withinStatus = [['seq'], ...orders].map((order) => ['status', ...order]);
-  for (const columns of [['outletId', 'seq'], ['rule', 'seq'], ...orders, ...withinStatus])
-    await index(columns);
+  const orders = { arrival: ['seq'], priority: ['priority', 'seq'], stake: ['stake', 'seq'] };
+  for (const [name, order] of Object.entries(orders)) {
+    await index([...order, 'outletId', 'status'], { name: `in_${name}_order` });
+    // PostgreSQL does not stop at the head of each run, so it gets more indexes that are already in order.
+    if (isPostgres(db)) await index(['status', ...order, 'outletId']);
+  }
+  if (isPostgres(db)) for (const column of ['outletId', 'rule']) await index([column, 'seq']);
 }
 
 async function createViolations(db) {
@@ -87,7 +86,7 @@ async function createViolations(db) {
     { violationId: reference('violations'), outletId: reference('outlets') },
     { frozen: true },
   );
-  await createIndex(db, 'violationOutlets', ['violationId', 'outletId'], { unique: true });
+  await createIndex(db, 'violationOutlets', ['violationId', 'seq', 'outletId']);
 }
 
 async function createThreads(db) {
