@@ -7,6 +7,8 @@ import { restoreSpaces } from './spacing.js';
 export const CLOSE_SIDE = 3000;
 const PAGE_SIDE = 1900;
 const SKEW_SIDE = 700;
+const INK_REACH = 7;
+const INK_CONTRAST = 40;
 const MAX_SLOPE = 0.09;
 const WORD_GAP = 0.2;
 const TURNS = [0, 90, 270, 180];
@@ -17,11 +19,13 @@ const open = ({ data, info }) => sharp(data, { raw: info });
 
 /** The slope, in degrees, along which the ink falls into the sharpest rows. */
 async function skewOf(plane) {
-  const { data, info } = await toPlane(
-    open(plane).resize(SKEW_SIDE, SKEW_SIDE, { fit: 'inside' }).normalise(),
-  );
+  const { data, info } = await toPlane(open(plane).resize(SKEW_SIDE, SKEW_SIDE, { fit: 'inside' }));
+  // Ink is darker than what lies both above and below it, which grey paper and the page's edges are not.
+  const reach = INK_REACH * info.width;
   const ink = [];
-  data.forEach((grey, at) => grey < 140 && ink.push(at));
+  data.forEach(
+    (grey, at) => Math.min(data[at - reach], data[at + reach]) - grey > INK_CONTRAST && ink.push(at),
+  );
   let best = { slope: 0, sharpness: 0 };
   for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += 0.002) {
     const rows = new Uint32Array(2 * SKEW_SIDE);

@@ -12,6 +12,7 @@ const LONGEST_SIDE = 1600;
 /** One step: its prompt over the live camera, then over the photo taken. */
 export function PhotoStep({ step, onPhoto, onCancel }) {
   const [shot, setShot] = useState(null);
+  const clear = () => setShot(null);
   const number = verificationSteps.indexOf(step) + 1;
   const position = `Step ${number} of ${verificationSteps.length}`;
   return (
@@ -29,7 +30,7 @@ export function PhotoStep({ step, onPhoto, onCancel }) {
         </Text>
       </Stack>
       {shot ? (
-        <PhotoCheck shot={shot} onUse={onPhoto} onRetake={() => setShot(null)} />
+        <PhotoCheck shot={shot} onUse={(photo) => onPhoto(photo).then(clear)} onRetake={clear} />
       ) : (
         <LiveCamera
           maxSide={LONGEST_SIDE}
