@@ -3,7 +3,7 @@ import { Button, Icon, Row, Text } from '../../components';
 import { radius, sizes, space, tones } from '../../constants/tokens';
 
 /** A notice with its action on the same line, which leaves room for the camera or all four values. */
-export function ActionStrip({ tone, icon = tones[tone].icon, message, action, style }) {
+export function ActionStrip({ tone, icon = tones[tone].icon, message, action, children, style }) {
   return (
     <Row style={[styles.strip, { backgroundColor: tones[tone].tint }, style]}>
       <Icon name={icon} tone={tone} />
@@ -11,6 +11,7 @@ export function ActionStrip({ tone, icon = tones[tone].icon, message, action, st
         {message}
       </Text>
       {action && <Button compact variant="text" style={styles.action} {...action} />}
+      {children}
     </Row>
   );
 }

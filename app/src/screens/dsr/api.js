@@ -7,6 +7,11 @@ export const dsrApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     dsrPages: pagedList(build, '/dsrs'),
     firstDsrs: oneRecord(build, '/dsrs'),
+    waitingDsrs: oneRecord(build, (filters) => ({
+      url: '/dsrs',
+      params: { ...filters, status: 'pending_review', limit: 1 },
+      fresh: true,
+    })),
     dsr: oneRecord(build, (id) => `/dsrs/${id}`),
     dsrGrid: oneRecord(build, '/dsrs/grid'),
     dsrAccuracy: oneRecord(build, '/dsrs/accuracy'),
@@ -31,7 +36,7 @@ export const {
   useDsrWordingsQuery,
   useEndDsrWordingMutation,
   useFirstDsrsQuery,
-  useLazyFirstDsrsQuery,
+  useLazyWaitingDsrsQuery,
   useReadDsrMutation,
   useRejectDsrMutation,
 } = dsrApi;

@@ -1,4 +1,4 @@
-import { formatDay } from '#core/days.js';
+import { formatDay, formatInstant } from '#core/days.js';
 import { formatRupees } from '#core/money.js';
 
 /** A figure as JSON carries it, with the cash tally in rupees. */
@@ -8,6 +8,7 @@ export function figure(field, value) {
 }
 
 export const dayTitle = (day) => formatDay(day, 'ddd, D MMM YYYY');
+export const dayAndTime = (instant, timeZone) => formatInstant(instant, timeZone, 'D MMM, h:mm a');
 
 const PHOTO_PROBLEMS = {
   blurred: { title: 'The photo looks blurred', advice: 'Hold the phone still and let it focus.' },

@@ -11,6 +11,10 @@ const WORRYING_SHARE = 0.1;
 const changedShare = ({ changed, read }) => (read ? `${Math.round((100 * changed) / read)}%` : '—');
 const isWorrying = ({ changed, read }) => changed > WORRYING_SHARE * read;
 
+/** Values changed or typed, per sheet: the outlets that most need attention come first. */
+const troubleOf = ({ sheets, fields }) =>
+  Object.values(fields).reduce((sum, { changed, read }) => sum + changed + sheets - read, 0) / sheets;
+
 const COLUMNS = [
   { key: 'field', title: 'Field', flex: 1.3, render: ({ field }) => labelOf(field) },
   {
@@ -67,6 +71,7 @@ function Accuracy({ overall, items }) {
       <Grid columns={1} wideColumns={2}>
         {items
           .filter(({ sheets }) => sheets > 0)
+          .sort((one, other) => troubleOf(other) - troubleOf(one))
           .map((outlet) => (
             <OutletAccuracy key={outlet.outletId} outlet={outlet} />
           ))}

@@ -4,13 +4,25 @@ import { useNavigation } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useEffect } from 'react';
 import { Button, FormProblems, IconRow, Notice, Row } from '../../../components';
+import { ErrorSpots, useScrollToError } from '../../../components/fields/errorSpots';
 import { usePending } from '../../../hooks';
-import { QUEUED } from '../api';
-import { DsrHeading } from '../DsrHeading';
+import { isQueuedFor, QUEUED } from '../api';
 import { BesideSheet } from '../sheet/BesideSheet';
+import { DraftHeading } from './DraftHeading';
 import { DraftNotices } from './DraftNotices';
 import { Entries } from './Entries';
 import { useConfirmForm } from './useConfirmForm';
+
+const ON_ITS_WAY = {
+  [QUEUED.submission]: {
+    title: 'Confirmed on this device',
+    message: 'It goes to your Team Leader when the connection returns.',
+  },
+  [QUEUED.photo]: {
+    title: 'A new photo is waiting to be sent',
+    message: 'You will confirm its values once it is read.',
+  },
+};
 
 function Footer({ dsr: { outletId, reportDate }, form, unchecked }) {
   const navigation = useNavigation();
@@ -37,15 +49,18 @@ function Footer({ dsr: { outletId, reportDate }, form, unchecked }) {
 export function ConfirmDsr({ dsr, query }) {
   const navigation = useNavigation();
   const form = useConfirmForm(dsr);
-  const waiting = usePending({ kind: QUEUED.submission, recordId: dsr.id, state: ['pending', 'failed'] });
-  const queued = waiting.length > 0 && !form.isSubmitting;
+  const { scrollRef, spots } = useScrollToError(form);
+  const queue = usePending({ kind: Object.values(QUEUED), state: ['pending', 'failed'] });
+  const queued = !form.isSubmitting && queue.find(isQueuedFor(dsr));
   const unchecked = doubtfulFields(dsr.reading).filter((field) => !form.values.confirmed[field]);
   useEffect(() => navigation.setOptions({ title: 'Confirm DSR' }), [navigation]);
 
   const entries = (showField) => (
     <>
-      <DraftNotices dsr={dsr} />
-      <Entries dsr={dsr} onShow={showField} />
+      <DraftNotices dsr={dsr} onShow={showField} />
+      <ErrorSpots value={spots}>
+        <Entries dsr={dsr} onShow={showField} />
+      </ErrorSpots>
     </>
   );
   return (
@@ -53,21 +68,14 @@ export function ConfirmDsr({ dsr, query }) {
       <BesideSheet
         dsr={dsr}
         query={query}
+        scrollRef={scrollRef}
         toneOf={(field) => (unchecked.includes(field) ? 'warning' : 'success')}
         footer={!queued && <Footer dsr={dsr} form={form} unchecked={unchecked} />}
       >
         {({ photo, showField }) => (
           <>
-            <DsrHeading dsr={dsr} />
-            {queued ? (
-              <Notice
-                icon="cloud-queue"
-                title="Confirmed on this device"
-                message="It goes to your Team Leader when the connection returns."
-              />
-            ) : (
-              entries(showField)
-            )}
+            <DraftHeading dsr={dsr} disabled={Boolean(queued)} />
+            {queued ? <Notice icon="cloud-queue" {...ON_ITS_WAY[queued.kind]} /> : entries(showField)}
             {photo}
           </>
         )}

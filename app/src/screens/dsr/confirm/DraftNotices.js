@@ -4,6 +4,7 @@ import { useOutlets } from '../../../hooks';
 import { showError } from '../../../utils';
 import { ActionStrip } from '../ActionStrip';
 import { useChangeDsrDateMutation, useReadDsrMutation } from '../api';
+import { OtherDate } from '../sheet/OtherDate';
 import { photoProblems } from '../wording';
 
 function NotRead({ dsr }) {
@@ -18,22 +19,22 @@ function NotRead({ dsr }) {
   );
 }
 
-function OtherDate({ dsr: { id, outletId, reading } }) {
+function Refiling({ dsr, onShow }) {
+  const { reportDate } = dsr.reading;
   const [changeDate, { isLoading }] = useChangeDsrDateMutation();
-  const hasCome = reading.reportDate <= today(useOutlets().byId(outletId)?.timeZone);
-  const onPress = () => changeDate({ id, reportDate: reading.reportDate }).unwrap().catch(showError);
+  const hasCome = reportDate <= today(useOutlets().byId(dsr.outletId)?.timeZone);
+  const onPress = () => changeDate({ id: dsr.id, reportDate }).unwrap().catch(showError);
   return (
-    <ActionStrip
-      tone="warning"
-      icon="event-busy"
-      message={`The sheet seems to be dated ${formatDay(reading.reportDate)}.`}
+    <OtherDate
+      dsr={dsr}
       action={hasCome && { label: 'Use that date', busy: isLoading, onPress }}
+      onShow={onShow}
     />
   );
 }
 
 /** What the PC can still put right while the sheet is in hand. None of it stops a submission. */
-export function DraftNotices({ dsr }) {
+export function DraftNotices({ dsr, onShow }) {
   const { reading, warnings, samePhoto } = dsr;
   return (
     <>
@@ -46,7 +47,7 @@ export function DraftNotices({ dsr }) {
           message={`${advice} Retake it, or carry on below.`}
         />
       ))}
-      {warnings.includes('date_mismatch') && <OtherDate dsr={dsr} />}
+      {warnings.includes('date_mismatch') && <Refiling dsr={dsr} onShow={onShow} />}
       {samePhoto.length > 0 && (
         <Notice
           tone="warning"

@@ -1,7 +1,7 @@
 import { isConfident, wasRead } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useFormikContext } from 'formik';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import {
   FieldError,
   Icon,
@@ -79,7 +79,7 @@ export function ValueCheck({ dsr, field, onShow, children }) {
       </Row>
       {doubtful && wasRead(reading, field) && <ConfirmBox field={field} {...confirmation} />}
       <FieldError error={confirmation.error} />
-      {children}
+      {children && <View style={styles.beneath}>{children}</View>}
     </Stack>
   );
 }
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginVertical: -space.xs,
   },
+  beneath: { marginTop: space.xs },
   pressed: { opacity: 0.6 },
 });

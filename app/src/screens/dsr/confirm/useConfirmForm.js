@@ -27,10 +27,13 @@ export function useConfirmForm({ id, reading, readingId, imageKey, reportDate })
     schema: dsrSubmission,
     toBody,
     validate(values) {
-      // An empty field already says that it needs a value.
+      // An empty field needs a value, not a tick as well.
       const empty = DSR_FIELDS.filter((field) => values.extracted[field] === '');
       const body = toBody(values);
-      return submissionProblems(reading, { ...body, confirmed: [...body.confirmed, ...empty] });
+      return {
+        ...Object.fromEntries(empty.map((field) => [`extracted.${field}`, 'Type the value'])),
+        ...submissionProblems(reading, { ...body, confirmed: [...body.confirmed, ...empty] }),
+      };
     },
     async onSubmit(body) {
       const { sent } = await submit({

@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { useOnline } from '../../../hooks';
 import { showToast, withoutBlanks } from '../../../utils';
-import { useApproveDsrMutation, useLazyFirstDsrsQuery, useRejectDsrMutation } from '../api';
+import { useApproveDsrMutation, useLazyWaitingDsrsQuery, useRejectDsrMutation } from '../api';
 
 const USUAL_REASONS = [
   'The photo cannot be read',
@@ -29,12 +29,11 @@ const USUAL_REASONS = [
 function useMoveOn(dsr) {
   const navigation = useNavigation();
   const { outletId, from, to } = useRoute().params;
-  const [findWaiting] = useLazyFirstDsrsQuery();
+  const [findWaiting] = useLazyWaitingDsrsQuery();
   const filters = withoutBlanks({ outletId, from, to });
 
   return async function moveOn(outcome) {
-    const { data } = await findWaiting({ ...filters, status: 'pending_review', limit: 2 });
-    const next = data?.items.find(({ id }) => id !== dsr.id);
+    const next = (await findWaiting(filters)).data?.items.find(({ id }) => id !== dsr.id);
     showToast(next ? `${outcome}. This is the next DSR.` : outcome);
     if (!navigation.isFocused()) return;
     if (next) navigation.replace('DsrDetail', { ...filters, id: next.id });

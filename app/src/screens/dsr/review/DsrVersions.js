@@ -1,14 +1,13 @@
-import { formatInstant } from '#core/days.js';
 import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow, Row, Section, Stack, Text, Thumbnail } from '../../../components';
-import { figure } from '../wording';
+import { dayAndTime, figure } from '../wording';
 
 /** The day's other DSRs, and the photos that this one had before it was retaken. */
 export function DsrVersions({ dsr: { otherVersions, earlierReadings }, timeZone }) {
   const navigation = useNavigation();
-  const when = (instant) => formatInstant(instant, timeZone, 'D MMM, h:mm a');
+  const when = (instant) => dayAndTime(instant, timeZone);
   return (
     <>
       {otherVersions.length > 0 && (

@@ -11,7 +11,7 @@ import { figure } from '../wording';
 const ROOMY_FIGURE = '₹10,00,000'.length;
 
 function Verdict({ field, submitted, system }) {
-  if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches the system" />;
+  if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches" />;
   const gap = figure(field, Math.abs(submitted - system));
   return <IconRow icon="error" tone="danger" text={`${gap} ${submitted > system ? 'over' : 'short'}`} />;
 }

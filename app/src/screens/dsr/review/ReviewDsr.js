@@ -1,17 +1,15 @@
-import { formatInstant } from '#core/days.js';
 import { DSR_FIELDS } from '#core/dsr.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Button, Notice, Row, Stack } from '../../../components';
+import { Button, Notice, Stack } from '../../../components';
 import { useCan, useOutlets } from '../../../hooks';
 import { RecordObservations } from '../../observations/RecordObservations';
-import { DsrHeading } from '../DsrHeading';
-import { OutcomePills } from '../OutcomePills';
 import { BesideSheet } from '../sheet/BesideSheet';
 import { Decisions } from './Decisions';
 import { DsrVersions } from './DsrVersions';
 import { FieldComparison } from './FieldComparison';
 import { RecordsSheet } from './RecordsSheet';
+import { ReviewHeading } from './ReviewHeading';
 import { ReviewNotices } from './ReviewNotices';
 
 /** A submitted DSR: the photo beside what was read, submitted and recorded. */
@@ -30,8 +28,6 @@ export function ReviewDsr({ dsr, query }) {
   ) : (
     retaking && <Button icon="photo-camera" label="Retake" onPress={retake} />
   );
-  const submitted =
-    submittedAt && `${dsr.submittedByName}, ${formatInstant(submittedAt, timeZone, 'D MMM, h:mm a')}`;
 
   return (
     <BesideSheet
@@ -42,13 +38,7 @@ export function ReviewDsr({ dsr, query }) {
     >
       {({ photo, showField }) => (
         <>
-          <DsrHeading dsr={dsr} note={submitted}>
-            {Boolean(submittedAt) && (
-              <Row wrap>
-                <OutcomePills dsr={dsr} />
-              </Row>
-            )}
-          </DsrHeading>
+          <ReviewHeading dsr={dsr} timeZone={timeZone} />
           <ReviewNotices dsr={dsr} timeZone={timeZone} onShow={showField} onOpenRecords={setRecordsOf} />
           {photo}
           {submittedAt ? (

@@ -1,14 +1,15 @@
-import { formatDay, formatInstant } from '#core/days.js';
+import { formatDay } from '#core/days.js';
 import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow, Notice } from '../../../components';
 import { ActionStrip } from '../ActionStrip';
-import { figure, photoProblems } from '../wording';
+import { OtherDate } from '../sheet/OtherDate';
+import { dayAndTime, figure, photoProblems } from '../wording';
 
 function Decision({ dsr, timeZone }) {
   if (!dsr.reviewedAt) return null;
-  const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}, ${formatInstant(dsr.reviewedAt, timeZone, 'D MMM, h:mm a')}`;
+  const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}, ${dayAndTime(dsr.reviewedAt, timeZone)}`;
   if (dsr.status === 'rejected')
     return <Notice tone="danger" icon="cancel" title={title} message={dsr.rejectReason} />;
   const own = dsr.reviewedBy === dsr.submittedBy ? 'They also submitted it. ' : '';
@@ -40,18 +41,11 @@ function ChangedRecords({ dsr, onOpenRecords }) {
 /** The decision, and whatever should give a reviewer pause. */
 export function ReviewNotices({ dsr, timeZone, onShow, onOpenRecords }) {
   const navigation = useNavigation();
-  const { warnings, reading, samePhoto } = dsr;
+  const { warnings, samePhoto } = dsr;
   return (
     <>
       <Decision dsr={dsr} timeZone={timeZone} />
-      {warnings.includes('date_mismatch') && (
-        <ActionStrip
-          tone="warning"
-          icon="event-busy"
-          message={`The sheet seems to be dated ${formatDay(reading.reportDate)}.`}
-          action={{ label: 'Show me', onPress: () => onShow('reportDate') }}
-        />
-      )}
+      {warnings.includes('date_mismatch') && <OtherDate dsr={dsr} onShow={onShow} />}
       {samePhoto.length > 0 && (
         <ActionStrip
           tone="warning"

@@ -9,7 +9,7 @@ import { SheetViewer } from './SheetViewer';
  * A DSR's page. On a wide screen the photo stays on the left while the rest scrolls. On a phone it goes
  * where `children({ photo, showField })` puts it, and `showField` opens it in a dialog.
  */
-export function BesideSheet({ dsr, query, toneOf, footer, children }) {
+export function BesideSheet({ dsr, toneOf, children, ...screen }) {
   const wide = useWide();
   const [focus, setFocus] = useState(undefined);
   const showField = (field) => setFocus({ field });
@@ -19,7 +19,7 @@ export function BesideSheet({ dsr, query, toneOf, footer, children }) {
     <View style={styles.page}>
       {wide && <View style={styles.left}>{viewer({ focus, style: styles.fill })}</View>}
       <View style={wide ? styles.right : styles.fill}>
-        <Screen query={query} footer={footer}>
+        <Screen {...screen}>
           {children({ showField, photo: wide ? null : viewer({ style: styles.inline }) })}
         </Screen>
       </View>

@@ -1,25 +1,26 @@
 import { useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { serverAddress } from '../../../config/serverAddress';
 import { useOnline } from '../../../hooks';
 
 /** expo-image's props for a DSR's upright photo, or for one field's crop, and whether it `failed`. */
 export function usePicture({ id, imageKey, readingId }, field) {
-  const store = useStore();
+  const latestToken = useSelector((state) => state.session.token);
+  // A retake keeps the path, so the photo and its reading are named too, for the image cache.
+  const uri = `${serverAddress()}/dsrs/${id}/picture?of=${readingId ?? imageKey}${field ? `&field=${field}` : ''}`;
   const online = useOnline();
-  const source = useMemo(() => {
-    const uri = `${serverAddress()}/dsrs/${id}/picture${field ? `?field=${field}` : ''}`;
-    const headers = { Authorization: `Bearer ${store.getState().session.token}` };
-    // A retake keeps the address, so the cache goes by the photo and its reading too.
-    return { uri, headers, cacheKey: `${uri} ${imageKey} ${readingId}` };
-  }, [store, id, imageKey, readingId, field]);
+  const afresh = { uri, token: latestToken, failed: false };
+  // A picture that has loaded keeps its token, or each renewal would fetch it again.
+  const [attempt, setAttempt] = useState(afresh);
+  if (attempt.uri !== uri || (attempt.failed && attempt.online !== online)) setAttempt(afresh);
 
-  const attempt = `${source.cacheKey} ${online}`;
-  const [failedAttempt, setFailedAttempt] = useState(null);
   return {
-    source,
-    onError: () => setFailedAttempt(attempt),
-    failed: failedAttempt === attempt,
-    retry: () => setFailedAttempt(null),
+    source: useMemo(
+      () => ({ uri, cacheKey: uri, headers: { Authorization: `Bearer ${attempt.token}` } }),
+      [uri, attempt.token],
+    ),
+    failed: attempt.failed,
+    onError: () => setAttempt({ ...attempt, failed: true, online }),
+    retry: () => setAttempt(afresh),
   };
 }
