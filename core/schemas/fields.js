@@ -51,8 +51,11 @@ export const day = z
   .string('Enter a date')
   .transform((value, context) => parseDay(value) ?? refuse(context, 'Enter a real date, such as 25-11-2026'));
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Enter a date and time' })
+export const instant = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+    'Enter a date and time',
+  )
   .transform((value) => new Date(value).toISOString());
 
 export const vin = z
