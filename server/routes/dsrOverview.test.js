@@ -89,6 +89,13 @@ test('an outlet’s wordings reach the reader for that outlet alone, until they 
   assert.deepEqual((await otherPc.get('/dsr-wordings')).items, []);
 });
 
+test('an outlet has at most 40 wordings in use', async (t) => {
+  const { admin, outlet } = await startTestServer({ t });
+  const wording = (number) => ({ outletId: outlet.id, field: 'deliveries', text: `Label ${number}` });
+  for (let number = 1; number <= 40; number += 1) await admin.post('/dsr-wordings', wording(number));
+  assert.match((await admin.refused(409, 'POST', '/dsr-wordings', wording(41))).message, /at most 40/);
+});
+
 test('the picture is upright, and a crop shows its own box, however the photo was turned', async (t) => {
   const reader = scriptedReader();
   const { pc, outlet, today } = await startTestServer({ t, reader });

@@ -1,6 +1,7 @@
 import { DSR_FIELDS } from '#core/dsr.js';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, PendingBadge, RecordCard, Row, StatusPill, Text } from '../../../components';
+import { widths } from '../../../constants/tokens';
 import { OutcomePills } from '../OutcomePills';
 import { dayTitle, figure } from '../wording';
 
@@ -13,9 +14,9 @@ const SHORT_LABELS = {
 
 function Figures({ dsr: { extracted, differences } }) {
   return (
-    <Row gap="md" wrap>
+    <Row wrap style={styles.figures}>
       {DSR_FIELDS.map((field) => (
-        <View key={field}>
+        <View key={field} style={field === 'cashTally' ? styles.amount : styles.count}>
           <Text variant="caption" tone="muted">
             {SHORT_LABELS[field]}
           </Text>
@@ -69,3 +70,10 @@ export function DsrCard({ dsr, queued, canRecord, onOpen, onRetake }) {
     </RecordCard>
   );
 }
+
+// Fixed shares keep the figures in columns from card to card.
+const styles = StyleSheet.create({
+  figures: { maxWidth: widths.dialog },
+  count: { flexGrow: 1 },
+  amount: { minWidth: '36%' },
+});

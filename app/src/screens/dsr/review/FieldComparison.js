@@ -1,9 +1,8 @@
 import { isConfident } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, IconRow, Row, Stack, Text } from '../../../components';
-import { palette, radius, sizes, space, tones } from '../../../constants/tokens';
-import { useWide } from '../../../hooks';
+import { palette, radius, sizes, space, tones, widths } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
 
@@ -52,7 +51,8 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
   const [submitted, system] = [dsr.extracted[field], dsr.system[field]];
   const differs = dsr.differences.includes(field);
   const tone = differs ? 'danger' : undefined;
-  const variant = !useWide() && figure(field, submitted).length > ROOMY_FIGURE ? 'tag' : 'label';
+  const narrow = useWindowDimensions().width < widths.page;
+  const variant = narrow && figure(field, submitted).length > ROOMY_FIGURE ? 'tag' : 'label';
   const remark = remarkOn(dsr, field);
 
   return (

@@ -9,12 +9,13 @@ import { dayAndTime, figure, photoProblems } from '../wording';
 
 function Decision({ dsr, timeZone }) {
   if (!dsr.reviewedAt) return null;
-  const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}, ${dayAndTime(dsr.reviewedAt, timeZone)}`;
-  if (dsr.status === 'rejected')
-    return <Notice tone="danger" icon="cancel" title={title} message={dsr.rejectReason} />;
-  const own = dsr.reviewedBy === dsr.submittedBy ? 'They also submitted it. ' : '';
-  return (
-    <Notice tone="success" title={title} message={`${own}The system values are frozen as they stood then.`} />
+  const own = dsr.reviewedBy === dsr.submittedBy ? ', who also submitted it' : '';
+  const title = `${labelOf(dsr.status)} by ${dsr.reviewedByName}${own}`;
+  const when = dayAndTime(dsr.reviewedAt, timeZone);
+  return dsr.status === 'rejected' ? (
+    <Notice tone="danger" icon="cancel" title={title} message={`${dsr.rejectReason}\n${when}`} />
+  ) : (
+    <Notice tone="success" title={title} message={`System values as of ${when}`} />
   );
 }
 
