@@ -32,9 +32,9 @@ const Entry = memo(function Entry({ startsNew, ...props }) {
 function useUnseen(entries, firstNewIndex, atEnd) {
   const userId = useUser().id;
   const [seen, setSeen] = useState(null);
-  if (atEnd && seen !== null && seen !== entries.length) setSeen(entries.length);
-  if (!atEnd && seen === null) setSeen(firstNewIndex < 0 ? entries.length : firstNewIndex);
-  return entries.slice(seen ?? entries.length).filter((entry) => entry.userId !== userId).length;
+  if (atEnd && seen !== entries.length) setSeen(entries.length);
+  const start = seen ?? firstNewIndex;
+  return start < 0 ? 0 : entries.slice(start).filter((entry) => entry.userId !== userId).length;
 }
 
 /** Comments and events in order, under `header`. A long thread opens at its recent and unread entries. */
@@ -96,7 +96,7 @@ export function ThreadList({ path, record, timeZone, header, refreshControl }) {
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
-      {!atEnd && (unseen > 0 || shown.length > 3) && (
+      {atEnd === false && entries.length > 1 && (
         <Button
           compact
           variant="dark"
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   rule: { flex: 1, height: 1, backgroundColor: palette.brand },
   jump: {
     position: 'absolute',
-    alignSelf: 'center',
+    right: space.ms,
     bottom: space.sm,
     borderRadius: radius.round,
     ...shadows.raised,

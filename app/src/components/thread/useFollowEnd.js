@@ -5,11 +5,12 @@ const NEAR_END = 80;
 /**
  * Keeps a list at its end while the reader is there, and leaves it alone once they scroll up.
  * A long list learns its height bit by bit, so going to the end means following it until it stops growing.
+ * `atEnd` is null until the list has been measured.
  */
 export function useFollowEnd(startAtEnd) {
   const listRef = useRef(null);
   const place = useRef({ following: startAtEnd, offset: 0, content: 0, window: 0 });
-  const [atEnd, setAtEnd] = useState(true);
+  const [atEnd, setAtEnd] = useState(null);
 
   function isAtEnd() {
     const { offset, content, window } = place.current;
@@ -18,9 +19,12 @@ export function useFollowEnd(startAtEnd) {
 
   function resized(size) {
     Object.assign(place.current, size);
-    const { following, content } = place.current;
+    const { following, content, window } = place.current;
+    // A page that lies under another has no size.
+    if (content === 0 || window === 0) return;
     if (following) listRef.current?.scrollToOffset({ offset: content, animated: false });
-    setAtEnd(following || isAtEnd());
+    place.current.following = following || isAtEnd();
+    setAtEnd(place.current.following);
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize } }) {

@@ -19,7 +19,7 @@ export function ObservationCard({ observation, onOpen }) {
     <Card edge={statusLooks[status === 'open' ? priority : status].tone} onPress={open}>
       <Stack gap="sm">
         <ObservationHeading observation={observation} corner={<UnreadPill count={unread} />} />
-        <Text variant="small" numberOfLines={2}>
+        <Text variant="small" numberOfLines={lastComment ? 2 : 3}>
           {reasons.join(' ')}
         </Text>
         {lastComment && <IconRow {...lastComment} tone={unread > 0 ? 'info' : 'muted'} />}

@@ -20,16 +20,18 @@ function Side({ label, value, tone }) {
 
 /** What was found, against which rule and limits. `children` lead on to the records behind it. */
 export function ObservationFacts({ observation, children }) {
-  const { rule, expected, actual, reasons, details, corrected, status } = observation;
+  const { rule, amount, expected, actual, reasons, details, corrected, status } = observation;
+  const caption = amount > 0 && (
+    <Text variant="caption" tone="muted">
+      {corrected ? 'Was at stake' : 'At stake'}
+    </Text>
+  );
   return (
     <Card>
-      <ObservationHeading whole observation={observation} />
+      <ObservationHeading whole observation={observation} corner={caption} />
       <StatePills observation={observation} />
       {corrected && status === 'open' && (
-        <Notice
-          icon="build"
-          message="The record now passes. This stays open until a Team Leader resolves it."
-        />
+        <Notice icon="build" message="The record now passes. A Team Leader still has to resolve this." />
       )}
       <Stack gap="xs">
         {reasons.map((reason, index) => (
