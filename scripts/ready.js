@@ -12,6 +12,8 @@ const WEB_SOURCES = [
   'app/src',
   'app/assets',
   'app/public',
+  'app/scripts',
+  'app/index.js',
   'app/app.json',
   'app/metro.config.js',
   'package-lock.json',
@@ -50,7 +52,7 @@ function web() {
   if (existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === sources) return;
 
   console.error('Building the web app…');
-  run('npx expo export --platform web --output-dir ../web', {
+  run('npm run build:web', {
     cwd: 'app',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

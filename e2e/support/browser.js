@@ -41,6 +41,8 @@ export async function launchBrowser({ url, camera }) {
       baseURL: `${url}/app/`,
       locale: 'en-IN',
       permissions: permissions ?? ['camera', ...(geolocation ? ['geolocation'] : [])],
+      // Playwright cannot intercept what passes through a service worker. To restart offline, pass 'allow'.
+      serviceWorkers: 'block',
       viewport,
       geolocation,
       ...contextOptions,

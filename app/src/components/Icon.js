@@ -1,7 +1,8 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memo } from 'react';
 import { sizes } from '../constants/tokens';
+import { Glyph } from '../platform/fonts';
 import { inkOf } from './Text';
 
-export function Icon({ name, size = sizes.icon, tone = 'muted', color, style }) {
-  return <MaterialIcons name={name} size={size} color={color ?? inkOf(tone)} style={style} aria-hidden />;
-}
+export const Icon = memo(function Icon({ name, size = sizes.icon, tone = 'muted', color, style }) {
+  return <Glyph name={name} size={size} color={color ?? inkOf(tone)} style={style} aria-hidden />;
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { palette, tones, typography } from '../constants/tokens';
 
@@ -6,7 +7,7 @@ const HEADINGS = ['display', 'title', 'heading'];
 /** A tone's text colour, or a palette colour such as `muted`. */
 export const inkOf = (tone) => (tone === 'brand' ? palette.brandText : (tones[tone]?.text ?? palette[tone]));
 
-export function Text({ variant = 'body', tone = 'text', align, style, ...rest }) {
+export const Text = memo(function Text({ variant = 'body', tone = 'text', align, style, ...rest }) {
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
@@ -16,4 +17,4 @@ export function Text({ variant = 'body', tone = 'text', align, style, ...rest })
       {...rest}
     />
   );
-}
+});

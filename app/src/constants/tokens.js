@@ -1,3 +1,5 @@
+import { familyOf } from '../platform/fonts';
+
 export const palette = {
   brand: '#DC2626',
   brandPressed: '#B91C1C',
@@ -44,7 +46,11 @@ export const sizes = {
   thumbnail: 72,
 };
 export const widths = { wide: 900, drawer: 340, sidebar: 264, dialog: 480, form: 720, list: 880, page: 1200 };
-export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+export const fonts = {
+  regular: familyOf('Inter_400Regular'),
+  medium: familyOf('Inter_600SemiBold'),
+  bold: familyOf('Inter_700Bold'),
+};
 
 export const typography = {
   figure: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },

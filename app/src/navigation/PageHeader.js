@@ -2,9 +2,9 @@ import { DrawerActions } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, IconButton, Row, Text } from '../components';
-import { OfflineStrip } from '../components/OfflineStrip';
 import { palette, radius, sizes, space } from '../constants/tokens';
 import { useUser, useWide } from '../hooks';
+import { OfflineStrip } from './OfflineStrip';
 
 /** A page that the drawer opens has the menu button; any other has Back. */
 export function PageHeader({ navigation, title, topLevel }) {

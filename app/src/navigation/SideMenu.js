@@ -8,8 +8,7 @@ import { useDispatch } from 'react-redux';
 import { ConfirmDialog, Row, Stack, Text } from '../components';
 import { Logo } from '../components/Logo';
 import { palette, radius, sizes, space } from '../constants/tokens';
-import { useOnline, usePending, useUser, useWide } from '../hooks';
-import { total } from '../screens/home/counts';
+import { useCan, useOnline, usePending, useUser, useWide } from '../hooks';
 import { endSession } from '../store';
 import { useHomeCountsQuery } from '../store/serverApi';
 import { MenuItem } from './MenuItem';
@@ -46,15 +45,17 @@ export function SideMenu({ routes, state, navigation }) {
   const user = useUser();
   const { top, bottom } = useSafeAreaInsets();
   const shown = useWide() || getDrawerStatusFromState(state) === 'open';
-  const outlets = useHomeCountsQuery().data?.items ?? [];
+  const total = useHomeCountsQuery().data?.total;
   const waiting = {
-    ObservationList: total(outlets, (outlet) => outlet.waitingOnMe),
+    DsrList: useCan('decide') && total?.dsrsPendingReview,
+    ObservationList: total?.waitingOnMe,
     Outbox: usePending().length,
   };
 
   const entries = routes.filter((route) => route.drawer).sort((a, b) => a.drawer.order - b.drawer.order);
   const pages = state.routes[0].state?.routes ?? [];
-  const section = pages.slice(0, 2).findLast((page) => entries.some(({ name }) => name === page.name));
+  const opened = routes.find(({ name }) => name === (pages[1]?.name ?? 'Home'));
+  const section = opened?.drawer ? opened : entries.find(({ area }) => area === opened?.area);
 
   // Home stays underneath each section, so that Back leads there before it leaves the app.
   function open(name) {
@@ -101,7 +102,7 @@ export function SideMenu({ routes, state, navigation }) {
             icon={drawer.icon}
             label={drawer.label ?? title}
             count={waiting[name]}
-            active={name === (section?.name ?? 'Home')}
+            active={name === section?.name}
             onPress={() => open(name)}
           />
         ))}

@@ -26,9 +26,8 @@ const areas = [
   admin,
   outbox,
 ];
-const everyRoute = areas.flatMap((area) => area.routes);
+const everyRoute = areas.flatMap((area) => area.routes.map((route) => ({ ...route, area })));
 
-export const signedOutRoutes = everyRoute.filter((route) => route.signedOut);
 export const routesFor = (user) =>
   everyRoute.filter((route) => !route.signedOut && can(user, route.can ?? 'read'));
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { loadServerAddress } from '../config/serverAddress';
+import { loadServerAddress, serverAddress } from '../config/serverAddress';
 import { resetPath } from '../platform/addressBar';
 import { tokenStore } from '../platform/tokenStore';
 import { callAs, callServer } from './http';
@@ -43,7 +43,9 @@ export const restoreSession = () => async (dispatch) => {
     tokenStore.read().catch(() => null),
     AsyncStorage.getItem(USER_KEY),
   ]);
-  await dispatch(token && user ? enter({ token, user: JSON.parse(user) }) : sessionEnded());
+  await dispatch(
+    token && user && serverAddress() ? enter({ token, user: JSON.parse(user) }) : sessionEnded(),
+  );
 };
 
 export const renewSession = () => async (dispatch, getState) => {

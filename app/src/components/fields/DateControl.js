@@ -5,16 +5,12 @@ import { Platform } from 'react-native';
 import { palette } from '../../constants/tokens';
 import { Button, IconButton } from '../Button';
 import { Sheet } from '../Sheet';
+import { inWords, MODES } from './dateModes';
 import { Opener } from './Field';
-
-const MODES = {
-  date: { stored: 'YYYY-MM-DD', shown: 'D MMM YYYY', icon: 'event', display: 'inline' },
-  time: { stored: 'HH:mm', shown: 'h:mm a', icon: 'schedule', display: 'spinner' },
-};
 
 /** The system's own chooser. Values are plain `YYYY-MM-DD` or `HH:mm` texts, with no time zone. */
 export function DateControl({ mode, label, value, onChange, min, max, optional, error, disabled }) {
-  const { stored, shown, icon, display } = MODES[mode];
+  const { stored, icon, display } = MODES[mode];
   const [choosing, setChoosing] = useState(null);
   const toDate = (text) => (text ? moment(text, stored).toDate() : undefined);
   const limits = { mode, minimumDate: toDate(min), maximumDate: toDate(max) };
@@ -37,7 +33,7 @@ export function DateControl({ mode, label, value, onChange, min, max, optional, 
     <>
       <Opener
         {...{ label, icon, error, disabled }}
-        text={value && moment(value, stored).format(shown)}
+        text={inWords(mode, value)}
         placeholder={`Choose a ${mode}`}
         onPress={open}
         right={clear}

@@ -1,22 +1,43 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { palette, space, typography } from '../../constants/tokens';
+import { Text } from '../Text';
+import { inWords } from './dateModes';
 import { boxStyle } from './Field';
 
+/** A browser may put the month first, so until the input has focus its date is written out over it. */
 export function DateControl({ mode, label, value, onChange, onBlur, min, max, error, disabled }) {
+  const [focused, setFocused] = useState(false);
+  const written = mode === 'date' && !focused && Boolean(value);
+  function blur() {
+    setFocused(false);
+    onBlur?.();
+  }
   return (
-    <View style={boxStyle({ error, disabled })}>
+    <View style={boxStyle({ error, disabled, focused })}>
+      {written && (
+        <Text aria-hidden numberOfLines={1} style={styles.written}>
+          {inWords(mode, value)}
+        </Text>
+      )}
       <input
         type={mode}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value ?? ''}
         onChange={(event) => onChange(event.target.value)}
-        style={inputStyle}
-        {...{ min, max, disabled, onBlur }}
+        onFocus={() => setFocused(true)}
+        onBlur={blur}
+        style={{ ...inputStyle, color: written ? palette.transparent : palette[value ? 'text' : 'muted'] }}
+        {...{ min, max, disabled }}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  written: { position: 'absolute', left: space.ms, pointerEvents: 'none' },
+});
 
 const inputStyle = {
   flex: 1,
@@ -24,9 +45,8 @@ const inputStyle = {
   minWidth: 0,
   padding: `0 ${space.ms}px`,
   border: 0,
-  outlineOffset: -2,
+  outline: 0,
   background: 'none',
-  color: palette.text,
   fontFamily: typography.body.fontFamily,
   fontSize: typography.body.fontSize,
 };

@@ -44,5 +44,3 @@ export const counts = [
     filters: { status: 'open' },
   },
 ];
-
-export const total = (outlets, pick) => outlets.reduce((sum, outlet) => sum + (pick(outlet) ?? 0), 0);

@@ -3,7 +3,7 @@ import { isTemporary } from '#core/failures.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Notice, PendingBadge, ProgressBar, RecordCard, Row, Text } from '../../components';
-import { useOnline, useOutboxActions } from '../../hooks';
+import { useOutboxActions } from '../../hooks';
 
 /** `priceLines.0.amount` as "Price lines 1, Amount". */
 const placeOf = (path) =>
@@ -26,15 +26,8 @@ function Reason({ error }) {
   );
 }
 
-function waitingText({ state, heldBy, progress }, online) {
-  if (state === 'held') return `Goes after “${heldBy}” is corrected.`;
-  if (state !== 'pending' || progress !== undefined) return undefined;
-  return online ? 'Waiting its turn.' : 'Goes when the connection returns.';
-}
-
 export function OutboxCard({ item }) {
   const navigation = useNavigation();
-  const online = useOnline();
   const { retry, setAside } = useOutboxActions();
   const { id, state, error, correct } = item;
   // After a timeout or a server fault the write may have arrived, so only a refusal can be edited.
@@ -44,17 +37,17 @@ export function OutboxCard({ item }) {
   return (
     <RecordCard
       title={item.label}
-      subtitle={`Saved ${formatInstant(item.createdAt)}`}
+      subtitle={formatInstant(item.createdAt)}
+      pill={<PendingBadge item={item} />}
       rows={[
         {
           icon: 'attach-file',
           text: item.files.length > 0 && `${item.files.length} ${item.files.length === 1 ? 'file' : 'files'}`,
         },
-        { icon: 'notes', text: item.body.text, lines: 6 },
-        { icon: 'schedule', text: waitingText(item, online) },
+        { icon: 'notes', text: item.body.text },
+        { icon: 'schedule', text: item.heldBy && `Goes after “${item.heldBy}” is corrected.` },
       ]}
     >
-      <PendingBadge item={item} />
       {item.progress > 0 && <ProgressBar label={`Sending ${item.label}`} fraction={item.progress} />}
       {error && <Reason error={error} />}
       {state !== 'pending' && (

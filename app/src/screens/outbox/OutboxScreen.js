@@ -18,6 +18,11 @@ export function OutboxScreen() {
           hint="What you save with no signal waits here, and goes by itself when the connection returns."
         />
       )}
+      {unsent.some(({ state }) => state === 'pending') && (
+        <Text variant="small" tone="muted">
+          These are safe on this device, and go in this order whenever there is a connection.
+        </Text>
+      )}
       {unsent.map((item) => (
         <OutboxCard key={item.id} item={item} />
       ))}

@@ -1,0 +1,8 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+
+export const Glyph = MaterialIcons;
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Glyph.font };
+export const familyOf = (name) => name;
