@@ -51,6 +51,9 @@ function saleOf(policy, booked, delivered) {
   return delivered ? withDelivery(sale, { ...delivered, deliveryDate: DAY }) : sale;
 }
 
+const verdicts = (sale, policy) =>
+  findingsOf(sale, policy).map(({ rule, amount, reasonKeys }) => [rule, amount, reasonKeys.sort()]);
+
 const split = (lines, share) =>
   lines.flatMap((line) => {
     const amount = Math.floor(line.amount * share);
@@ -82,12 +85,53 @@ test('splitting or reordering price and discount lines changes no finding and no
 test('reordering VAS lines changes no verdict', () => {
   const property = fc.property(policies, stage, stage, (policy, booked, delivered) => {
     const reversed = (lines) => ({ ...lines, vasLines: [...lines.vasLines].reverse() });
-    const verdicts = (sale) =>
-      findingsOf(sale, policy).map(({ rule, amount, reasonKeys }) => [rule, amount, reasonKeys.sort()]);
     assert.deepEqual(
-      verdicts(saleOf(policy, reversed(booked), reversed(delivered))),
-      verdicts(saleOf(policy, booked, delivered)),
+      verdicts(saleOf(policy, reversed(booked), reversed(delivered)), policy),
+      verdicts(saleOf(policy, booked, delivered), policy),
     );
+  });
+  fc.assert(property, RUNS);
+});
+
+test('splitting the VAS lines of a delivery changes no verdict', () => {
+  const charged = vasLines.map((lines) => lines.map((line) => ({ ...line, amount: line.amount + 2 })));
+  const property = fc.property(policies, stage, charged, (policy, lines, vas) => {
+    const booked = { ...lines, vasLines: vas };
+    const halved = { ...booked, vasLines: split(vas, 0.5) };
+    assert.deepEqual(
+      verdicts(saleOf(policy, booked, halved), policy),
+      verdicts(saleOf(policy, booked, booked), policy),
+    );
+  });
+  fc.assert(property, RUNS);
+});
+
+test('letter case and spacing change no verdict', () => {
+  const respelt = (text) => text && ` ${[...text.toLowerCase()].join(' ')} `;
+  const property = fc.property(policies, stage, (policy, booked) => {
+    const lines = booked.discountLines.map((line) => ({
+      ...line,
+      approvedBy: respelt(line.approvedBy),
+      proofRef: respelt(line.proofRef),
+    }));
+    const retyped = { ...booked, discountLines: lines, model: respelt('Aria'), variant: respelt('ZX') };
+    assert.deepEqual(verdicts(saleOf(policy, retyped), policy), verdicts(saleOf(policy, booked), policy));
+  });
+  fc.assert(property, RUNS);
+});
+
+test('giving more on a line never leaves less at stake', () => {
+  const property = fc.property(policies, stage, paise, (policy, booked, extra) => {
+    const atStake = (lines) =>
+      assessDiscounts(saleOf(policy, { ...booked, discountLines: lines }), policy).lines.reduce(
+        (sum, line) => sum + line.atStakeAmount,
+        0,
+      );
+    const [first, ...others] = booked.discountLines.filter((line) => line.amount > 0);
+    fc.pre(Boolean(first));
+    const rise =
+      atStake([{ ...first, amount: first.amount + extra }, ...others]) - atStake([first, ...others]);
+    assert.ok(rise >= 0 && rise <= extra);
   });
   fc.assert(property, RUNS);
 });

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import { seesEveryOutlet } from '#core/access.js';
-import { searchable, searchTextOf } from '#core/sale.js';
+import { searchTextOf } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
 import { searched } from './bookingSearch.js';
 import { pageOf } from './paging.js';
@@ -24,8 +23,7 @@ export const lookupKeys = ({ bookingNo, customerName, model, vin }) => ({
 /** A booking without its derived columns. */
 export const asEntered = ({ seq, bookingKey, modelKey, searchText, audit, ...booking }) => booking;
 
-/** Whether one booking's row holds the text, for a query that has already found the row. */
-export const mentions = (text) => sql`replace("searchText", ${searchable(text)}, '') <> "searchText"`;
+export { mentions } from './bookingSearch.js';
 
 /** Newest first: by arrival or, over a range of booking dates, by those, which is how the index holds them. */
 export async function bookingPage(context, { after, limit, q, from, to, model, ...filters }) {

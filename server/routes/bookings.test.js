@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { addDays } from '#core/days.js';
 import { startTestServer } from '../testing/index.js';
 import {
@@ -161,6 +162,35 @@ test('search finds a literal substring of any length, in any letter case', async
   }
   await correct(pc, first, { customerName: 'Meera Iyer' });
   assert.deepEqual([await numbersIn(pc, { q: 'émile' }), await numbersIn(pc, { q: 'iyer' })], [[], ['A/1']]);
+});
+
+test('search agrees with a plain substring test, page after page, for each role', async (t) => {
+  const { pc, otherPc, admin } = await startTestServer({ t });
+  const unit = fc.constantFrom(...'aAb1 -"%_\\*:éÉरा🚗');
+  const texts = (maxLength, numRuns) =>
+    fc.sample(fc.string({ unit, minLength: 1, maxLength, size: 'max' }), { seed: 7, numRuns });
+  const saved = [];
+  for (const [place, name] of texts(20, 16).entries()) {
+    saved.unshift(
+      await book(place % 3 ? pc : otherPc, { bookingNo: `N${place}`, customerName: `x${name}x` }),
+    );
+  }
+  async function everyPage(user, q, after = '') {
+    const { items, next } = await user.get(`/bookings?${new URLSearchParams({ q, after, limit: 3 })}`);
+    return [...items.map(({ id }) => id), ...(next ? await everyPage(user, q, next) : [])];
+  }
+  const pieces = saved.map(({ customerName }, place) => [...customerName].slice(1, 2 + (place % 6)).join(''));
+
+  for (const q of [...texts(3, 20), ...pieces]) {
+    const holds = (text) => text.toLowerCase().includes(q.toLowerCase());
+    const found = saved.filter(({ bookingNo, customerName }) => holds(bookingNo) || holds(customerName));
+    const own = found.filter(({ pcId }) => pcId === pc.id);
+    assert.deepEqual(
+      [await everyPage(admin, q), await everyPage(pc, q)],
+      [found, own].map((list) => list.map(({ id }) => id)),
+      q,
+    );
+  }
 });
 
 test('the list filters by status, days and model, a page at a time', async (t) => {

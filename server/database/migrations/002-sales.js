@@ -5,7 +5,7 @@ import { createIndex, createTable, reference, runStatements } from '../schema.js
 const POSTGRES_SEARCH = [
   'create extension if not exists pg_trgm',
   'create index bookings_search on bookings using gin ("searchText" gin_trgm_ops) with (gin_pending_list_limit = 256)',
-  `create function short_grams(whole text) returns text[] language sql immutable strict parallel safe cost 2000 as
+  `create function short_grams(whole text) returns text[] language sql immutable strict parallel safe cost 500 as
      $$ select array(select substr(whole, place, size)
                      from generate_series(1, length(whole)) place, generate_series(1, 2) size) $$`,
   'create index bookings_short_search on bookings using gin (short_grams("searchText")) with (gin_pending_list_limit = 256)',

@@ -17,7 +17,9 @@ const salesApi = serverApi.injectEndpoints({
     /** The newest bookings and those awaiting delivery, which open with no signal even if never opened before. */
     bookingsAtHand: build.query({
       async queryFn(_argument, _store, _options, read) {
-        const pages = await Promise.all(AT_HAND.map((params) => read({ url: '/bookings', params })));
+        const pages = await Promise.all(
+          AT_HAND.map((params) => read({ url: '/bookings', params, fresh: true })),
+        );
         return { data: pages.flatMap(({ data }) => data?.items ?? []) };
       },
     }),

@@ -96,6 +96,8 @@ export function BookingDetailScreen({ route, navigation }) {
 
 const tabBar = {
   lazy: true,
+  // A tap would slide past tabs that are not drawn yet. A swipe still follows the finger.
+  animationEnabled: false,
   tabBarActiveTintColor: palette.brandText,
   tabBarInactiveTintColor: palette.muted,
   tabBarIndicatorStyle: { backgroundColor: palette.brand },

@@ -23,9 +23,10 @@ export function BookingFormScreen({ booking }) {
   const [id] = useState(() => booking?.id ?? refused?.recordId ?? newId());
   const todayAt = (outletId) => today(outlets.byId(outletId)?.timeZone);
   const blank = { outletId: defaultOutletId, bookingDate: todayAt(defaultOutletId) };
+  const latest = bookingValues(booking ?? blank);
 
   const form = useForm({
-    initialValues: refused?.meta ?? bookingValues(booking ?? blank),
+    initialValues: refused?.meta ?? latest,
     schema: booking ? bookingChange : newBooking,
     toBody,
     validate: ({ outletId, bookingDate, ...values }) => ({
@@ -35,12 +36,7 @@ export function BookingFormScreen({ booking }) {
     draftKey: refused ? undefined : `booking/${booking?.id ?? 'new'}`,
     onSubmit(body, meta) {
       const write = booking
-        ? {
-            kind: 'booking_correction',
-            method: 'PATCH',
-            url: bookingPath(id),
-            body: { vin: null, chassisNo: null, ...body },
-          }
+        ? { kind: 'booking_correction', method: 'PATCH', url: bookingPath(id), body }
         : { kind: 'booking', url: '/bookings', body: { ...body, id } };
       return save({ id, ...body }, booking ? 'Correction' : 'Booking', { ...write, meta });
     },
@@ -52,22 +48,26 @@ export function BookingFormScreen({ booking }) {
 
   return (
     <SaleForm
-      {...{ form, booking, policy }}
+      {...{ form, latest, policy }}
       stage="booking"
       sale={booking ? withCorrection(booking, typed) : newSale(typed)}
       submitLabel={booking ? 'Save correction' : 'Save booking'}
       needsReason={Boolean(booking)}
-      exchange={<BookedExchange />}
+      afterLines={
+        <>
+          <BookedExchange />
+          <Section title="Vehicle, if allotted">
+            <VehicleNumberFields />
+          </Section>
+        </>
+      }
     >
       <Section title="Booking">
         {outlets.mine.length > 1 && <ChoiceField name="outletId" label="Outlet" options={outlets.options} />}
         <TextField name="bookingNo" label="Booking number" autoCapitalize="characters" autoCorrect={false} />
         <DateField name="bookingDate" label="Booking date" max={todayAt(outletId)} />
         <TextField name="customerName" label="Customer name" autoCapitalize="words" autoCorrect={false} />
-      </Section>
-      <Section title="Car">
         <ModelFields policy={policy} />
-        <VehicleNumberFields />
       </Section>
     </SaleForm>
   );

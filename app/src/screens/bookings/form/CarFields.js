@@ -1,7 +1,7 @@
 import { matchKey } from '#core/text.js';
 import { useFormikContext } from 'formik';
 import { useMemo } from 'react';
-import { ChoiceField, Row, TextField } from '../../../components';
+import { ChoiceField, TextField } from '../../../components';
 
 /** The distinct values of one column of the price list and the schemes, in order. */
 function optionsIn(policy, name, model) {
@@ -21,10 +21,10 @@ export function ModelFields({ policy }) {
   const clearVariant = (next) =>
     model && next !== model && setValues({ ...values, model: next, variant: '' });
   return (
-    <Row gap="ms" align="flex-start">
-      <ChoiceField grow allowTyped name="model" label="Model" options={models} onChange={clearVariant} />
-      <ChoiceField grow allowTyped name="variant" label="Variant" options={variants} />
-    </Row>
+    <>
+      <ChoiceField allowTyped name="model" label="Model" options={models} onChange={clearVariant} />
+      <ChoiceField allowTyped name="variant" label="Variant" options={variants} />
+    </>
   );
 }
 

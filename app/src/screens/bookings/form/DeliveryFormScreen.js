@@ -18,9 +18,10 @@ function DeliveryForm({ booking }) {
   const refused = useCorrection();
   const policy = usePolicy(booking.outletId);
   const lastDay = today(useOutlets().byId(booking.outletId)?.timeZone);
+  const latest = deliveryValues(booking, lastDay);
 
   const form = useForm({
-    initialValues: refused?.meta ?? deliveryValues(booking, lastDay),
+    initialValues: refused?.meta ?? latest,
     schema: delivery,
     toBody,
     validate: (values) => ({
@@ -47,11 +48,11 @@ function DeliveryForm({ booking }) {
   });
   return (
     <SaleForm
-      {...{ form, booking, sale, policy }}
+      {...{ form, latest, sale, policy }}
       stage="delivery"
       submitLabel="Save delivery"
       needsReason={isDelivered(booking)}
-      exchange={<DeliveredExchange booked={booking.exchange} sale={sale} policy={policy} />}
+      afterLines={<DeliveredExchange booked={booking.exchange} sale={sale} policy={policy} />}
     >
       <Section title={booking.customerName} hint={dotted(booking.bookingNo, carOf(booking))}>
         <DateField name="deliveryDate" label="Delivery date" min={booking.bookingDate} max={lastDay} />

@@ -30,13 +30,17 @@ export const BookedExchange = () => (
 );
 
 export function DeliveredExchange({ booked, sale, policy }) {
-  const { status } = useFormikContext().values.exchange;
-  const valuation = <MoneyField name="exchange.finalValuation" label="Final valuation" />;
+  const { values, setValues } = useFormikContext();
+  const confirmAt = (finalValuation) =>
+    setValues({ ...values, exchange: { ...values.exchange, finalValuation, status: 'confirmed' } });
+  const valuation = (
+    <MoneyField name="exchange.finalValuation" label="Final valuation" onChange={confirmAt} />
+  );
   if (!booked) return <TradeIn>{valuation}</TradeIn>;
   return (
     <Section title="Exchange" hint={`${booked.oldVehicle}, booked at ${rupees(booked.bookedValuation)}`}>
       <PillField name="exchange.status" label="Exchange status" options={OUTCOMES} />
-      {status !== 'dropped' && valuation}
+      {values.exchange.status !== 'dropped' && valuation}
       <ExchangeVariance exchange={sale.exchange} thresholdPct={policy?.thresholds.exchangeVariancePct} />
     </Section>
   );

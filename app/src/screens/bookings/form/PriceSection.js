@@ -3,7 +3,8 @@ import { rupees, toRupees } from '#core/money.js';
 import { atStage, ofKind, total } from '#core/sale.js';
 import { useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
-import { IconRow, MoneyInput, Pill, Row, Section, Text } from '../../../components';
+import { IconRow, MoneyInput, Pill, Row, Section, Stack, Text } from '../../../components';
+import { sizes } from '../../../constants/tokens';
 import { AddLine, LineList } from './LineList';
 
 const ANOTHER = [{ value: 'other', label: 'Another charge' }];
@@ -19,18 +20,21 @@ function ListPrice({ listAmount, shortfallAmount, status }) {
   const { values, setFieldValue } = useFormikContext();
   if (listAmount === null) return null;
   const listed = `list price ${rupees(listAmount)}`;
-  if (values.priceLines[0].amount === '') {
-    const fill = () => setFieldValue('priceLines.0.amount', toRupees(listAmount));
-    return (
-      <Row>
+  const fill = () => setFieldValue('priceLines.0.amount', toRupees(listAmount));
+  const verdict =
+    status === 'breach'
+      ? { icon: 'error-outline', tone: 'danger', text: `${rupees(shortfallAmount)} below the ${listed}` }
+      : { icon: 'check-circle', tone: 'success', text: `Meets the ${listed}` };
+  return (
+    <Row style={styles.steady}>
+      {values.priceLines[0].amount === '' ? (
         <Pill role="button" icon="sell" label={`Use ${listed}`} onPress={fill} />
-      </Row>
-    );
-  }
-  return status === 'breach' ? (
-    <IconRow icon="error-outline" tone="danger" text={`${rupees(shortfallAmount)} below the ${listed}`} />
-  ) : (
-    <IconRow icon="check-circle" tone="success" text={`In line with the ${listed}`} />
+      ) : (
+        <Stack grow>
+          <IconRow {...verdict} />
+        </Stack>
+      )}
+    </Row>
   );
 }
 
@@ -41,13 +45,16 @@ export function PriceSection({ sale, stage, audit }) {
   }
   return (
     <Section title="Price" action={<Text variant="strong">{rupees(total(sale.priceLines, stage))}</Text>}>
+      {audit && <ListPrice {...audit.listPrice} />}
       <Row wrap gap="ms" align="flex-start">
         <LineList list="priceLines" Fields={PriceFields} titleOf={labelOf} propsOf={propsOf} />
       </Row>
-      {audit && <ListPrice {...audit.listPrice} />}
       <AddLine list="priceLines" options={ANOTHER} />
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexBasis: '40%', flexGrow: 1 } });
+const styles = StyleSheet.create({
+  half: { flexBasis: '40%', flexGrow: 1 },
+  steady: { minHeight: sizes.touch },
+});

@@ -1,6 +1,8 @@
 import { findingsOf, summaryOf } from '#core/rules/index.js';
 import { stageOf, withBufferCap } from '#core/sale.js';
+import { useEffect } from 'react';
 import { Button, FormScreen, Notice, Row, Section, TextField } from '../../../components';
+import { useCorrection } from '../../../hooks';
 import { DiscountSection } from './DiscountSection';
 import { PriceSection } from './PriceSection';
 import { RunningTotal, SaleCheck } from './SaleCheck';
@@ -14,41 +16,48 @@ function checkOf(typed, stage, policy) {
   return { sale, stage, policy, audit, findings: findingsOf(sale, policy) };
 }
 
-function ChangedMeanwhile({ form, revision }) {
+/** `latest` is what the form would start from now. An untouched form takes it without asking. */
+function ChangedMeanwhile({ form, latest }) {
+  const hasEntries = Boolean(useCorrection()) || form.dirty || form.restored;
+  function load() {
+    form.discardDraft();
+    form.resetForm({ values: latest });
+  }
+  useEffect(() => {
+    if (!hasEntries) load();
+  });
+  if (!hasEntries) return null;
+
   return (
     <Notice tone="warning" title="This booking has changed since you began">
       <Row wrap>
-        <Button compact variant="outline" label="Load latest" onPress={form.discardDraft} />
+        <Button compact variant="outline" label="Load latest" onPress={load} />
         <Button
           compact
           variant="outline"
           label="Keep mine"
-          onPress={() => form.setFieldValue('revision', revision)}
+          onPress={() => form.setFieldValue('revision', latest.revision)}
         />
       </Row>
     </Notice>
   );
 }
 
-/** What the booking and delivery forms share. `sale` is what saving would make of `booking`. */
+/** What the booking and delivery forms share. `sale` is what saving would give. */
 export function SaleForm({
   form,
-  booking,
+  latest,
   sale,
   stage,
   policy,
   submitLabel,
   needsReason,
-  exchange,
+  afterLines,
   children,
 }) {
   const check = checkOf(sale, stage, policy);
-  const isOutdated = booking && booking.revision !== form.values.revision && !form.isSubmitting;
-  const summary = isOutdated ? (
-    <ChangedMeanwhile form={form} revision={booking.revision} />
-  ) : (
-    <RunningTotal {...check} />
-  );
+  const isOutdated = latest.revision !== form.values.revision && !form.isSubmitting;
+  const summary = isOutdated ? <ChangedMeanwhile form={form} latest={latest} /> : <RunningTotal {...check} />;
 
   return (
     <FormScreen form={form} submitLabel={submitLabel} summary={summary}>
@@ -56,7 +65,7 @@ export function SaleForm({
       <PriceSection {...check} />
       <DiscountSection {...check} />
       <VasSection {...check} />
-      {exchange}
+      {afterLines}
       <SaleCheck {...check} />
       {needsReason && (
         <Section

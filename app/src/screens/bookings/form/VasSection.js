@@ -1,7 +1,8 @@
 import { labelOf } from '#core/labels.js';
 import { rupees } from '#core/money.js';
 import { dues } from '#core/rules/dues.js';
-import { VAS_KINDS } from '#core/sale.js';
+import { atStage, ofKind, VAS_KINDS } from '#core/sale.js';
+import { useFormikContext } from 'formik';
 import { Input, MoneyInput, Pills, Row, Section, Text } from '../../../components';
 import { optionsOf } from '../../../utils';
 import { AddLine, LineFrame, LineList } from './LineList';
@@ -42,18 +43,21 @@ function VasFields({ title, line, input, change, leaveOut, stage }) {
 }
 
 export function VasSection({ sale, stage }) {
-  const hasBookedLines = stage === 'delivery' && sale.vasLines.some((line) => line.stage === 'booking');
+  const { vasLines } = useFormikContext().values;
+  const addable = VAS_KINDS.filter((kind) => kind === 'accessory' || ofKind(vasLines, kind).length === 0);
+  const hasBookedLines = stage === 'delivery' && atStage(sale.vasLines, 'booking').length > 0;
   return (
     <Section
       title="Value added services"
-      hint={
-        hasBookedLines &&
-        'Mark what the customer did not take as dropped. A line left out counts as unbilled.'
-      }
       action={<Text variant="strong">{rupees(dues(sale, stage).vasAmount)}</Text>}
     >
+      {hasBookedLines && (
+        <Text variant="small" tone="muted">
+          Mark what the customer did not take as dropped. A line left out counts as unbilled.
+        </Text>
+      )}
       <LineList list="vasLines" Fields={VasFields} titleOf={labelOf} propsOf={() => ({ stage })} />
-      <AddLine list="vasLines" options={optionsOf(VAS_KINDS)} startOf={startOf} />
+      <AddLine list="vasLines" options={optionsOf(addable.sort())} startOf={startOf} />
     </Section>
   );
 }

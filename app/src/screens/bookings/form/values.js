@@ -47,7 +47,8 @@ const eachList = (values, change) =>
 export function toBody({ hasExchange, exchange, ...values }) {
   const priceLines = values.priceLines.filter((line) => line.amount !== '');
   const lines = eachList({ ...values, priceLines }, ({ key, ...line }) => line);
-  return { ...values, ...lines, exchange: hasExchange ? exchange : null };
+  const numbers = { vin: values.vin || null, chassisNo: values.chassisNo || null };
+  return { ...values, ...lines, ...numbers, exchange: hasExchange ? exchange : null };
 }
 
 export const paiseOf = (typed) => (typeof typed === 'number' ? toPaise(typed) : 0);
