@@ -2,6 +2,7 @@ import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
 import { outcomes } from '#core/observations.js';
 import { Section, Table, Text } from '../../components';
+import { space, widths } from '../../constants/tokens';
 import { useWide } from '../../hooks';
 import { spanOf } from './wording';
 
@@ -34,6 +35,8 @@ const WIDE_COLUMNS = [
   ...outcomes.map((outcome) => figure(outcome, labelOf(outcome), (row) => row.outcomes[outcome], 1.1)),
 ];
 
+const WIDE_TABLE = widths.list - 3 * space.lg;
+
 /** On a phone the outcomes go under the name, since there is no room for their columns. */
 export function Breakdown({ title, rows, nameOf, onOpen }) {
   const wide = useWide();
@@ -53,7 +56,7 @@ export function Breakdown({ title, rows, nameOf, onOpen }) {
   ];
   return (
     <Section title={`By ${title.toLowerCase()}`}>
-      <Table columns={columns} rows={rows} onRowPress={onOpen} />
+      <Table columns={columns} rows={rows} minWidth={wide ? WIDE_TABLE : undefined} onRowPress={onOpen} />
     </Section>
   );
 }

@@ -83,7 +83,7 @@ export function ObservationSummaryScreen({ navigation }) {
         pills={{ name: 'days', label: 'Resolved in the last', options: PERIODS }}
         filters={[{ name: 'outletId', label: 'Outlet', options }]}
       />
-      <Screen query={query}>
+      <Screen query={query} width="list">
         <Loaded query={query}>{report}</Loaded>
       </Screen>
     </>
