@@ -11,6 +11,7 @@ import {
   openTab,
   saveForm,
 } from './steps/sales.js';
+import { submitVerification, takeVerificationPhotos, YARD } from './steps/verification.js';
 import { assertAccessible, button, field, openFromMenu, startApp, text } from './support/index.js';
 
 const see = (page, wanted) => text(page, wanted).waitFor();
@@ -21,7 +22,7 @@ async function openBooking(t, overrides) {
   const app = await startApp(t);
   await setUpDiscounts(app);
   const booking = await book(app.pc, overrides);
-  const page = await app.open(app.pc, { path: `bookings/${booking.id}` });
+  const page = await app.open(app.pc, { path: `bookings/${booking.id}`, geolocation: YARD });
   await see(page, 'Payments');
   return { ...app, booking, page };
 }
@@ -210,6 +211,9 @@ test('a whole sale entered offline waits behind its refused booking, which reope
   await enterDelivery(page, { prices: { Other: 900 } });
   await openFromMenu(page, 'Bookings');
   await button(page, /Imran Khan.*₹4,00,000 paid of ₹10,00,900.*Pending.*Verification missing/).click();
+  await button(page, 'Verify vehicle').click();
+  await takeVerificationPhotos(page);
+  await submitVerification(page);
 
   await page.context().setOffline(false);
   await button(page, /Booking.*Needs correcting/).click();
@@ -217,8 +221,9 @@ test('a whole sale entered offline waits behind its refused booking, which reope
   await field(page, 'Booking number').fill('BK-77');
   await saveForm(page, 'Save booking');
   await button(page, /1 observation/).waitFor();
-  const { bookingNo, status, balance } = await onlyBooking(pc);
-  assert.deepEqual([bookingNo, status, balance], ['BK-77', 'delivered', 600_900]);
+  await button(page, /^Verification/).waitFor({ state: 'hidden' });
+  const { bookingNo, verified, balance } = await onlyBooking(pc);
+  assert.deepEqual([bookingNo, verified, balance], ['BK-77', true, 600_900]);
 });
 
 test('a booking that was never opened on this device can be found and delivered with no signal', async (t) => {

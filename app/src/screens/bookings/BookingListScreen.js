@@ -1,9 +1,9 @@
 import { inPaise } from '#core/money.js';
 import { BOOKING_STATUSES, searchable, searchTextOf } from '#core/sale.js';
 import { ListFilters, PagedList, itemsOf } from '../../components';
-import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
+import { useCan, useFilters, useOnline, useOutlets, usePending } from '../../hooks';
 import { optionsOf } from '../../utils';
-import { useBookingPagesInfiniteQuery, useBookingsAtHandQuery } from './api';
+import { laterOf, useBookingPagesInfiniteQuery, useBookingsAtHandQuery } from './api';
 import { BookingCard } from './BookingCard';
 import { changesBooking, isNewBooking, isSaleWrite, withUnsent } from './unsent';
 
@@ -22,16 +22,17 @@ const passes = (booking, { q = '', from = '', to = '9', ...exact }) =>
 /** Bookings not sent yet, then the server's. With no signal, those on the device are searched instead. */
 function useListed(filters, unsent) {
   const query = useBookingPagesInfiniteQuery(filters);
-  const isCutOff = query.error?.status === 0 && !query.currentData;
+  const isCutOff = !useOnline() || query.error?.status === 0;
   const atHand = useBookingsAtHandQuery(undefined, { skip: !isCutOff }).currentData;
 
   const entered = unsent
     .filter(isNewBooking)
     .map(({ recordId }) => withUnsent(undefined, unsent.filter(changesBooking(recordId))));
   const local = [...entered.reverse(), ...inPaise(atHand ?? [])].filter((each) => passes(each, filters));
-  const all = [...local, ...inPaise(itemsOf(query) ?? [])];
-  const isKnown = all.length > 0 || query.currentData || atHand;
-  return { query, isCutOff, items: isKnown && [...new Map(all.map((each) => [each.id, each])).values()] };
+  const byId = new Map(local.map((each) => [each.id, each]));
+  for (const each of inPaise(itemsOf(query) ?? [])) byId.set(each.id, laterOf(each, byId.get(each.id)));
+  const isKnown = byId.size > 0 || query.currentData || atHand;
+  return { query, isCutOff, items: isKnown && [...byId.values()] };
 }
 
 function emptyList(filters, isCutOff) {

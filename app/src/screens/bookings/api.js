@@ -1,8 +1,11 @@
 import { oneRecord, pagedList, serverApi } from '../../store';
 
-const AT_HAND = [{ status: 'booked', limit: 100 }, { limit: 50 }];
+const AT_HAND = [{ limit: 50 }, { status: 'booked', limit: 100 }];
 
 export const bookingPath = (id) => `/bookings/${id}`;
+
+/** Of two copies of a booking, either of which may be missing, the first unless the other is a later revision. */
+export const laterOf = (copy, other) => (!copy || other?.revision > copy.revision ? other : copy);
 
 const policyRequest = (outletId) => ({ url: '/policy', params: { outletId }, reference: true });
 

@@ -14,6 +14,7 @@ const EFFECTS = {
   },
   delivery: (sale, item) => revised(withDelivery(sale, schemas.delivery.parse(item.body)), item),
   cancellation: (sale, { body }) => ({ ...sale, status: 'cancelled', cancelReason: body.reason }),
+  verificationSubmit: (sale) => ({ ...sale, verified: true }),
   payment(sale, { body }) {
     const others = sale.payments.filter(({ id }) => id !== body.id);
     return { ...sale, payments: [...others, schemas.newPayment.parse(body)] };

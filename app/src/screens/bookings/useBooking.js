@@ -1,7 +1,7 @@
 import { inPaise } from '#core/money.js';
 import { useMemo, useState } from 'react';
-import { useCorrection, useDelivered, usePending } from '../../hooks';
-import { useBookingQuery, useBookingsAtHandQuery } from './api';
+import { useCorrection, useDelivered, useOnline, usePending } from '../../hooks';
+import { laterOf, useBookingQuery, useBookingsAtHandQuery } from './api';
 import { changesBooking, isNewBooking, withUnsent } from './unsent';
 
 /** Writes that the server has accepted since the booking was last read. */
@@ -16,8 +16,11 @@ function useJustSent(id, readAt = 0) {
 
 function useWithUnsent(id, unsent) {
   const query = useBookingQuery(id, { skip: unsent.some(isNewBooking) });
-  const atHand = useBookingsAtHandQuery(undefined, { skip: query.error?.status !== 0 });
-  const saved = query.currentData ?? atHand.data?.find((booking) => booking.id === id);
+  const atHand = useBookingsAtHandQuery(undefined, { skip: useOnline() && query.error?.status !== 0 });
+  const saved = laterOf(
+    query.currentData,
+    atHand.currentData?.find((booking) => booking.id === id),
+  );
   const justSent = useJustSent(id, query.fulfilledTimeStamp);
 
   const booking = useMemo(() => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Blank, Card, LinkRow, PendingBadge } from '../../../components';
+import { Blank, Card, LinkRow, PendingBadge, Row } from '../../../components';
 import { isNewBooking } from '../unsent';
 
 /** What the page already shows, though the server has not accepted it yet. A refused write opens in its form. */
@@ -18,7 +18,11 @@ export function UnsentWrites({ items }) {
         <LinkRow
           key={item.id}
           title={item.label.split(':')[0]}
-          right={<PendingBadge item={item} />}
+          right={
+            <Row>
+              <PendingBadge item={item} />
+            </Row>
+          }
           onPress={() => open(item)}
         />
       ))}

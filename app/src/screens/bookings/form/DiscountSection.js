@@ -13,10 +13,10 @@ const USUALLY_PROVED = ['corporate', 'loyalty'];
 
 const titleOf = (kind) => `${labelOf(kind)} discount`;
 
-function DiscountFields({ title, line, input, leaveOut, approvers, check: { needsProof, ...verdict } }) {
+function DiscountFields({ title, line, input, onLeaveOut, approvers, needsProof, allowance, ...verdict }) {
   const takesProof = needsProof || typeof line.proofRef === 'string' || USUALLY_PROVED.includes(line.kind);
   return (
-    <LineFrame title={title} onLeaveOut={leaveOut}>
+    <LineFrame title={title} onLeaveOut={onLeaveOut}>
       <Row gap="ms" align="flex-start">
         <MoneyInput grow label="Amount" autoFocus={line.amount === ''} {...input('amount')} />
         <ChoiceInput grow allowTyped label="Approved by" options={approvers} {...input('approvedBy')} />
@@ -29,7 +29,7 @@ function DiscountFields({ title, line, input, leaveOut, approvers, check: { need
           {...input('proofRef')}
         />
       )}
-      {verdict.title && <Notice {...verdict} />}
+      {allowance && <Notice title={allowance} {...verdict} />}
     </LineFrame>
   );
 }
@@ -50,7 +50,7 @@ export function DiscountSection({ sale, stage, policy, audit, findings }) {
   const { outletId } = sale;
   const day = stage === 'booking' ? sale.bookingDate : sale.deliveryDate;
   const approvers = useMemo(() => approverOptions(policy, outletId, day), [policy, outletId, day]);
-  const propsOf = (line) => ({ approvers, check: audit ? lineCheck(line, { audit, findings }) : {} });
+  const propsOf = (line) => ({ approvers, ...(audit && lineCheck(line, { audit, findings })) });
 
   return (
     <Section

@@ -1,46 +1,44 @@
 import { limits } from '#core/limits.js';
 import { getIn, useFormikContext } from 'formik';
-import { memo } from 'react';
-import { shallowEqual } from 'react-redux';
 import { Divider, IconButton, Pill, Row, Stack, Text } from '../../../components';
+import { steady } from '../../../components/steady';
 import { newId } from '../../../utils';
 
 const LINE_FIELDS = ['amount', 'approvedBy', 'proofRef', 'description', 'invoiceNo'];
 
-function Line({ Fields, list, index, line, errors, setValues, setFieldValue, ...shown }) {
-  const change = (changes) => setFieldValue(`${list}.${index}`, { ...line, ...changes });
+// A line takes plain props and stays out of Formik's context, so a keystroke draws only the edited one.
+const Line = steady(function Line({ Fields, line, errors, onChange, ...shown }) {
   const input = (name) => ({
     value: line[name],
-    error: errors[name],
-    onChange: (value) => change({ [name]: value }),
+    error: errors[LINE_FIELDS.indexOf(name)],
+    onChange: (value) => onChange({ [name]: value }),
   });
-  const leaveOut = () =>
-    setValues((values) => ({ ...values, [list]: values[list].filter(({ key }) => key !== line.key) }));
-  return <Fields {...{ line, input, change, leaveOut }} {...shown} />;
-}
-
-// Formik's own fields all draw again at every keystroke. A line takes plain props, so only the edited one does.
-const SteadyLine = memo(Line, (before, after) =>
-  Object.keys({ ...before, ...after }).every((name) => shallowEqual(before[name], after[name])),
-);
+  return <Fields {...{ line, input, onChange }} {...shown} />;
+});
 
 /**
- * Draws `Fields` for each line of a list, with `title`, `input(name)`, `change`, `leaveOut`
+ * Draws `Fields` for each line of a list, with `title`, `input(name)`, `onChange`, `onLeaveOut`
  * and what `propsOf(line, place)` gives, where `place` counts from 0 among the lines of one kind.
  */
 export function LineList({ list, Fields, titleOf, propsOf }) {
-  const { values, errors, submitCount, setValues, setFieldValue } = useFormikContext();
+  const { values, errors, submitCount, setFieldValue } = useFormikContext();
   const shownErrors = submitCount > 0 ? errors : {};
 
   return values[list].map((line, index, lines) => {
     const place = lines.slice(0, index).filter(({ kind }) => kind === line.kind).length;
-    const errorOf = (name) => [name, getIn(shownErrors, [list, index, name])];
     return (
-      <SteadyLine
+      <Line
         key={line.key}
         title={place === 0 ? titleOf(line.kind) : `${titleOf(line.kind)} ${place + 1}`}
-        errors={Object.fromEntries(LINE_FIELDS.map(errorOf))}
-        {...{ Fields, list, index, line, setValues, setFieldValue }}
+        errors={LINE_FIELDS.map((name) => getIn(shownErrors, [list, index, name]))}
+        onChange={(changes) => setFieldValue(`${list}.${index}`, { ...line, ...changes })}
+        onLeaveOut={() =>
+          setFieldValue(
+            list,
+            lines.filter((other) => other !== line),
+          )
+        }
+        {...{ Fields, line }}
         {...propsOf(line, place)}
       />
     );

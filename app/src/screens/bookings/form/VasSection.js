@@ -14,11 +14,11 @@ const STATES = {
 
 const startOf = (kind) => ({ description: kind === 'accessory' ? '' : labelOf(kind), billed: true });
 
-function VasFields({ title, line, input, change, leaveOut, stage }) {
+function VasFields({ title, line, input, onChange, onLeaveOut, stage }) {
   const state = (line.dropped && 'dropped') || (line.billed ? 'billed' : 'not_billed');
   const isNew = line.amount === '';
   return (
-    <LineFrame title={title} onLeaveOut={leaveOut}>
+    <LineFrame title={title} onLeaveOut={onLeaveOut}>
       <Input label="Description" autoFocus={isNew && !line.description} {...input('description')} />
       <Row gap="ms" align="flex-start">
         <MoneyInput grow label="Amount" autoFocus={isNew && Boolean(line.description)} {...input('amount')} />
@@ -36,7 +36,7 @@ function VasFields({ title, line, input, change, leaveOut, stage }) {
         label="Billing"
         options={STATES[stage]}
         value={state}
-        onChange={(next) => change({ billed: next === 'billed', dropped: next === 'dropped' })}
+        onChange={(next) => onChange({ billed: next === 'billed', dropped: next === 'dropped' })}
       />
     </LineFrame>
   );

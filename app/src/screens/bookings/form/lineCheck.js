@@ -14,7 +14,7 @@ export function lineCheck(line, { audit, findings }) {
   const isSame = (approval) =>
     ['approvedBy', 'proofRef'].every((name) => matchKey(approval[name]) === matchKey(line[name]));
   const approval = line.amount > 0 && kind.approvals.find(isSame);
-  const check = { title: allowanceText(kind), needsProof: kind.needsProof };
+  const check = { allowance: allowanceText(kind), needsProof: kind.needsProof };
   if (!approval) return { ...check, tone: 'neutral' };
 
   const isFound = (key) => findings.some(({ reasonKeys }) => reasonKeys.includes(key));
