@@ -1,8 +1,7 @@
 import { dayOf } from '#core/days.js';
 import { matchKey } from '#core/text.js';
-import { errors as common } from '../errors/common.js';
 import { errors } from '../errors/gatePasses.js';
-import { gatePasses, withBooking } from '../models/gatePasses.js';
+import { bookingsOfPasses, gatePasses, gatePassPage } from '../models/gatePasses.js';
 import { ownOutlet } from '../models/outlets.js';
 import { openObservations } from './findings.js';
 import { settleGatePass } from './gatePassMatching.js';
@@ -17,21 +16,22 @@ const pdfAt = (key) => ({ key, kind: 'PDF', field: 'fileKey' });
 const sameFile = (context, outletId, { sha256 }) =>
   gatePasses.first(gatePasses.visible(context, { outletId, sha256 }));
 
-const present = ({ sha256, bookingVerified, ...pass }) => ({
-  ...pass,
-  problem: pass.reading.problem,
-  verificationMissing: bookingVerified === false,
-});
+async function present(context, passes) {
+  const bookings = await bookingsOfPasses(context, passes);
+  return passes.map(({ sha256, ...pass }) => {
+    const { bookingNo = null, verified } = bookings.find(({ id }) => id === pass.bookingId) ?? {};
+    return { ...pass, bookingNo, problem: pass.reading.problem, verificationMissing: verified === false };
+  });
+}
 
-export async function listGatePasses(context, { after, limit, ...filters }) {
-  const page = await gatePasses.page(withBooking(context, filters), { after, limit });
-  return { ...page, items: page.items.map(present) };
+export async function listGatePasses(context, query) {
+  const page = await gatePassPage(context, query);
+  return { ...page, items: await present(context, page.items) };
 }
 
 export async function showGatePass(context, { gatePassId }) {
-  const pass = await gatePasses.first(withBooking(context, { id: gatePassId }));
-  if (!pass) throw common.notFound('gate pass');
-  return { ...present(pass), observations: await openObservations(context, { gatePassId }) };
+  const [pass] = await present(context, [await gatePasses.get(context, gatePassId)]);
+  return { ...pass, observations: await openObservations(context, { gatePassId }) };
 }
 
 /** The slow step. A PDF that cannot be read still becomes a gate pass, whose values are typed. */

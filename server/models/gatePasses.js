@@ -5,17 +5,25 @@ export const gatePasses = table('gatePasses', {
   entity: 'gate_pass',
   noun: 'gate pass',
   json: ['reading'],
-  flags: ['manual', 'bookingVerified'],
+  flags: ['manual'],
   unlogged: ['sha256', 'reading', 'uploadedBy', 'confirmedAt'],
 });
 
-/** Passes with their booking's number, and whether its car was verified. */
-export function withBooking(context, { confirmed, ...filters }) {
-  return gatePasses
-    .visible(context, filters)
-    .leftJoin('bookings', 'bookings.id', 'gatePasses.bookingId')
-    .select(['bookings.bookingNo', 'bookings.verified as bookingVerified'])
-    .$if(confirmed !== undefined, (query) => query.where('matchStatus', confirmed ? 'is not' : 'is', null));
+export const gatePassPage = (context, { after, limit, confirmed, ...filters }) =>
+  gatePasses.page(
+    gatePasses
+      .visible(context, filters)
+      .$if(confirmed !== undefined, (query) => query.where('matchStatus', confirmed ? 'is not' : 'is', null)),
+    { after, limit },
+  );
+
+/** Looked up after paging: with a join, SQLite sorts every pass of a TL's outlets to give one page. */
+export async function bookingsOfPasses({ db }, passes) {
+  const ids = passes.flatMap(({ bookingId }) => bookingId ?? []);
+  if (ids.length === 0) return [];
+  return bookings.all(
+    db.selectFrom('bookings').select(['id', 'bookingNo', 'verified']).where('id', 'in', ids),
+  );
 }
 
 /** Matching looks across the whole network, so what these find must not be shown to the caller. */

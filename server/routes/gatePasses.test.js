@@ -147,3 +147,38 @@ test('typed or changed values flag the pass manual, and a VIN must be sound', as
   const changed = await confirm(pc, await uploadPass(pc, { vin: VIN }), { vin: OTHER_VIN });
   assert.deepEqual([changed.manual, changed.reading.vin], [true, VIN]);
 });
+
+test('of two passes for one car confirmed at once, one matches and the other conflicts', async (t) => {
+  const { pc, tl } = await startTestServer({ t, reader });
+  await deliver(pc, await book(pc, { vin: VIN }));
+  const results = await Promise.all([pc, tl].map((user) => gateOut(user, { vin: VIN })));
+  assert.deepEqual(results.map(({ matchStatus }) => matchStatus).sort(), ['conflict', 'matched']);
+});
+
+test("the list filters by result and keeps to the user's outlets, and an admin only reads", async (t) => {
+  const { pc, otherPc, admin } = await startTestServer({ t, reader });
+  const unmatched = await gateOut(pc, { vin: VIN });
+  const waiting = await uploadPass(pc, { vin: OTHER_VIN });
+  const listed = async (user, query = '') =>
+    (await user.get(`/gatepasses?${query}`)).items.map(({ id }) => id);
+
+  assert.deepEqual(await listed(admin), [waiting.id, unmatched.id]);
+  assert.deepEqual(await listed(pc, 'matchStatus=unmatched'), [unmatched.id]);
+  assert.deepEqual(await listed(pc, 'confirmed=false'), [waiting.id]);
+  assert.deepEqual(await listed(otherPc), []);
+  await admin.refused(403, 'POST', `/gatepasses/${waiting.id}/confirm`, { gateOutAt: GATE_OUT });
+  await otherPc.refused(404, 'POST', `/gatepasses/${waiting.id}/confirm`, { gateOutAt: GATE_OUT });
+});
+
+test("a gate-out belongs to the outlet's day", async (t) => {
+  const { pc, setClock } = await startTestServer({ t, reader });
+  const pass = await uploadPass(pc, { vin: VIN });
+  const afterMidnight = { gateOutAt: '2027-01-05T18:45Z' };
+  setClock('2027-01-05T18:00:00Z');
+  assert.match(
+    (await pc.refused(400, 'POST', `/gatepasses/${pass.id}/confirm`, afterMidnight)).message,
+    /future/,
+  );
+  setClock('2027-01-05T19:00:00Z');
+  assert.equal((await confirm(pc, pass, afterMidnight)).gateOutAt, '2027-01-05T18:45:00.000Z');
+});

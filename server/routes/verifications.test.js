@@ -66,3 +66,12 @@ test('starting again resumes, and a retake replaces a photo but keeps the earlie
   assert.equal((await pc.get('/timeline?entity=verification_photo')).items.length, 2);
   await otherPc.refused(404, 'GET', path);
 });
+
+test('a cancelled booking is not verified, nor is any by an admin or another outlet', async (t) => {
+  const { pc, admin, otherPc } = await startTestServer({ t });
+  const body = { bookingId: (await book(pc)).id };
+  await admin.refused(403, 'POST', '/verifications', body);
+  await otherPc.refused(404, 'POST', '/verifications', body);
+  await pc.post(`/bookings/${body.bookingId}/cancel`, { reason: 'Customer withdrew' });
+  await pc.refused(409, 'POST', '/verifications', body);
+});

@@ -24,5 +24,7 @@ export async function up(db) {
   await createIndex(db, 'gatePasses', ['outletId', 'sha256'], { unique: true });
   await createIndex(db, 'gatePasses', ['outletId', 'seq']);
   await createIndex(db, 'gatePasses', ['matchStatus', 'outletId', 'seq']);
-  for (const column of ['vin', 'chassisNo', 'bookingId']) await createIndex(db, 'gatePasses', [column]);
+  await createIndex(db, 'gatePasses', ['matchStatus', 'seq']);
+  await createIndex(db, 'gatePasses', ['bookingId', 'outletId', 'seq']);
+  for (const column of ['vin', 'chassisNo']) await createIndex(db, 'gatePasses', [column]);
 }

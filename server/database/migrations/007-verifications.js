@@ -8,7 +8,9 @@ export async function up(db) {
     startedBy: reference('users'),
     submittedAt: 'text',
   });
-  await createIndex(db, 'verifications', ['bookingId', 'seq']);
+  await createIndex(db, 'verifications', ['bookingId', 'outletId', 'seq']);
+  await createIndex(db, 'verifications', ['status', 'outletId', 'seq']);
+  await createIndex(db, 'verifications', ['status', 'seq']);
   await createIndex(db, 'verifications', ['outletId', 'seq']);
 
   await createTable(

@@ -1,5 +1,4 @@
 import { normalizeVin } from '#core/vin.js';
-import { parseName } from './customer.js';
 import { looksLikeVin } from './numbers.js';
 import { lookCloser } from './scan.js';
 
@@ -13,25 +12,25 @@ const VIEWS = [
 ];
 // The views after these are used only while the vote is short.
 const USUAL_VIEWS = 4;
-const SPACED_VIEW = { height: 36, stretch: 1, spaced: true };
 const VOTES = 3;
 const VIN_LENGTH = 17;
 
 /** No VIN has an O or an I. An O is a zero, but an I could be a J or a T, except in the serial number. */
 const mend = (text) => text.replaceAll('O', '0').replace(/I(?=[I\d]{0,4}$)/g, '1');
-const letters = (text) => text.toLowerCase().replace(/\P{L}/gu, '');
 const majority = (all) => all.find((one) => all.filter((other) => other === one).length >= VOTES) ?? null;
 const differences = (a, b) => [...a].filter((character, at) => character !== b[at]).length;
 
 /** The stretch of a line most like the first reading. The line may also hold an end of its label. */
 function likeliest(lines, first, length) {
-  const runs = lines.flatMap(({ text }) => mend(normalizeVin(text)).split(/[^A-Z\d]/));
+  const runs = lines.flatMap(({ text }) => normalizeVin(text).split(/[^A-Z\d]/));
   const stretches = [...runs, runs.join('')]
     .filter((run) => run.length >= length)
-    .flatMap((run) => [run.slice(-length), run.slice(0, length)]);
+    .flatMap((run) => [run.slice(-length), run.slice(0, length)].map(mend));
   const distance = (stretch) =>
     Math.min(differences(stretch, first), differences(stretch, first.padStart(length)));
-  return stretches.sort((a, b) => distance(a) - distance(b))[0];
+  const [nearest] = stretches.sort((a, b) => distance(a) - distance(b));
+  // A line that lost a character at one end is no second opinion: every place in it has shifted.
+  return nearest && first.length === length && distance(nearest) > length / 2 ? null : nearest;
 }
 
 async function readings(scan, found, { length, isPossible }, readLines) {
@@ -58,28 +57,16 @@ async function confirmChassis(scan, found, readLines) {
   );
 }
 
-/** A page read whole often loses the spaces in a name, which a wider look keeps. */
-async function respace(scan, found, readLines) {
-  const lines = await lookCloser(scan, found, SPACED_VIEW, readLines);
-  const again = parseName(
-    lines
-      .map(({ text }) => text)
-      .join(' ')
-      .split(':')
-      .at(-1)
-      .trim(),
-  );
-  const spaced = again && letters(again) === letters(found.name) && again.includes(' ') ? again : found.name;
-  // In many fonts a capital I and a small l are the same stroke.
-  return spaced.replace(/(\p{Ll}{2}|\.)(?=\p{Lu})/gu, '$1 ').replace(/(?<= )l/g, 'I');
-}
+/** In many fonts a capital I and a small l are the same stroke. */
+const mendName = (name) =>
+  name.replace(/\.(?=\p{Lu})/gu, '. ').replace(/\bl|(?<=\p{Lu})[li](?=\p{Lu})/gu, 'I');
 
 /** Looks again at the values that came from scanned pages. `scans` holds those pages by their index. */
 export async function confirmScanned({ values, found: { vin, chassis, customer } }, scans, readLines) {
   const checked = { ...values };
   const scanOf = (found) => found && scans.get(found.page);
   if (scanOf(vin)) checked.vin = await confirmVin(scanOf(vin), vin, readLines);
-  if (scanOf(customer)) checked.customerName = await respace(scanOf(customer), customer, readLines);
+  if (scanOf(customer)) checked.customerName = mendName(customer.name);
   if (!scanOf(chassis)) return checked;
   if (chassis.number === vin?.number) return { ...checked, chassisNo: checked.vin };
 

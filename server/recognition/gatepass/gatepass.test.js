@@ -72,6 +72,12 @@ test('takes a VIN with no label when the chassis number bears it out', async () 
   assert.equal((await read(`*${PASS.vin}*`, `Chassis No: ${PASS.chassisNo}`)).vin, PASS.vin);
 });
 
+test("a customer's name may hold the words of a label", async () => {
+  for (const name of ['Ch. Srinivas', 'Prem Chand', 'Sai Motor Works', 'New Deccan Finance Ltd']) {
+    assert.equal((await read(`Customer: ${name}`)).customerName, name);
+  }
+});
+
 test('no other date stands in for a gate-out left blank, or for its time', async () => {
   for (const gateOut of ['Gate Out Time:', 'Gate Out Date: 05/01/2027', 'Gate Out: 31/02/2027 10:00']) {
     assert.equal((await read('Date: 04/01/2027 10:15', gateOut)).gateOutAt, null, gateOut);

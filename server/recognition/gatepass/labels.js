@@ -31,6 +31,9 @@ const WORDS = {
 
 export const NUMBERS = ['vin', 'chassis', 'engine'];
 
+// As in "Ch. Srinivas" and "Sai Motor Works".
+const ALSO_NAMES = ['ch', 'motor'];
+
 const KINDS = new Map(
   Object.entries(WORDS).flatMap(([kind, words]) => words.split(' ').map((word) => [word, kind])),
 );
@@ -56,9 +59,10 @@ export function labelWords(text) {
  * Null if its words say nothing. An unknown word, passed as it is, makes a name or date someone else's.
  */
 export function meaningOf(words) {
-  const kinds = words.map((word) => KINDS.get(word) ?? 'unknown');
-  const has = (...wanted) => wanted.some((kind) => kinds.includes(kind));
   const says = (...wanted) => wanted.some((word) => words.includes(word));
+  const isInName = (word) => ALSO_NAMES.includes(word) && !says('no', 'number', 'num', 'serial');
+  const kinds = words.map((word) => (!isInName(word) && KINDS.get(word)) || 'unknown');
+  const has = (...wanted) => wanted.some((kind) => kinds.includes(kind));
   if (has('vin', 'chassis'))
     return has('vin') && !has('customer') ? 'vin' : has('chassis') ? 'chassis' : 'other';
   if (has('engine')) return 'engine';

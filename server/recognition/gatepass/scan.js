@@ -10,7 +10,6 @@ const SKEW_SIDE = 700;
 const INK_REACH = 7;
 const INK_CONTRAST = 40;
 const MAX_SLOPE = 0.09;
-const WORD_GAP = 0.2;
 const TURNS = [0, 90, 270, 180];
 const WHITE = '#ffffff';
 
@@ -69,28 +68,8 @@ export async function readScan(picture, readLines) {
   return null;
 }
 
-/** Draws each gap between words three times as wide, so that the reader cannot miss it. */
-function widenSpaces({ data, info: { width, height } }, textHeight) {
-  const columns = Array.from({ length: width }, (_, x) =>
-    Array.from({ length: height }, (_, y) => data[y * width + x]),
-  );
-  const isBlank = columns.map((column) =>
-    column.slice(height * 0.25, height * 0.75).every((grey) => grey > 120),
-  );
-  const space = Math.ceil(WORD_GAP * textHeight);
-  const widened = columns.flatMap((column, x) => {
-    const endsSpace = x >= space && !isBlank[x] && isBlank.slice(x - space, x).every(Boolean);
-    return endsSpace ? [...Array(2 * space).fill(columns[x - Math.ceil(space / 2)]), column] : [column];
-  });
-  const pixels = Uint8Array.from(
-    { length: widened.length * height },
-    (_, at) => widened[at % widened.length][Math.floor(at / widened.length)],
-  );
-  return { data: pixels, info: { width: widened.length, height, channels: 1 } };
-}
-
 /** Reads one line of a scan again with its text `height` pixels high and widened by `stretch`. */
-export async function lookCloser({ plane }, { box, size }, { height, stretch, spaced }, readLines) {
+export async function lookCloser({ plane }, { box, size }, { height, stretch }, readLines) {
   // A word's place within a line is only an estimate, hence the wide margin at the sides.
   const [x0, y0, x1, y1] = grow(box, 1.5 * size, 0.3 * size).map(Math.round);
   const [left, top] = [Math.max(0, x0), Math.max(0, y0)];
@@ -107,7 +86,7 @@ export async function lookCloser({ plane }, { box, size }, { height, stretch, sp
       .resize(Math.ceil(region.width * scale * stretch), Math.ceil(region.height * scale), { fit: 'fill' })
       .normalise(),
   );
-  const crop = await open(spaced ? widenSpaces(line, height * stretch) : line)
+  const crop = await open(line)
     .extend({ top: height, bottom: height, left: height, right: height, background: WHITE })
     .png()
     .toBuffer();

@@ -80,7 +80,7 @@ export function UserDetailScreen({ route }) {
   return (
     <Loaded query={useUserRecordQuery(route.params.id)}>
       {(user) => (
-        <UserForm user={user} key={[user.name, user.email, user.role, user.outletIds].join()}>
+        <UserForm user={user}>
           <UserAccess user={user} />
         </UserForm>
       )}

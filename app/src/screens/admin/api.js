@@ -16,7 +16,7 @@ export const {
 } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     everyUser: wholeList(build, '/users'),
-    userRecord: oneRecord(build, (id) => `/users/${id}`),
+    userRecord: oneRecord(build, (id) => ({ url: `/users/${id}`, fresh: true })),
     saveUser: onlineWrite(build, saveTo('/users')),
     network: oneRecord(build, '/network'),
     renameNetwork: onlineWrite(build, (body) => ({ method: 'PATCH', url: '/network', body })),

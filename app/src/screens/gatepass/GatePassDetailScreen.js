@@ -10,10 +10,12 @@ export function GatePassDetailScreen({ route, navigation }) {
   const [unsent] = usePending({ kind: 'gatePassConfirmation', recordId: route.params.id });
   const correction = useCorrection();
   const canRecord = useCan('record');
-  // Once open, the form stays until it is done: its own write passes through the outbox, and may be refused.
-  const [formIsOpen, setFormIsOpen] = useState(false);
-  const awaitsConfirming = query.currentData?.matchStatus === null && !unsent && !query.isFetching;
-  if (canRecord && !formIsOpen && (awaitsConfirming || correction?.error)) setFormIsOpen(true);
+  // Chosen once, since a confirmation passes through the outbox and leaves it before the pass is read again.
+  const [formIsOpen, setFormIsOpen] = useState();
+  if (formIsOpen === undefined && query.currentData && !query.isFetching) {
+    setFormIsOpen(canRecord && !query.currentData.matchStatus && !unsent);
+  }
+  if (correction?.error && !formIsOpen) setFormIsOpen(true);
 
   async function closeForm(reply) {
     if (reply) await query.refetch();
@@ -23,7 +25,7 @@ export function GatePassDetailScreen({ route, navigation }) {
 
   function page(pass) {
     if (formIsOpen) return <ConfirmGatePass pass={pass} onDone={closeForm} />;
-    const canCorrect = canRecord && pass.matchStatus === 'unmatched';
+    const canCorrect = canRecord && [null, 'unmatched'].includes(pass.matchStatus);
     return (
       <Screen width="form" query={query}>
         <MatchResult pass={pass} unsent={unsent} onCorrect={canCorrect && (() => setFormIsOpen(true))} />

@@ -86,7 +86,12 @@ export function MatchResult({ pass, unsent, onCorrect }) {
             />
           )}
           {onCorrect && (
-            <Button variant="outline" icon="edit" label="Correct the values" onPress={onCorrect} />
+            <Button
+              variant="outline"
+              icon="edit"
+              label={pass.matchStatus ? 'Correct the values' : 'Check the values'}
+              onPress={onCorrect}
+            />
           )}
         </Outcome>
       )}

@@ -5,6 +5,7 @@ export const { useGatePassPagesInfiniteQuery, useGatePassesQuery, useGatePassQue
     endpoints: (build) => ({
       gatePassPages: pagedList(build, '/gatepasses'),
       gatePasses: oneRecord(build, '/gatepasses'),
-      gatePass: oneRecord(build, (id) => `/gatepasses/${id}`),
+      // An old copy could ask again for a confirmation that has been given.
+      gatePass: oneRecord(build, (id) => ({ url: `/gatepasses/${id}`, fresh: true })),
     }),
   });
