@@ -24,7 +24,7 @@ export async function readLines(bytes) {
   const lines = [];
   for (const bar of bars.slice(0, MAX_LINES)) {
     const frame = frameOfBar(levelled(bar));
-    const { text, confidence } = await recogniseText(photo, frame);
+    const { text, confidence } = await recogniseText(photo, frame, { spaced: true });
     const box = boxOfFrame(frame).map((edge) => Math.round(edge / photo.scale));
     if (text.trim()) lines.push({ text: text.trim(), confidence, box });
   }

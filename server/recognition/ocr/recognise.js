@@ -18,6 +18,9 @@ const KEPT = DICTIONARY.flatMap((symbol, index) =>
 const CLASSES = KEPT.map((index) => DICTIONARY[index]);
 const MODEL = streamlined(models.recognitionPath, { classes: KEPT });
 const LATIN = CLASSES.flatMap((symbol, index) => (/^[ -~]?$/.test(symbol) ? [index] : []));
+const SPACE = CLASSES.length - 1;
+// Between words the model gives a space a few percent, and within one next to nothing.
+const FAINT_SPACE = 0.005;
 
 /** The model's probabilities for a line image 32 or 48 px high: `{ data, steps, classes }`, a row for each step. */
 export async function lineProbabilities(line) {
@@ -28,22 +31,29 @@ export async function lineProbabilities(line) {
 /**
  * Reads the Latin text inside a frame of the plane. `places` holds each character's position, from 0 to 1.
  * A `height` of 32 takes half the time and suits print; `stretch` then gives narrow letters room.
+ * `spaced` keeps the spaces that the model only hints at.
  */
-export async function recogniseText(plane, frame, { height = LINE_HEIGHT, stretch = 1 } = {}) {
+export async function recogniseText(plane, frame, { height = LINE_HEIGHT, stretch = 1, spaced } = {}) {
   const natural = (height * Math.hypot(...frame.across)) / Math.hypot(...frame.down);
   const width = Math.min(MAX_WIDTH, Math.max(4, Math.ceil((natural * stretch) / STEP_WIDTH)) * STEP_WIDTH);
   const { data, steps } = await lineProbabilities(stretchContrast(resample(plane, frame, width, height)));
 
   const places = [];
-  let [text, total, previous] = ['', 0, 0];
+  let [text, total, previous, spaceAt] = ['', 0, 0, null];
   for (let step = 0; step < steps; step++) {
     const row = step * CLASSES.length;
     const best = LATIN.reduce((a, b) => (data[row + b] > data[row + a] ? b : a));
     if (best !== 0 && best !== previous) {
+      if (spaceAt && best !== SPACE && /\S$/.test(text)) {
+        text += ' ';
+        places.push(spaceAt);
+        total += 1;
+      }
+      spaceAt = null;
       text += CLASSES[best];
       places.push((step + 0.5) / steps);
       total += data[row + best];
-    }
+    } else if (spaced && data[row + SPACE] > FAINT_SPACE) spaceAt = (step + 0.5) / steps;
     previous = best;
   }
   return { text, places, confidence: text ? total / text.length : 0 };
