@@ -10,13 +10,11 @@ const ANSWER = 'GM ने मंज़ूरी दी थी 🙏 <b>signed</b>
 
 const scrollTopOf = (page) => page.getByTestId('thread').evaluate((list) => list.scrollTop);
 
-const untilInView = (locator) =>
-  locator.evaluate(
-    (node) =>
-      new Promise((done) =>
-        new IntersectionObserver(([seen]) => seen.isIntersecting && done()).observe(node),
-      ),
-  );
+async function untilInView(entry) {
+  const isInView = (node) =>
+    node.getBoundingClientRect().top < node.closest('[data-testid=thread]').getBoundingClientRect().bottom;
+  await entry.page().waitForFunction(isInView, await entry.elementHandle());
+}
 
 test('a PC and a TL settle an observation: attachments, an offline comment, resolve and reopen', async (t) => {
   const { pc, tl, open } = await startApp(t);
@@ -99,8 +97,8 @@ test('a thread of 500 entries reaches both its ends while drawing only those nea
   await entries(page, 'Note 250.').waitFor({ state: 'detached' });
   assert.ok((await entries(page).count()) < 150);
 
-  await page.reload();
-  await button(page, 'Show 480 earlier entries').click();
-  await entries(page, 'Note 2.').waitFor();
-  assert.ok((await entries(page).count()) < 150);
+  const author = await open(pc, at(observation));
+  await button(author, 'Show 480 earlier entries').click();
+  await entries(author, 'Note 2.').waitFor();
+  assert.ok((await entries(author).count()) < 150);
 });
