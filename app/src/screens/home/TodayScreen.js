@@ -9,7 +9,7 @@ import { GatePassesToConfirm } from '../gatepass/GatePassesToConfirm';
 import { DayHeading } from './DayHeading';
 import { OutletTable } from './OutletTable';
 import { OutletTiles } from './OutletTiles';
-import { QuickActions } from './QuickActions';
+import { RecordingShortcuts } from './RecordingShortcuts';
 
 const REFRESH_MS = 60_000;
 
@@ -73,9 +73,9 @@ export function TodayScreen({ navigation }) {
       {canRecord && <DraftsToConfirm />}
       {canRecord && <GatePassesToConfirm />}
       {/* A PC comes to record something, and a TL to see what waits. */}
-      {canRecord && !canDecide && <QuickActions />}
+      {canRecord && !canDecide && <RecordingShortcuts />}
       <Loaded query={query}>{body}</Loaded>
-      {canDecide && <QuickActions />}
+      {canDecide && <RecordingShortcuts />}
     </Screen>
   );
 }

@@ -1,5 +1,8 @@
 import { admin, fill, outlet, pc, press, refusal, renderScreen, screen, tl, waitFor } from '../../testing';
+import { showToast } from '../../utils';
 import { ObservationDetailScreen } from './ObservationDetailScreen';
+
+jest.mock('../../utils/showToast');
 
 const PATH = '/observations/o1';
 const RAISED_AT = '2026-01-05T05:00:00.000Z';
@@ -67,6 +70,7 @@ test('with no signal a comment shows as pending, and resolving does not start', 
   await press('Send comment');
   await screen.findByText('Pending');
   await press('Resolve');
+  expect(showToast).toHaveBeenCalledWith(expect.stringContaining('needs a connection'), 'warning');
   expect(screen.queryByText('Resolve observation')).toBeNull();
 });
 

@@ -8,7 +8,7 @@ const ACTIONS = [
   { screen: 'BookingList', icon: 'search', label: 'Find booking' },
 ];
 
-export function QuickActions() {
+export function RecordingShortcuts() {
   const { navigate } = useNavigation();
   return (
     <Grid>
