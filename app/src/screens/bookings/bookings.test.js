@@ -88,6 +88,15 @@ test('a delivery waits for its exchange status, but not for a breach to be put r
   );
 });
 
+test('a mistyped valuation does not hold up an exchange that is then dropped', async () => {
+  const exchange = { oldVehicle: 'Alto', bookedValuation: 300_000, status: 'pending' };
+  const { sent } = await open(DeliveryFormScreen, { exchange });
+  await fill('Final valuation', '12,5');
+  await press('Dropped', 'radio');
+  await press('Save delivery');
+  await waitFor(() => expect(sent(DELIVER)[0]?.exchange).toEqual({ status: 'dropped' }));
+});
+
 test('a keystroke in a 30-line form draws only its own line again', async () => {
   const vasLines = Array.from({ length: 24 }, (_, place) =>
     booked('accessory', 500, { description: `Part ${place}`, billed: true }),

@@ -48,7 +48,8 @@ export function toBody({ hasExchange, exchange, ...values }) {
   const priceLines = values.priceLines.filter((line) => line.amount !== '');
   const lines = eachList({ ...values, priceLines }, ({ key, ...line }) => line);
   const numbers = { vin: values.vin || null, chassisNo: values.chassisNo || null };
-  return { ...values, ...lines, ...numbers, exchange: hasExchange ? exchange : null };
+  const shown = exchange.status === 'dropped' ? { status: 'dropped' } : exchange;
+  return { ...values, ...lines, ...numbers, exchange: hasExchange ? shown : null };
 }
 
 export const paiseOf = (typed) => (typeof typed === 'number' ? toPaise(typed) : 0);
