@@ -13,11 +13,12 @@ const KINDS = {
 };
 
 async function requireSoundPhoto(path) {
-  const size = await sharp(path, { limitInputPixels: false })
-    .metadata()
-    .catch(() => null);
-  if (!size) throw errors.damagedPhoto();
-  if (size.width * size.height > limits.photoPixels) throw errors.photoTooLarge();
+  const photo = sharp(path, { limitInputPixels: false, failOn: 'error' });
+  const damaged = () => Promise.reject(errors.damagedPhoto());
+  const { width, height } = await photo.metadata().catch(damaged);
+  if (width * height > limits.photoPixels) throw errors.photoTooLarge();
+  // A file that was cut short has a sound header, so it is decoded, at a size that is quick.
+  await photo.resize(32, 32, { fit: 'fill' }).raw().toBuffer().catch(damaged);
 }
 
 /** Judges an upload by its content, and has it safely on disk before any record names it. */

@@ -21,7 +21,9 @@ test('a file is judged by its content, not its name', async (t) => {
   for (const content of ['<html><script></script>', '<svg xmlns="http://www.w3.org/2000/svg"/>', '']) {
     await pc.refused(415, 'POST', '/media', fileForm(Buffer.from(content), 'photo.jpg'));
   }
-  await pc.refused(415, 'POST', '/media', fileForm(PHOTO.subarray(0, 40)));
+  for (const length of [40, PHOTO.length / 2]) {
+    await pc.refused(415, 'POST', '/media', fileForm(PHOTO.subarray(0, length)));
+  }
   await pc.refused(400, 'POST', '/media', new FormData());
 });
 
