@@ -2,9 +2,9 @@
 import moment from 'moment';
 
 export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
+export const DAY_MS = 86_400_000;
 
 const DAY = 'YYYY-MM-DD';
-const DAY_MS = 86_400_000;
 const WRITTEN_DAYS = ['YYYY M D', 'D M YYYY', 'D M YY'].concat(
   ['MMM', 'MMMM'].flatMap((month) => [`D ${month} YYYY`, `D ${month} YY`, `${month} D YYYY`]),
 );

@@ -5,7 +5,7 @@ export const DSR_FIELDS = ['dmsBookings', 'cashTally', 'deliveries', 'ndcCount']
 export const READ_FIELDS = [...DSR_FIELDS, 'reportDate'];
 export const DSR_STATUSES = ['draft', 'pending_review', 'approved', 'rejected'];
 
-export const CONFIDENT = 0.8;
+const CONFIDENT = 0.8;
 
 /** The width over the height of the crop that is shown beside a value. */
 export const CROP_SHAPE = 2.75;

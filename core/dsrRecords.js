@@ -3,6 +3,7 @@
  * a booking counts as one, and a cash payment as its `amount`.
  */
 import { byField } from './dsr.js';
+import { sumBy } from './sums.js';
 
 function worth({ field, amount, refund }) {
   if (field !== 'cashTally') return 1;
@@ -10,9 +11,7 @@ function worth({ field, amount, refund }) {
 }
 
 export const systemValues = (records) =>
-  byField((field) =>
-    records.filter((record) => record.field === field).reduce((sum, record) => sum + worth(record), 0),
-  );
+  byField((field) => sumBy(records, (record) => (record.field === field ? worth(record) : 0)));
 
 const keyOf = ({ field, id }) => `${field} ${id}`;
 const stateOf = ({ revision, cancelled, amount }) => `${revision} ${cancelled} ${amount}`;

@@ -1,6 +1,5 @@
 /** What an observation is: its rules in words, whose turn it is, when it is due, and its life cycle. */
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './days.js';
 
 /** `subject` names the record that has at most one open observation of the rule. */
 const RULES = {
@@ -54,17 +53,17 @@ const RULES = {
 };
 
 export const observationRules = Object.keys(RULES);
-export const discountRules = ['unauthorized_discount', 'discount_over_limit', 'hidden_discount'];
+export const DISCOUNT_RULES = ['unauthorized_discount', 'discount_over_limit', 'hidden_discount'];
 export const priorities = ['priority', 'standard'];
 export const observationStatuses = ['open', 'resolved'];
-export const observationOrders = ['priority', 'oldest', 'newest', 'amount'];
+export const OBSERVATION_ORDERS = ['priority', 'oldest', 'newest', 'amount'];
 export const outcomes = ['breach', 'recovered', 'justified', 'entry_error'];
 
 export const priorityOf = (rule) => RULES[rule].priority ?? 'priority';
 export const ruleSentence = (rule) => RULES[rule].sentence;
 export const bookingTabOf = (rule) => RULES[rule].tab;
 export const subjectIdOf = (rule, subject) => subject[RULES[rule].subject ?? 'bookingId'];
-export const isDiscountRule = (rule) => discountRules.includes(rule);
+export const isDiscountRule = (rule) => DISCOUNT_RULES.includes(rule);
 
 /** Whoever spoke last hands the turn to the other role. */
 export const turnAfter = (role) => (role === 'tl' ? 'pc' : 'tl');

@@ -5,6 +5,7 @@
 import { sumAmounts } from './money.js';
 
 export const BOOKING_STATUSES = ['booked', 'delivered', 'gated_out', 'cancelled'];
+export const STAGES = ['booking', 'delivery'];
 export const PRICE_KINDS = ['ex_showroom', 'tax', 'insurance', 'registration', 'other'];
 export const DISCOUNT_KINDS = ['sales', 'corporate', 'loyalty', 'buffer'];
 export const VAS_KINDS = ['extended_warranty', 'rsa', 'accessory'];
@@ -31,10 +32,16 @@ export const searchable = (text) =>
 export const searchTextOf = ({ bookingNo, customerName, vin }) =>
   [bookingNo, customerName, vin ?? ''].map(searchable).join('\n');
 
-/** The sale's line lists, with those that `values` holds replacing one stage. */
+/**
+ * The sale's line lists, with those that `values` holds replacing one stage. A delivered booking that is sent
+ * back as it was answered lists the lines of both stages, and only this stage's are taken from it.
+ */
 function replaceStage(sale, values, stage) {
+  const isSentBack = LINE_LISTS.some((name) => atStage(values[name] ?? [], stage).length > 0);
+  const isTaken = (line) => !isSentBack || (line.stage ?? stage) === stage;
   const replaced = (name) => {
-    const given = values[name]?.map((line) => ({ ...line, stage })) ?? atStage(sale[name], stage);
+    const given =
+      values[name]?.filter(isTaken).map((line) => ({ ...line, stage })) ?? atStage(sale[name], stage);
     return stage === 'booking'
       ? [...given, ...atStage(sale[name], 'delivery')]
       : [...atStage(sale[name], 'booking'), ...given];

@@ -2,6 +2,7 @@ import { formatDay } from '../days.js';
 import { labelOf } from '../labels.js';
 import { rupees } from '../money.js';
 import { DISCOUNT_KINDS } from '../sale.js';
+import { sumBy } from '../sums.js';
 import { assessDiscounts } from './discounts.js';
 import { findingOf } from './finding.js';
 
@@ -34,7 +35,7 @@ export function discountOverLimit(sale, policy) {
   return findingOf('discount_over_limit', {
     expected: listed((kind) => `up to ${rupees(allowances[kind].capAmount)}`),
     actual: listed((kind) => rupees(all.given(kind))),
-    amount: over.reduce((sum, kind) => sum + all.overScheme(kind), 0),
+    amount: sumBy(over, all.overScheme),
     reasons: over.map(reasonFor),
     limits: over.map((kind) => schemeUsed(kind, allowances[kind])),
   });

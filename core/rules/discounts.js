@@ -1,6 +1,7 @@
 /** Works out a sale's discounts against the set-up. The two discount rules and the summary word the result. */
 import { sumAmounts } from '../money.js';
 import { atStage, DISCOUNT_KINDS, ofKind, stageOf } from '../sale.js';
+import { sumBy } from '../sums.js';
 import { matchKey } from '../text.js';
 import { excessOver } from './finding.js';
 import { allowanceFor, approverFor } from './setUp.js';
@@ -32,10 +33,7 @@ function judgeLine(sale, policy, line, allowance) {
 function excesses(lines, { allowances, bufferCap, topApprover }) {
   const given = (kind) => sumAmounts(ofKind(lines, kind));
   const overScheme = (kind) => (allowances[kind] ? excessOver(given(kind), allowances[kind].capAmount) : 0);
-  const discretionary = DISCOUNT_KINDS.reduce(
-    (sum, kind) => sum + (kind === 'buffer' ? given(kind) : overScheme(kind)),
-    0,
-  );
+  const discretionary = sumBy(DISCOUNT_KINDS, (kind) => (kind === 'buffer' ? given(kind) : overScheme(kind)));
   return {
     given,
     overScheme,
@@ -51,7 +49,7 @@ function excesses(lines, { allowances, bufferCap, topApprover }) {
  */
 function withStakes(lines, sound) {
   const overCap = (kind) => Math.max(sound.overScheme(kind), kind === 'buffer' ? sound.overBufferCap : 0);
-  const overCaps = DISCOUNT_KINDS.reduce((sum, kind) => sum + overCap(kind), 0);
+  const overCaps = sumBy(DISCOUNT_KINDS, overCap);
 
   return DISCOUNT_KINDS.flatMap((kind) => {
     let stake = overCap(kind) + (kind === 'buffer' ? excessOver(sound.overApprover, overCaps) : 0);

@@ -1,5 +1,6 @@
 import { sumAmounts } from '../money.js';
 import { atStage, stageOf, total } from '../sale.js';
+import { sumBy } from '../sums.js';
 
 export const livePayments = ({ payments = [] }) => payments.filter((payment) => !payment.voidedAt);
 
@@ -11,6 +12,6 @@ export function dues(sale, stage = stageOf(sale)) {
   const isTradedIn = stage === 'delivery' && sale.exchange?.status === 'confirmed';
   const tradeInAmount = isTradedIn ? sale.exchange.finalValuation : 0;
   const due = priceAmount + vasAmount - discountAmount - tradeInAmount;
-  const paid = livePayments(sale).reduce((sum, { amount, refund }) => sum + (refund ? -amount : amount), 0);
+  const paid = sumBy(livePayments(sale), ({ amount, refund }) => (refund ? -amount : amount));
   return { priceAmount, vasAmount, discountAmount, tradeInAmount, due, paid, balance: due - paid };
 }

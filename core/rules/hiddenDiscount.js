@@ -1,5 +1,5 @@
 import { formatDay } from '../days.js';
-import { rupees } from '../money.js';
+import { rupees, sumAmounts } from '../money.js';
 import { ofKind, stageOf, total } from '../sale.js';
 import { dues, livePayments } from './dues.js';
 import { excessOver, findingOf, toleranceUsed } from './finding.js';
@@ -90,7 +90,7 @@ export function hiddenDiscount(sale, policy) {
   return findingOf('hidden_discount', {
     expected: listed('expected'),
     actual: listed('actual'),
-    amount: reasons.reduce((sum, reason) => sum + reason.amount, 0),
+    amount: sumAmounts(reasons),
     reasons,
     limits: [
       ...(listPrice ? [{ label: 'List price', text: listPrice }] : []),

@@ -1,6 +1,7 @@
 /** What the Discounts tab shows. A `status` is passed, breach, not_checked or none (nothing given). */
 import { sumAmounts } from '../money.js';
 import { DISCOUNT_KINDS, isDelivered, ofKind, stageOf, total } from '../sale.js';
+import { sum, sumBy } from '../sums.js';
 import { schemeUsed } from './discountOverLimit.js';
 import { assessDiscounts } from './discounts.js';
 import { varianceOf } from './exchangeVariance.js';
@@ -32,7 +33,7 @@ function kindSummary(sale, assessed, kind) {
   const { allowedAmount, basis } = capOf(kind, assessed);
   const bookedAmount = total(ofKind(sale.discountLines, kind), 'booking');
   const givenAmount = sumAmounts(lines);
-  const atStakeAmount = lines.reduce((sum, line) => sum + line.atStakeAmount, 0);
+  const atStakeAmount = sumBy(lines, (line) => line.atStakeAmount);
   const unbreached = allowedAmount === null ? 'not_checked' : 'passed';
   return {
     kind,
@@ -77,7 +78,7 @@ function effectiveDiscount(sale, { listAmount, chargedAmount, shortfallAmount })
     freeVasAmount: freeVasAmount(sale),
     tradeInRiseAmount: variancePct > 0 ? variance : 0,
   };
-  const amount = Object.values(parts).reduce((sum, part) => sum + part);
+  const amount = sum(Object.values(parts));
   const base = listAmount ?? chargedAmount;
   return { ...parts, amount, percent: base > 0 ? (amount * 100) / base : null };
 }

@@ -1,5 +1,6 @@
 import { sumAmounts } from '../money.js';
 import { atStage, isDelivered } from '../sale.js';
+import { sumBy } from '../sums.js';
 import { matchKey } from '../text.js';
 
 export const itemKey = (line) => `${line.kind}:${matchKey(line.description)}`;
@@ -62,7 +63,7 @@ export const whyUnbilled = ({ state }) =>
   state === 'left_out' ? 'was booked, but the delivery neither bills nor drops it' : 'was not billed';
 
 /** What the customer got without paying: unbilled lines, and those that cost 0 at their booked price. */
-export const freeVasAmount = (sale) =>
-  deliveredVas(sale)
-    .filter((line) => isUnbilled(line) || line.state === 'free')
-    .reduce((sum, line) => sum + (line.amount || (line.bookedAmount ?? 0)), 0);
+export function freeVasAmount(sale) {
+  const unpaid = deliveredVas(sale).filter((line) => isUnbilled(line) || line.state === 'free');
+  return sumBy(unpaid, (line) => line.amount || (line.bookedAmount ?? 0));
+}

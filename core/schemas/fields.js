@@ -70,12 +70,15 @@ export const mediaKey = text(80, 'Attach a file');
 /** `true` or `false` in a query string. */
 export const flag = z.stringbool();
 
+/** Asking for more than a page holds loses nothing: the rest follows under `next`. */
+const pageSize = count(1, 1_000_000_000).transform((asked) => Math.min(asked, limits.pageSize));
+
 /** A list's query: paging and the given filters, each of which may be left out. */
 export const listQuery = (filters = {}) =>
   z
     .object({ ...filters, after: anyText() })
     .partial()
-    .extend({ limit: count(1, limits.pageSize).default(50) });
+    .extend({ limit: pageSize.prefault(50) });
 
 /** A failed parse as `{ 'priceLines.0.amount': message }`, with the first message for each field. */
 export function fieldErrors(error) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  observationOrders,
+  OBSERVATION_ORDERS,
   observationRules,
   observationStatuses,
   outcomes,
@@ -59,7 +59,7 @@ export const observationQuery = listQuery({
   unread: flag,
   overdue: flag,
   q: anyText(),
-  order: oneOf(observationOrders),
+  order: oneOf(OBSERVATION_ORDERS),
 });
 
 export const summaryQuery = z.object({ outletId: id.optional(), days: count(1, 366).default(30) });

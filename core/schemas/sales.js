@@ -1,26 +1,38 @@
 import { z } from 'zod';
 import { labelOf } from '../labels.js';
 import { limits } from '../limits.js';
-import { DISCOUNT_KINDS, PAYMENT_MODES, PRICE_KINDS, VAS_KINDS } from '../sale.js';
-import { chassisNo, count, day, id, money, oneOf, optional, reason, text, vin } from './fields.js';
+import { BOOKING_STATUSES, DISCOUNT_KINDS, PAYMENT_MODES, PRICE_KINDS, STAGES, VAS_KINDS } from '../sale.js';
+import {
+  anyText,
+  chassisNo,
+  count,
+  day,
+  flag,
+  id,
+  listQuery,
+  money,
+  oneOf,
+  optional,
+  reason,
+  text,
+  vin,
+} from './fields.js';
 
 const yesOrNo = z.boolean('Say true or false');
 const lines = (line) =>
   z.array(line, 'Send a list of lines').max(limits.linesPerList, `Use at most ${limits.linesPerList} lines`);
 
-export const priceLine = z.object({ kind: oneOf(PRICE_KINDS), amount: money });
+const lineOf = (kinds) => z.object({ kind: oneOf(kinds), amount: money, stage: oneOf(STAGES).optional() });
 
-export const discountLine = z.object({
-  kind: oneOf(DISCOUNT_KINDS),
-  amount: money,
+const priceLine = lineOf(PRICE_KINDS);
+
+const discountLine = lineOf(DISCOUNT_KINDS).extend({
   approvedBy: optional(text()).default(null),
   proofRef: optional(text()).default(null),
 });
 
-export const vasLine = z.object({
-  kind: oneOf(VAS_KINDS),
+const vasLine = lineOf(VAS_KINDS).extend({
   description: text(limits.nameLength, 'Say what it is'),
-  amount: money,
   billed: yesOrNo,
   invoiceNo: optional(text()).default(null),
   dropped: optional(yesOrNo).transform(Boolean).default(false),
@@ -34,7 +46,7 @@ const lineLists = {
 
 /** A new booking or a delivery may leave out an empty list. In a correction, a list left out stays as it is. */
 const listsOrEmpty = Object.fromEntries(
-  Object.entries(lineLists).map(([name, list]) => [name, list.default([])]),
+  Object.entries(lineLists).map(([name, list]) => [name, list.nullish().transform((given) => given ?? [])]),
 );
 
 const vehicle = { vin: optional(vin), chassisNo: optional(chassisNo) };
@@ -58,7 +70,7 @@ export const newBooking = bookingFields.extend({ id: id.optional(), ...listsOrEm
 
 export const bookingChange = bookingFields.partial().extend({ reason, revision });
 
-export const EXCHANGE_UNSETTLED = 'Say whether the exchange is confirmed or dropped';
+const EXCHANGE_UNSETTLED = 'Say whether the exchange is confirmed or dropped';
 
 const settledExchange = z
   .object({
@@ -115,3 +127,23 @@ export const newPayment = z.object({
 });
 
 export const withReason = z.object({ reason });
+
+export const bookingQuery = listQuery({
+  outletId: id,
+  status: oneOf(BOOKING_STATUSES),
+  bookingDate: day,
+  deliveryDate: day,
+  ndcDate: day,
+  from: day,
+  to: day,
+  model: text(),
+  q: anyText(),
+});
+
+export const paymentQuery = listQuery({
+  outletId: id,
+  bookingId: id,
+  mode: oneOf(PAYMENT_MODES),
+  paidOn: day,
+  voided: flag,
+});

@@ -1,13 +1,12 @@
 import { SALE_RULES } from '#core/rules/index.js';
 import { isDelivered, newSale, withCorrection, withDelivery } from '#core/sale.js';
 import { deliveryProblems } from '#core/schemas/sales.js';
-import { errors as common } from '../errors/common.js';
-import { errors } from '../errors/sales.js';
+import { errors } from '../errors/index.js';
 import { bookingRevisions } from '../models/bookingRevisions.js';
 import { asEntered, bookingNumbered, bookings, hasDependents, lookupKeys } from '../models/bookings.js';
 import { currentThresholds } from '../models/network.js';
 import { ownOutlet } from '../models/outlets.js';
-import { showBooking } from './bookingAnswers.js';
+import { showBooking } from './bookingViews.js';
 import { rematchGatePasses } from './gatePassMatching.js';
 import { requireNotFuture } from './outlets.js';
 import { auditSale, withdrawFromAudit } from './saleAudit.js';
@@ -77,7 +76,7 @@ export async function saveDelivery(context, { bookingId, ...delivery }) {
   const { revision, reason, deliveryDate, ndcDate } = delivery;
   const booking = await changeableBooking(context, bookingId, revision);
   const problems = deliveryProblems(booking, delivery);
-  if (Object.keys(problems).length) throw common.invalid(problems);
+  if (Object.keys(problems).length) throw errors.invalid(problems);
   requireNotFuture(context, await ownOutlet(context, booking.outletId), { deliveryDate, ndcDate });
   const action = isDelivered(booking) ? 'delivery_corrected' : 'delivered';
   return revise(context, booking, withDelivery(booking, delivery), { action, reason });

@@ -1,8 +1,7 @@
 /** The PC's side of a DSR: photograph it, have it read, submit it. */
 import { byField, READ_FIELDS, readingOutcomes, submissionProblems } from '#core/dsr.js';
 import { inPaise } from '#core/money.js';
-import { errors as common } from '../errors/common.js';
-import { errors } from '../errors/dsrs.js';
+import { errors } from '../errors/index.js';
 import { currentRecordsOf } from '../models/dsrRecords.js';
 import { dsrReadings, dsrs, liveDsr, wordingsInUse } from '../models/dsrs.js';
 import { media } from '../models/media.js';
@@ -132,7 +131,7 @@ export async function submitDsr(context, { dsrId, imageKey, ...submission }) {
   const draft = await getDsr(context, dsrId, 'draft');
   if (imageKey && imageKey !== draft.imageKey) throw errors.photoRetaken();
   const problems = submissionProblems(draft.reading, submission);
-  if (Object.keys(problems).length > 0) throw common.invalid(problems);
+  if (Object.keys(problems).length > 0) throw errors.invalid(problems);
 
   const submitted = {
     ...submission,

@@ -1,4 +1,4 @@
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { media } from '../models/media.js';
 import { ownOutlet } from '../models/outlets.js';
 import { standardSheetPdf } from '../printing/index.js';

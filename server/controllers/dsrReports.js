@@ -1,5 +1,6 @@
 import { addDays, dayOf } from '#core/days.js';
 import { byField } from '#core/dsr.js';
+import { sumBy } from '#core/sums.js';
 import { dsrStatuses, outcomeCounts } from '../models/dsrs.js';
 import { ownOutlet, ownOutlets } from '../models/outlets.js';
 
@@ -40,7 +41,7 @@ export async function showDsrGrid(context, { outletId, days: length, to }) {
 }
 
 function tally(groups) {
-  const sheetsIn = (some) => some.reduce((sum, { sheets }) => sum + sheets, 0);
+  const sheetsIn = (some) => sumBy(some, ({ sheets }) => sheets);
   const fields = byField((field) => {
     const count = (...outcomes) =>
       sheetsIn(groups.filter((group) => outcomes.includes(group.readingOutcomes[field])));

@@ -1,7 +1,7 @@
 import { differingFields } from '#core/dsr.js';
 import { systemValues } from '#core/dsrRecords.js';
 import { dsrMismatch } from '#core/rules/dsrMismatch.js';
-import { errors } from '../errors/dsrs.js';
+import { errors } from '../errors/index.js';
 import { currentRecordsOf } from '../models/dsrRecords.js';
 import { dsrs } from '../models/dsrs.js';
 import { getDsr, showDsr } from './dsrViews.js';

@@ -1,8 +1,7 @@
 /** DSRs as callers see them. A draft shows nothing of the system's values, to anyone. */
 import { differingFields, editedFields } from '#core/dsr.js';
 import { recordChanges, systemValues } from '#core/dsrRecords.js';
-import { errors as common } from '../errors/common.js';
-import { errors } from '../errors/dsrs.js';
+import { errors } from '../errors/index.js';
 import { currentRecords } from '../models/dsrRecords.js';
 import { dsrPage, findDsr, findDsrs, readingsOf } from '../models/dsrs.js';
 import { openObservations } from './findings.js';
@@ -10,7 +9,7 @@ import { openObservations } from './findings.js';
 /** The DSR with its reading, which must have `status` where one is given. */
 export async function getDsr(context, dsrId, status) {
   const dsr = await findDsr(context, dsrId);
-  if (!dsr) throw common.notFound('DSR');
+  if (!dsr) throw errors.notFound('DSR');
   if (status && dsr.status !== status) throw errors.wrongDsrStatus(dsr);
   return dsr;
 }

@@ -1,5 +1,5 @@
 import { matchKey } from '#core/text.js';
-import { errors } from '../errors/dsrs.js';
+import { errors } from '../errors/index.js';
 import { dsrWordings, wordingsInUse } from '../models/dsrs.js';
 import { ownOutlet } from '../models/outlets.js';
 

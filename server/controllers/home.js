@@ -1,19 +1,19 @@
 import { dayOf, instantAt } from '#core/days.js';
+import { sumBy } from '#core/sums.js';
 import { distinctViolations, eachCount, homeCounts } from '../models/homeCounts.js';
 import { ownOutlet, ownOutlets } from '../models/outlets.js';
 
 const dayStartIn = ({ now }, zone) => instantAt(dayOf(now, zone), '00:00', zone);
 
 async function totalOf(context, items, zone) {
-  const sum = (pick) => items.reduce((total, item) => total + pick(item), 0);
   const outletIds = items.map(({ outletId }) => outletId);
   const violations = await distinctViolations(context, outletIds, dayStartIn(context, zone));
   return {
-    ...eachCount((name) => sum((item) => item[name])),
+    ...eachCount((name) => sumBy(items, (item) => item[name])),
     openViolations: violations.total,
-    waitingOnMe: sum((item) => item.waitingOnMe),
+    waitingOnMe: sumBy(items, (item) => item.waitingOnMe),
     newToday: {
-      ...eachCount((name) => sum((item) => item.newToday[name])),
+      ...eachCount((name) => sumBy(items, (item) => item.newToday[name])),
       openViolations: violations.fresh,
     },
   };

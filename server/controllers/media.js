@@ -1,7 +1,7 @@
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import { limits } from '#core/limits.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { linkMedia, media } from '../models/media.js';
 import { Download } from './download.js';
 

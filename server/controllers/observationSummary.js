@@ -1,26 +1,23 @@
 import moment from 'moment';
 import { outcomes } from '#core/observations.js';
+import { sumBy } from '#core/sums.js';
 import { captions } from '../models/captions.js';
 import { currentThresholds } from '../models/network.js';
 import { openTallies, resolvedTallies } from '../models/observations.js';
 import { ownOutlet } from '../models/outlets.js';
 
-const sum = (rows, column) => rows.reduce((total, row) => total + (row[column] ?? 0), 0);
+const totalOf = (rows, column) => sumBy(rows, (row) => row[column] ?? 0);
 
 function figures({ open, resolved }) {
-  const count = sum(resolved, 'count');
-  const countWith = (outcome) =>
-    sum(
-      resolved.filter((row) => row.outcome === outcome),
-      'count',
-    );
+  const count = totalOf(resolved, 'count');
+  const countWith = (outcome) => sumBy(resolved, (row) => (row.outcome === outcome ? row.count : 0));
   return {
-    open: sum(open, 'count'),
-    overdue: sum(open, 'overdue'),
-    openAmount: sum(open, 'stake'),
+    open: totalOf(open, 'count'),
+    overdue: totalOf(open, 'overdue'),
+    openAmount: totalOf(open, 'stake'),
     resolved: count,
-    averageSecondsToResolve: count > 0 ? Math.round(sum(resolved, 'seconds') / count) : null,
-    recoveredAmount: sum(resolved, 'recovered'),
+    averageSecondsToResolve: count > 0 ? Math.round(totalOf(resolved, 'seconds') / count) : null,
+    recoveredAmount: totalOf(resolved, 'recovered'),
     outcomes: {
       ...Object.fromEntries(outcomes.map((outcome) => [outcome, countWith(outcome)])),
       none: countWith(null),

@@ -1,5 +1,5 @@
 import { thirdPartyPayment } from '#core/rules/thirdPartyPayment.js';
-import { errors } from '../errors/sales.js';
+import { errors } from '../errors/index.js';
 import { bookings } from '../models/bookings.js';
 import { ownOutlet } from '../models/outlets.js';
 import { paymentPage, payments } from '../models/payments.js';

@@ -1,5 +1,5 @@
 import { turnAfter } from '#core/observations.js';
-import { errors } from '../errors/observations.js';
+import { errors } from '../errors/index.js';
 import { captions } from '../models/captions.js';
 import { observations, observationsOf } from '../models/observations.js';
 import { hasEntry } from '../models/threads.js';

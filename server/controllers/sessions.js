@@ -1,6 +1,5 @@
 import { inTransaction } from '../database/transaction.js';
-import { errors } from '../errors/accounts.js';
-import { errors as common } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { failuresOf, setFailures } from '../models/signInFailures.js';
 import { findUser, publicUser, users } from '../models/users.js';
 import { hashPassword, setPassword } from './users.js';
@@ -46,9 +45,9 @@ export async function signIn(context, credentials) {
 export async function identify(context, token) {
   const claims = token && (await context.tokens.read(token, context.now));
   const user = claims && (await findUser(context, { id: claims.sub }));
-  if (!user) throw common.signedOut();
+  if (!user) throw errors.signedOut();
   if (!user.active) throw errors.deactivated();
-  if (user.sessionEpoch !== claims.epoch) throw common.signedOut();
+  if (user.sessionEpoch !== claims.epoch) throw errors.signedOut();
   return { ...user, signedInAt: claims.signedInAt };
 }
 

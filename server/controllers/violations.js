@@ -2,7 +2,7 @@ import { seesOutlet } from '#core/access.js';
 import { limits } from '#core/limits.js';
 import { isDiscountRule } from '#core/observations.js';
 import { mayMove, nextStatuses } from '#core/violations.js';
-import { errors } from '../errors/observations.js';
+import { errors } from '../errors/index.js';
 import { bookings } from '../models/bookings.js';
 import { captions } from '../models/captions.js';
 import { observations } from '../models/observations.js';

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { limits } from '#core/limits.js';
 import { startTestServer } from '../testing/index.js';
+import { csvForm } from '../testing/policy.js';
 import { routes } from './index.js';
 
 test('a repeated key gets the first reply, and makes one record however the repeats overlap', async (t) => {
@@ -70,4 +72,13 @@ test('the OpenAPI page describes every call, and none deletes', async (t) => {
     'name',
     'code',
   ]);
+});
+
+test('a limit above the page size gives a full page, and the rest follows', async (t) => {
+  const { admin } = await startTestServer({ t });
+  const rows = Array.from({ length: limits.pageSize + 1 }, (_, place) => `Aria,V${place},850000,2020-01-01`);
+  await admin.post('/prices/import', csvForm('model,variant,exShowroom,validFrom', ...rows));
+  const { items, next } = await admin.get('/prices?limit=1000');
+  const rest = await admin.get(`/prices?limit=1000&after=${next}`);
+  assert.deepEqual([items.length, rest.items.length, rest.next], [limits.pageSize, 1, null]);
 });

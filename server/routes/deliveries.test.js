@@ -118,3 +118,24 @@ test('a delivery is dated between its booking and today, and then lacks its veri
   assert.deepEqual([delivered.vin, delivered.chassisNo], [booking.vin, 'D4E56789']);
   assert.deepEqual([booking.verificationMissing, delivered.verificationMissing], [false, true]);
 });
+
+test('a delivered booking sent back as it was answered keeps its two stages apart', async (t) => {
+  const { pc } = await startTestServer({ t });
+  const delivered = await deliver(pc, await book(pc), { vasLines: [vas('rsa', 'One year', 2000)] });
+  const linesOf = (booking) =>
+    [...booking.priceLines, ...booking.vasLines].map(({ stage, kind, amount }) => [stage, kind, amount]);
+
+  const corrected = await correct(pc, delivered, { ...delivered, customerName: 'Asha Iyer' });
+  const again = await pc.post(pathOf(corrected), { ...corrected, reason: 'Checked again' });
+  for (const booking of [corrected, again]) {
+    assert.deepEqual([linesOf(booking), booking.observations], [linesOf(delivered), []]);
+  }
+});
+
+test('an empty line list may be sent as null', async (t) => {
+  const { pc } = await startTestServer({ t });
+  const { discountLines, vasLines } = await deliver(pc, await book(pc, { vasLines: null }), {
+    discountLines: null,
+  });
+  assert.deepEqual([discountLines, vasLines], [[], []]);
+});

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { addDays } from '#core/days.js';
+import { addDays, DAY_MS } from '#core/days.js';
 import { draftDsr, readDsr, scriptedReader, submitDsr } from '../testing/dsrs.js';
 import { startTestServer } from '../testing/index.js';
-
-const DAY_MS = 86_400_000;
 
 test('the grid shows each day’s DSR, and counts the past days that lack one', async (t) => {
   const { pc, tl, admin, otherOutlet, today, advanceClock } = await startTestServer({ t });

@@ -1,5 +1,5 @@
 import * as schemas from '#core/schemas/observations.js';
-import { detailQuery, newComment, readMark, threadQuery } from '#core/schemas/threads.js';
+import { detailQuery } from '#core/schemas/threads.js';
 import {
   commentOnObservation,
   listObservations,
@@ -12,6 +12,7 @@ import { summariseObservations } from '../controllers/observationSummary.js';
 import { reopenObservation, resolveObservation } from '../controllers/resolution.js';
 import { convertObservation } from '../controllers/violations.js';
 import { route } from './route.js';
+import { threadRoutes } from './threads.js';
 
 export default [
   route(
@@ -34,21 +35,11 @@ export default [
     { summary: 'Show an observation with its thread', may: 'read', query: detailQuery },
     showObservation,
   ),
-  route(
-    'GET /observations/:observationId/thread',
-    { summary: "List an observation's comments and events", may: 'read', query: threadQuery },
-    listObservationThread,
-  ),
-  route(
-    'POST /observations/:observationId/comments',
-    { summary: 'Comment on an observation', may: 'record', body: newComment, creates: true },
-    commentOnObservation,
-  ),
-  route(
-    'POST /observations/:observationId/read',
-    { summary: "Mark an observation's thread as read", may: 'read', body: readMark },
-    markObservationRead,
-  ),
+  ...threadRoutes('observation', {
+    list: listObservationThread,
+    comment: commentOnObservation,
+    markRead: markObservationRead,
+  }),
   route(
     'POST /observations/:observationId/resolve',
     { summary: 'Resolve an observation', may: 'decide', body: schemas.resolution },

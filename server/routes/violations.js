@@ -1,4 +1,4 @@
-import { detailQuery, newComment, readMark, threadQuery } from '#core/schemas/threads.js';
+import { detailQuery } from '#core/schemas/threads.js';
 import { newViolation, violationMove, violationQuery } from '#core/schemas/violations.js';
 import {
   commentOnViolation,
@@ -10,6 +10,7 @@ import {
   showViolation,
 } from '../controllers/violations.js';
 import { route } from './route.js';
+import { threadRoutes } from './threads.js';
 
 export default [
   route(
@@ -27,21 +28,11 @@ export default [
     { summary: 'Show a violation with its thread', may: 'read', query: detailQuery },
     showViolation,
   ),
-  route(
-    'GET /violations/:violationId/thread',
-    { summary: "List a violation's comments and events", may: 'read', query: threadQuery },
-    listViolationThread,
-  ),
-  route(
-    'POST /violations/:violationId/comments',
-    { summary: 'Comment on a violation', may: 'record', body: newComment, creates: true },
-    commentOnViolation,
-  ),
-  route(
-    'POST /violations/:violationId/read',
-    { summary: "Mark a violation's thread as read", may: 'read', body: readMark },
-    markViolationRead,
-  ),
+  ...threadRoutes('violation', {
+    list: listViolationThread,
+    comment: commentOnViolation,
+    markRead: markViolationRead,
+  }),
   route(
     'POST /violations/:violationId/status',
     { summary: 'Move a violation to its next status', may: 'decide', body: violationMove },
