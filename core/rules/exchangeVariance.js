@@ -36,5 +36,6 @@ export function exchangeVariance({ exchange }, { thresholds }) {
       },
     ],
     limits: [{ label: 'Exchange variance allowed', text: formatPercent(thresholds.exchangeVariancePct) }],
+    tolerances: { exchangeVariancePct: thresholds.exchangeVariancePct },
   });
 }

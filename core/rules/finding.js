@@ -13,12 +13,19 @@ export const toleranceUsed = ({ priceVarianceAbs }) => ({
 
 /**
  * A rule's answer: one finding, or none if it has no reasons. Each reason is `{ key, text }`, where the
- * key holds no figures, so that a changed amount can be told from a new reason.
+ * key holds no figures, so that a changed amount can be told from a new reason. `limits` are those it used,
+ * in words, and `tolerances` the thresholds among them, which its observation keeps.
  */
-export function findingOf(rule, { reasons, limits = [], ...figures }) {
+export function findingOf(rule, { reasons, limits = [], tolerances = {}, ...figures }) {
   if (reasons.length === 0) return [];
   const reasonKeys = [...new Set(reasons.map((reason) => reason.key))];
   return [
-    { rule, ...figures, reasons: reasons.map((reason) => reason.text), reasonKeys, details: { limits } },
+    {
+      rule,
+      ...figures,
+      reasons: reasons.map((reason) => reason.text),
+      reasonKeys,
+      details: { limits, tolerances },
+    },
   ];
 }

@@ -96,5 +96,6 @@ export function hiddenDiscount(sale, policy) {
       ...(listPrice ? [{ label: 'List price', text: listPrice }] : []),
       toleranceUsed(policy.thresholds),
     ],
+    tolerances: { priceVarianceAbs: policy.thresholds.priceVarianceAbs },
   });
 }

@@ -27,9 +27,15 @@ const SUMMARIES = {
 export const SALE_RULES = Object.keys(RULES);
 export const DISCOUNT_LINE_RULES = ['unauthorized_discount', 'discount_over_limit'];
 
+/** An open observation keeps the tolerances that it used, so a looser one never passes for a correction. */
+function policyFor(rule, { observations = [] }, policy) {
+  const open = observations.find((each) => each.rule === rule && each.status === 'open');
+  return { ...policy, thresholds: { ...policy.thresholds, ...open?.details?.tolerances } };
+}
+
 export const findingsOf = (sale, policy, rules = SALE_RULES) =>
-  rules.flatMap((rule) => RULES[rule](sale, policy));
+  rules.flatMap((rule) => RULES[rule](sale, policyFor(rule, sale, policy)));
 
 /** The figures and limits behind these rules' verdicts, passes included. */
 export const summaryOf = (sale, policy, rules = SALE_RULES) =>
-  Object.assign({}, ...rules.map((rule) => SUMMARIES[rule]?.(sale, policy)));
+  Object.assign({}, ...rules.map((rule) => SUMMARIES[rule]?.(sale, policyFor(rule, sale, policy))));

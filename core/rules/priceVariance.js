@@ -34,5 +34,6 @@ export function priceVariance(sale, { thresholds }) {
     amount,
     reasons: [{ key: direction, text: [summary, ...movements(sale)].join(' ') }],
     limits: [toleranceUsed(thresholds)],
+    tolerances: { priceVarianceAbs: thresholds.priceVarianceAbs },
   });
 }

@@ -1,5 +1,6 @@
 import { turnAfter } from '#core/observations.js';
 import { errors } from '../errors/index.js';
+import { bookingRevisions } from '../models/bookingRevisions.js';
 import { captions } from '../models/captions.js';
 import { observations, observationsOf } from '../models/observations.js';
 import { hasEntry } from '../models/threads.js';
@@ -10,11 +11,14 @@ import { addEntry } from './threads.js';
 
 const FIGURE_EVENTS = ['changed', 'corrected', 'returned'];
 
-/** Whether the user entered the deal or DSR, or made a save that the rule flagged. */
+/** Whether the user submitted the DSR, saved the booking or its delivery, or entered what the rule flagged. */
 async function enteredByUser(context, { id, rule, bookingId, dsrId }) {
   const userId = context.user.id;
   if (dsrId) return (await captions.dsrs(context, [dsrId])).get(dsrId).submittedBy === userId;
-  if ((await captions.bookings(context, [bookingId])).get(bookingId)?.pcId === userId) return true;
+  const ownSaves = bookingId
+    ? await bookingRevisions.all(bookingRevisions.visible(context, { bookingId, userId }))
+    : [];
+  if (ownSaves.some(({ action }) => action !== 'cancelled')) return true;
   return rule !== 'manual' && hasEntry(context, id, { kinds: ['raised', ...FIGURE_EVENTS], userId });
 }
 

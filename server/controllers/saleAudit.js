@@ -3,6 +3,7 @@ import { DISCOUNT_LINE_RULES, findingsOf, SALE_RULES, summaryOf } from '#core/ru
 import { passingFigures } from '#core/rules/passingFigures.js';
 import { matchKey } from '#core/text.js';
 import { keepAudit } from '../models/bookings.js';
+import { observationsOf } from '../models/observations.js';
 import { paymentsOf } from '../models/payments.js';
 import { auditPolicy } from '../models/policy.js';
 import { firstProofUses, replaceProofUses } from '../models/proofUses.js';
@@ -34,6 +35,7 @@ export async function auditSale(context, booking, rules = SALE_RULES, reason) {
   const sale = {
     ...booking,
     payments: await paymentsOf(context, [id]),
+    observations: booking.audit ? await observationsOf(context, { bookingId: id }) : [],
     reusedProofs: checksLines ? await claimProofs(context, booking) : [],
   };
 

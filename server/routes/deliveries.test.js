@@ -139,3 +139,20 @@ test('an empty line list may be sent as null', async (t) => {
   });
   assert.deepEqual([discountLines, vasLines], [[], []]);
 });
+
+test('a threshold that is loosened later does not pass for a correction', async (t) => {
+  const { pc, admin } = await startTestServer({ t });
+  const exchange = { oldVehicle: 'Hatch 2018', bookedValuation: 300_000 };
+  const settled = {
+    priceLines: priceLines(1000),
+    exchange: { status: 'confirmed', finalValuation: 270_000 },
+  };
+  const delivered = await deliver(pc, await book(pc, { exchange }), settled);
+  await admin.patch('/thresholds', { priceVarianceAbs: 5000, exchangeVariancePct: 20 });
+  const marks = ({ observations }) => observations.map(({ corrected }) => corrected);
+
+  const renamed = await correct(pc, delivered, { customerName: 'Asha Iyer' });
+  assert.deepEqual([marks(renamed), renamed.exchange.pastThreshold], [[false, false], true]);
+  assert.deepEqual(marks(await correct(pc, renamed, { priceLines: priceLines(500) })), [true, false]);
+  assert.deepEqual(marks(await deliver(pc, await book(pc, { exchange }), settled)), []);
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startTestServer } from '../testing/index.js';
 import { breach, kindsOf, listed, remark, reopen, resolve, say, setBuffer } from '../testing/observations.js';
+import { deliver } from '../testing/sales.js';
 
 test('resolving takes its own comment, and an amount exactly when money was recovered', async (t) => {
   const { pc, tl } = await startTestServer({ t });
@@ -168,4 +169,11 @@ test('converting makes one violation, linked both ways, however often it is tapp
   const converted = await pc.get(observation.path);
   assert.deepEqual([converted.violationId, kindsOf(converted)], [id, ['raised', 'converted']]);
   await tl.refused(409, 'POST', `${(await remark(pc)).path}/convert`);
+});
+
+test('a TL who entered only the delivery resolves their own deal too', async (t) => {
+  const { pc, tl } = await startTestServer({ t });
+  const observation = await breach(pc);
+  await deliver(tl, await tl.get(`/bookings/${observation.bookingId}`));
+  assert.equal((await resolve(tl, observation)).selfResolved, true);
 });
