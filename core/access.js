@@ -17,7 +17,7 @@ const ALLOWED = {
 };
 
 export const roles = EVERYONE;
-export const actions = Object.keys(ALLOWED);
+export const ACTIONS = Object.keys(ALLOWED);
 
 export const can = (user, action) => Boolean(user) && ALLOWED[action].includes(user.role);
 

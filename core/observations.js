@@ -57,7 +57,7 @@ export const DISCOUNT_RULES = ['unauthorized_discount', 'discount_over_limit', '
 export const priorities = ['priority', 'standard'];
 export const observationStatuses = ['open', 'resolved'];
 export const OBSERVATION_ORDERS = ['priority', 'oldest', 'newest', 'amount'];
-export const outcomes = ['breach', 'recovered', 'justified', 'entry_error'];
+export const OUTCOMES = ['breach', 'recovered', 'justified', 'entry_error'];
 
 export const priorityOf = (rule) => RULES[rule].priority ?? 'priority';
 export const ruleSentence = (rule) => RULES[rule].sentence;

@@ -1,6 +1,6 @@
 import { can } from './access.js';
 
-export const violationTypes = ['booking_poaching', 'inquiry_clash', 'unauthorized_discount', 'other'];
+export const VIOLATION_TYPES = ['booking_poaching', 'inquiry_clash', 'unauthorized_discount', 'other'];
 
 const NEXT_STATUSES = {
   open: ['under_review'],
@@ -9,9 +9,9 @@ const NEXT_STATUSES = {
   dismissed: [],
 };
 
-export const violationStatuses = Object.keys(NEXT_STATUSES);
+export const VIOLATION_STATUSES = Object.keys(NEXT_STATUSES);
 export const nextStatuses = (status) => NEXT_STATUSES[status];
-export const undecidedStatuses = violationStatuses.filter((status) => nextStatuses(status).length > 0);
+export const undecidedStatuses = VIOLATION_STATUSES.filter((status) => nextStatuses(status).length > 0);
 
 /** Every outlet named sees a violation, but only a TL of the one that raised it moves it. */
 export const mayMove = (user, { raisedFromId }) =>

@@ -3,7 +3,7 @@ import {
   OBSERVATION_ORDERS,
   observationRules,
   observationStatuses,
-  outcomes,
+  OUTCOMES,
   priorities,
 } from '../observations.js';
 import { anyText, count, flag, id, listQuery, longText, money, oneOf, optional, text } from './fields.js';
@@ -28,7 +28,7 @@ export const newObservation = z
 export const resolution = z
   .object({
     comment: commentText,
-    outcome: optional(oneOf(outcomes)),
+    outcome: optional(oneOf(OUTCOMES)),
     recoveredAmount: optional(money),
     /** The last thread entry that the TL saw. Figures that changed after it are not resolved unseen. */
     seenSeq: entrySeq.optional(),
@@ -53,7 +53,7 @@ export const observationQuery = listQuery({
   status: oneOf(observationStatuses),
   priority: oneOf(priorities),
   rule: oneOf(observationRules),
-  outcome: oneOf(outcomes),
+  outcome: oneOf(OUTCOMES),
   corrected: flag,
   waitingOnMe: flag,
   unread: flag,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { violationStatuses, violationTypes } from '../violations.js';
+import { VIOLATION_STATUSES, VIOLATION_TYPES } from '../violations.js';
 import { flag, id, listQuery, longText, oneOf, optional } from './fields.js';
 import { commentText } from './threads.js';
 
@@ -7,7 +7,7 @@ const MAX_OUTLETS = 10;
 
 export const newViolation = z.object({
   id: id.optional(),
-  type: oneOf(violationTypes),
+  type: oneOf(VIOLATION_TYPES),
   outletIds: z
     .array(id, 'Choose an outlet')
     .min(1, 'Choose an outlet')
@@ -16,13 +16,13 @@ export const newViolation = z.object({
   bookingId: optional(id),
 });
 
-export const violationMove = z.object({ status: oneOf(violationStatuses), comment: optional(commentText) });
+export const violationMove = z.object({ status: oneOf(VIOLATION_STATUSES), comment: optional(commentText) });
 
 export const violationQuery = listQuery({
   outletId: id,
   bookingId: id,
   observationId: id,
-  type: oneOf(violationTypes),
-  status: oneOf(violationStatuses),
+  type: oneOf(VIOLATION_TYPES),
+  status: oneOf(VIOLATION_STATUSES),
   undecided: flag,
 });

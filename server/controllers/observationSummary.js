@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { outcomes } from '#core/observations.js';
+import { OUTCOMES } from '#core/observations.js';
 import { sumBy } from '#core/sums.js';
 import { captions } from '../models/captions.js';
 import { currentThresholds } from '../models/network.js';
@@ -19,7 +19,7 @@ function figures({ open, resolved }) {
     averageSecondsToResolve: count > 0 ? Math.round(totalOf(resolved, 'seconds') / count) : null,
     recoveredAmount: totalOf(resolved, 'recovered'),
     outcomes: {
-      ...Object.fromEntries(outcomes.map((outcome) => [outcome, countWith(outcome)])),
+      ...Object.fromEntries(OUTCOMES.map((outcome) => [outcome, countWith(outcome)])),
       none: countWith(null),
     },
   };

@@ -1,4 +1,4 @@
-import { actions } from '#core/access.js';
+import { ACTIONS } from '#core/access.js';
 
 /**
  * Declares one call, such as `route('POST /dsrs/:dsrId/reject', { may: 'decide', body }, rejectDsr)`.
@@ -14,7 +14,7 @@ import { actions } from '#core/access.js';
  * - `secret`: the reply holds a token, so it is never kept for an idempotency key.
  */
 export function route(call, options, controller) {
-  if (![...actions, 'public'].includes(options.may)) throw new Error(`${call} does not say who may call it`);
+  if (![...ACTIONS, 'public'].includes(options.may)) throw new Error(`${call} does not say who may call it`);
   const [method, path] = call.split(' ');
   return { call, method, path, writes: method !== 'GET', ...options, controller };
 }

@@ -1,6 +1,6 @@
 import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
-import { outcomes } from '#core/observations.js';
+import { OUTCOMES } from '#core/observations.js';
 import { Section, Table, Text } from '../../components';
 import { space, widths } from '../../constants/tokens';
 import { useWide } from '../../hooks';
@@ -10,7 +10,7 @@ export const timeToResolve = ({ averageSecondsToResolve: seconds }) =>
   seconds === null ? '—' : spanOf(seconds);
 
 function outcomeLine(row) {
-  const counted = [...outcomes, 'none'].filter((outcome) => row.outcomes[outcome] > 0);
+  const counted = [...OUTCOMES, 'none'].filter((outcome) => row.outcomes[outcome] > 0);
   const name = (outcome) => (outcome === 'none' ? 'no outcome' : labelOf(outcome).toLowerCase());
   return counted.map((outcome) => `${row.outcomes[outcome]}\u00A0${name(outcome)}`).join(', ');
 }
@@ -32,7 +32,7 @@ const WIDE_COLUMNS = [
   ...NARROW_COLUMNS,
   figure('stake', 'At stake', (row) => formatRupees(row.openAmount), 1.4),
   figure('resolved', 'Resolved', undefined, 1.1),
-  ...outcomes.map((outcome) => figure(outcome, labelOf(outcome), (row) => row.outcomes[outcome], 1.1)),
+  ...OUTCOMES.map((outcome) => figure(outcome, labelOf(outcome), (row) => row.outcomes[outcome], 1.1)),
 ];
 
 const WIDE_TABLE = widths.list - 3 * space.lg;

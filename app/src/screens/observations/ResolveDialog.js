@@ -1,5 +1,5 @@
 import { formatRupees } from '#core/money.js';
-import { outcomes } from '#core/observations.js';
+import { OUTCOMES } from '#core/observations.js';
 import { resolution } from '#core/schemas/observations.js';
 import { useState } from 'react';
 import { FormDialog, MoneyField, Notice, PillField, TextField } from '../../components';
@@ -62,7 +62,7 @@ export function ResolveDialog({ observation, onClose }) {
       <PillField
         name="outcome"
         label="Outcome"
-        options={optionsOf(outcomes)}
+        options={optionsOf(OUTCOMES)}
         hint={MEANINGS[form.values.outcome]}
       />
       {form.values.outcome === 'recovered' && <MoneyField name="recoveredAmount" label="Amount recovered" />}

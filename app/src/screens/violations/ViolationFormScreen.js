@@ -1,6 +1,6 @@
 import { newViolation } from '#core/schemas/violations.js';
 import { labelOf } from '#core/labels.js';
-import { violationTypes } from '#core/violations.js';
+import { VIOLATION_TYPES } from '#core/violations.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { Card, ChoiceField, FormScreen, PillField, TextField } from '../../components';
@@ -85,7 +85,7 @@ export function ViolationFormScreen({ navigation }) {
   return (
     <FormScreen form={form} submitLabel="Raise violation">
       <Card>
-        <PillField name="type" label="Type" options={optionsOf(violationTypes)} />
+        <PillField name="type" label="Type" options={optionsOf(VIOLATION_TYPES)} />
         <ChoiceField
           name="ownOutletId"
           label="Your outlet"

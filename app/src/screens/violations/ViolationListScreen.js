@@ -1,5 +1,5 @@
 import { labelOf } from '#core/labels.js';
-import { violationStatuses, violationTypes } from '#core/violations.js';
+import { VIOLATION_STATUSES, VIOLATION_TYPES } from '#core/violations.js';
 import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
 import { lastCommentRow, timeOf, UnreadPill } from '../../components/thread';
 import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
@@ -36,9 +36,9 @@ export function ViolationListScreen({ navigation }) {
     <ListFilters
       values={filters}
       onChange={setFilters}
-      pills={{ name: 'status', options: [{ value: '', label: 'All' }, ...optionsOf(violationStatuses)] }}
+      pills={{ name: 'status', options: [{ value: '', label: 'All' }, ...optionsOf(VIOLATION_STATUSES)] }}
       filters={[
-        { name: 'type', label: 'Type', options: optionsOf(violationTypes) },
+        { name: 'type', label: 'Type', options: optionsOf(VIOLATION_TYPES) },
         { name: 'outletId', label: 'Outlet', options: outlets.options },
       ]}
     />
