@@ -5,7 +5,6 @@ import { isVerificationMissing, LINE_LISTS } from '#core/sale.js';
 import { asEntered, bookingPage, bookings, openObservationCounts } from '../models/bookings.js';
 import { revisionPage } from '../models/bookingRevisions.js';
 import { paymentsOf } from '../models/payments.js';
-import { timelinePage } from '../models/timeline.js';
 import { openObservations } from './findings.js';
 
 function linesOf(booking, name) {
@@ -59,9 +58,4 @@ export async function listBookings(context, query) {
 export async function listRevisions(context, query) {
   await bookings.get(context, query.bookingId);
   return revisionPage(context, query);
-}
-
-export async function listBookingTimeline(context, query) {
-  await bookings.get(context, query.bookingId);
-  return timelinePage(context, query);
 }

@@ -1,49 +1,15 @@
-/** The PC's side of a DSR: photograph it, have it read, submit it. */
-import { byField, READ_FIELDS, readingOutcomes, submissionProblems } from '#core/dsr.js';
-import { inPaise } from '#core/money.js';
+/** The PC's side of a DSR: photograph it, retake it, submit it. */
+import { readingOutcomes, submissionProblems } from '#core/dsr.js';
 import { errors } from '../errors/index.js';
 import { currentRecordsOf } from '../models/dsrRecords.js';
-import { dsrReadings, dsrs, liveDsr, wordingsInUse } from '../models/dsrs.js';
-import { media } from '../models/media.js';
+import { dsrs, liveDsr } from '../models/dsrs.js';
 import { ownOutlet } from '../models/outlets.js';
-import { ReadError } from '../recognition/index.js';
+import { isRead, keepReading, readPhoto } from './dsrReadings.js';
 import { getDsr, showDsr } from './dsrViews.js';
 import { attachMedia, ownUpload } from './media.js';
 import { requireNotFuture } from './outlets.js';
 
-const READ_FAILED = 'read_failed';
-
 const asPhoto = (imageKey) => ({ key: imageKey, kind: 'photo', field: 'imageKey' });
-
-const nothingRead = (warning) => ({
-  ...byField(() => null),
-  confidence: 0,
-  reportDate: null,
-  fields: Object.fromEntries(READ_FIELDS.map((field) => [field, { confidence: 0, box: null }])),
-  warnings: [warning],
-  rotation: 0,
-});
-
-/** A reading stands for good, unless the reader itself broke down. */
-const isRead = ({ reading }) => Boolean(reading) && !reading.warnings.includes(READ_FAILED);
-
-/** The reader sees only the photo and the outlet's wordings. Gives null while it is too busy. */
-async function readPhoto(context, outletId, file) {
-  const wordings = (await wordingsInUse(context, outletId)).map(({ field, text }) => ({ field, text }));
-  try {
-    return inPaise(await context.reader.readDsr(context.mediaStore.pathOf(file), { wordings }));
-  } catch (error) {
-    if (!(error instanceof ReadError)) throw error;
-    if (error.code === 'busy') return null;
-    return nothingRead(error.code === 'failed' ? READ_FAILED : 'unreadable');
-  }
-}
-
-async function keepReading(context, dsr, answer) {
-  const { id: dsrId, outletId, imageKey } = dsr;
-  const { id: readingId } = await dsrReadings.insert(context, { dsrId, outletId, imageKey, answer });
-  await dsrs.update(context, dsr, { readingId }, { action: 'read' });
-}
 
 /** The live DSR of a day on which this user may report, if it has one. */
 async function liveOn(context, { outletId, reportDate }) {
@@ -90,23 +56,6 @@ export async function changeDsrDate(context, { dsrId, reportDate }) {
   if (live && live.id !== dsrId) throw errors.dsrExists(live);
   await dsrs.update(context, draft, { reportDate });
   return showDsr(context, { dsrId });
-}
-
-export async function readDraftPhoto(context, { dsrId }) {
-  const draft = await getDsr(context, dsrId, 'draft');
-  const { outletId, imageKey, photoHash } = draft;
-  if (isRead(draft)) return { dsrId, photoHash };
-  const answer = await readPhoto(context, outletId, await media.get(context, imageKey));
-  if (!answer) throw errors.readerBusy();
-  return { dsrId, photoHash, answer };
-}
-
-export async function recordReading(context, { dsrId, photoHash, answer }) {
-  const draft = await getDsr(context, dsrId, 'draft');
-  if (isRead(draft)) return draft.reading;
-  if (!answer || draft.photoHash !== photoHash) throw errors.photoRetaken();
-  await keepReading(context, draft, answer);
-  return answer;
 }
 
 export async function readCapture(context, capture) {

@@ -1,12 +1,7 @@
 import { listQuery } from '#core/schemas/fields.js';
 import * as schemas from '#core/schemas/sales.js';
 import { cancelBooking, correctBooking, createBooking, saveDelivery } from '../controllers/bookings.js';
-import {
-  listBookings,
-  listBookingTimeline,
-  listRevisions,
-  showBooking,
-} from '../controllers/bookingViews.js';
+import { listBookings, listRevisions, showBooking } from '../controllers/bookingViews.js';
 import {
   addPayment,
   listBookingPayments,
@@ -14,6 +9,7 @@ import {
   showPayment,
   voidPayment,
 } from '../controllers/payments.js';
+import { listBookingTimeline } from '../controllers/timeline.js';
 import { route } from './route.js';
 
 export default [

@@ -1,6 +1,7 @@
 import * as schemas from '#core/schemas/dsr.js';
 import * as drafts from '../controllers/dsrDrafts.js';
 import { downloadDsrPicture, downloadStandardSheet } from '../controllers/dsrFiles.js';
+import { readDraftPhoto, recordReading } from '../controllers/dsrReadings.js';
 import { showDsrGrid, showReadingAccuracy } from '../controllers/dsrReports.js';
 import { approveDsr, rejectDsr } from '../controllers/dsrReview.js';
 import { listDsrs, showDsr } from '../controllers/dsrViews.js';
@@ -61,8 +62,8 @@ export default [
   ),
   route(
     'POST /dsrs/:dsrId/extract',
-    { summary: "Read a draft's photo", may: 'record', prepare: drafts.readDraftPhoto },
-    drafts.recordReading,
+    { summary: "Read a draft's photo", may: 'record', prepare: readDraftPhoto },
+    recordReading,
   ),
   route(
     'POST /dsrs/:dsrId/submit',
