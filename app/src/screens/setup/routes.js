@@ -9,7 +9,9 @@ function routesOf(list, order) {
   const { name, noun, title, icon, screens } = list;
   const route = (Screen, options) => ({
     ...options,
-    component: (props) => <Screen list={list} {...props} />,
+    component: function ScreenOfList(props) {
+      return <Screen list={list} {...props} />;
+    },
   });
   return [
     route(RowListScreen, { name: screens.list, title, path: name, drawer: { icon, order } }),
