@@ -6,7 +6,7 @@ import { figuresOfLines, linesAfterAudit, REPORTED_RULES } from '../reporting/li
 import { pageOf } from './paging.js';
 import { encode, inOutletsOf } from './table.js';
 
-const SALES_PER_TURN = 500;
+const SALES_PER_TURN = 100;
 
 async function saveLines({ db, now }, sale, lines) {
   const { outletId, model, modelKey, bufferDiscountMax } = sale;
@@ -95,7 +95,7 @@ export async function reportedPage(context, filters, { after, limit }) {
   return { items: found, next };
 }
 
-/** Yields all such sales, a few hundred at a time. */
+/** Yields all such sales, a hundred at a time. */
 export async function* reportedPages(context, filters) {
   let after;
   do {

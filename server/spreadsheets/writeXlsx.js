@@ -17,6 +17,7 @@ const STYLES = `<styleSheet ${MAIN}>
 <fills><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
 <borders><border/></borders><cellStyleXfs><xf/></cellStyleXfs>
 <cellXfs><xf/><xf fontId="1" applyFont="1"/>${[164, 165, 49].map((id) => `<xf numFmtId="${id}" applyNumberFormat="1"/>`).join('')}</cellXfs>
+<cellStyles><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
 
 /** XML cannot hold control characters, so XLSX spells them `_x0001_`, and escapes text that looks like that. */
