@@ -1,5 +1,6 @@
 import { CompiledQuery, PostgresDialect, PostgresDriver } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './prepared.js';
 
 // Paise, counts and sums of them all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,8 +16,15 @@ class OneWriterDriver extends PostgresDriver {
   }
 }
 
+/** Lists and searches stay unnamed, since their best plan depends on their values. */
+class PreparingClient extends pg.Client {
+  query(text, values) {
+    return super.query({ text, values, name: statementNames.get(text) });
+  }
+}
+
 export function postgresDialect(connectionString) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, Client: PreparingClient });
   // A lost connection fails the query that meets it. Left unheard, its event would end the process.
   const ignore = () => {};
   pool.on('error', ignore);

@@ -12,6 +12,14 @@ function checked(schema, values = {}) {
   return data;
 }
 
+/** A filter left blank is no filter. */
+const withoutBlanks = (query = {}) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/** Paths hold only ids and media keys, which are stored in lower case. */
+const inLowerCase = (params) =>
+  Object.fromEntries(Object.entries(params).map(([name, value]) => [name, value.toLowerCase()]));
+
 async function writeOnce(route, context, input, key) {
   const memory = memoryOf(route, input, key);
   // A repeat should not pay for the slow step again.
@@ -33,9 +41,9 @@ export async function perform(route, context, { params = {}, query, body, file, 
   if (Object.values(params).some((value) => value.includes('\0')))
     throw errors.malformed('its path holds a NUL');
   const input = {
-    ...checked(route.query, query),
+    ...checked(route.query, withoutBlanks(query)),
     ...checked(route.body, body),
-    ...params,
+    ...inLowerCase(params),
     ...(file && { file }),
   };
 

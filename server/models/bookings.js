@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { seesEveryOutlet } from '#core/access.js';
 import { searchTextOf } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
+import { among, prepared } from '../database/prepared.js';
 import { searched } from './bookingSearch.js';
 import { pageOf } from './paging.js';
-import { encode, table } from './table.js';
+import { table } from './table.js';
 
 export const bookings = table('bookings', {
   entity: 'booking',
@@ -25,11 +27,25 @@ export const asEntered = ({ seq, bookingKey, modelKey, searchText, audit, ...boo
 
 export { mentions } from './bookingSearch.js';
 
+/** The audit is the largest column, and a list needs it only to judge an exchange. */
+const LISTED = [
+  ...['seq', 'id', 'outletId', 'bookingNo', 'bookingDate', 'customerName', 'model', 'variant', 'vin'],
+  ...['chassisNo', 'pcId', 'status', 'deliveryDate', 'ndcDate', 'gateOutAt', 'verified', 'revision'],
+  ...['cancelReason', 'bufferDiscountMax', 'priceLines', 'discountLines', 'vasLines', 'exchange'],
+  ...['createdAt', 'updatedAt', sql`case when exchange is not null then audit end`.as('audit')],
+];
+
 /** Newest first: by arrival or, over a range of booking dates, by those, which is how the index holds them. */
-export async function bookingPage(context, { after, limit, q, from, to, model, ...filters }) {
+export async function bookingPage(
+  context,
+  { after, limit, q, from, to, model, ...filters },
+  columns = LISTED,
+) {
   const { db, user } = context;
   const filtered = bookings
     .visible(context, { ...filters, modelKey: model && matchKey(model) })
+    .clearSelect()
+    .select(columns)
     .$if(Boolean(from), (narrowed) => narrowed.where('bookingDate', '>=', from))
     .$if(Boolean(to), (narrowed) => narrowed.where('bookingDate', '<=', to));
   if (!q) return bookings.page(filtered, { after, limit, by: from || to ? ['bookingDate'] : [] });
@@ -52,20 +68,24 @@ export async function hasDependents({ db }, bookingId) {
   return Boolean(await others.select('id').limit(1).executeTakeFirst());
 }
 
-/** How many open observations each of these bookings has, by id. */
-export async function openObservationCounts({ db }, bookingIds) {
-  const rows = await db
+const openCounts = prepared((db, { bookingIds }) =>
+  db
     .selectFrom('observations')
     .select(['bookingId', ({ fn }) => fn.countAll().filterWhere('status', '=', 'open').as('count')])
-    .where('bookingId', 'in', ['', ...bookingIds])
-    .groupBy('bookingId')
-    .execute();
-  return new Map(rows.map(({ bookingId, count }) => [bookingId, count]));
-}
+    .where(among(db, 'bookingId', bookingIds))
+    .groupBy('bookingId'),
+);
+
+/** How many open observations each of these bookings has, by id. */
+export const openObservationCounts = async ({ db }, bookingIds) =>
+  new Map((await openCounts(db, { bookingIds })).map(({ bookingId, count }) => [bookingId, count]));
+
+const setAudit = prepared((db, { id, audit }) =>
+  db.updateTable('bookings').set({ audit }).where('id', '=', id),
+);
 
 /** What the audit worked out is derived, not a change that someone made, so it has no Timeline entry. */
-export const keepAudit = ({ db }, bookingId, audit) =>
-  db.updateTable('bookings').set(encode({ audit })).where('id', '=', bookingId).execute();
+export const keepAudit = ({ db }, id, audit) => setAudit(db, { id, audit });
 
 /** Yields the bookings that have an open observation under one of `rules`, a page at a time. */
 export async function* bookingsObserved(context, rules) {

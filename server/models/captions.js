@@ -1,34 +1,25 @@
 import { seesOutlet } from '#core/access.js';
+import { among, prepared } from '../database/prepared.js';
 
-async function rowsOf(db, name, columns, ids) {
-  const wanted = [...new Set(ids.filter(Boolean))];
-  if (wanted.length === 0) return [];
-  return db
-    .selectFrom(name)
-    .select(['id', ...columns])
-    .where('id', 'in', wanted)
-    .execute();
-}
-
-const byId = (rows) => new Map(rows.map(({ id, outletId, ...caption }) => [id, caption]));
-
-const namesIn =
-  (name) =>
-  async ({ db }, ids) =>
-    byId(await rowsOf(db, name, ['name'], ids));
-
-// The outlet is checked afterwards. Asked for both, SQLite reads the whole outlet instead of these few ids.
-const ownCaptions =
-  (name, columns) =>
-  async ({ db, user }, ids) => {
-    const rows = await rowsOf(db, name, ['outletId', ...columns], ids);
-    return byId(rows.filter(({ outletId }) => seesOutlet(user, outletId)));
+function captionsIn(name, columns) {
+  const rowsOf = prepared((db, { ids }) =>
+    db
+      .selectFrom(name)
+      .select(['id', ...columns])
+      .where(among(db, 'id', ids)),
+  );
+  return async ({ db, user }, wanted) => {
+    const ids = [...new Set(wanted.filter(Boolean))];
+    const rows = ids.length > 0 ? await rowsOf(db, { ids }) : [];
+    const own = rows.filter(({ outletId }) => !outletId || seesOutlet(user, outletId));
+    return new Map(own.map(({ id, outletId, ...caption }) => [id, caption]));
   };
+}
 
 /** The few words that name other records on a card, fetched once for a whole page and keyed by id. */
 export const captions = {
-  bookings: ownCaptions('bookings', ['bookingNo', 'customerName', 'model', 'variant', 'pcId']),
-  dsrs: ownCaptions('dsrs', ['reportDate', 'submittedBy']),
-  outlets: namesIn('outlets'),
-  users: namesIn('users'),
+  bookings: captionsIn('bookings', ['outletId', 'bookingNo', 'customerName', 'model', 'variant', 'pcId']),
+  dsrs: captionsIn('dsrs', ['outletId', 'reportDate', 'submittedBy']),
+  outlets: captionsIn('outlets', ['name']),
+  users: captionsIn('users', ['name']),
 };

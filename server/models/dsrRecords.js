@@ -1,32 +1,51 @@
 /** The bookings and payments from which the system works out its own figures for a DSR. */
+import { among, prepared } from '../database/prepared.js';
+import { byArrival } from './table.js';
 
-const BOOKING_DAYS = { dmsBookings: 'bookingDate', deliveries: 'deliveryDate', ndcCount: 'ndcDate' };
 const NAMES = ['bookings.id as bookingId', 'bookings.bookingNo', 'bookings.customerName'];
 
-async function bookingsFor(db, field, { outletIds, days }) {
-  const day = BOOKING_DAYS[field];
-  const rows = await db
-    .selectFrom('bookings')
-    .select(['id', 'outletId', `${day} as day`, 'model', 'status', 'revision', ...NAMES])
-    .where('outletId', 'in', outletIds)
-    .where(day, 'in', days)
-    .orderBy('seq')
-    .execute();
-  return rows.map(({ status, ...row }) => ({ ...row, field, cancelled: status === 'cancelled' }));
+const bookingsBy = (day) =>
+  prepared((db, { outletIds, days }) =>
+    db
+      .selectFrom('bookings')
+      .select(['seq', 'id', 'outletId', `${day} as day`, 'model', 'status', 'revision', ...NAMES])
+      .where(among(db, 'outletId', outletIds))
+      .where(among(db, day, days)),
+  );
+
+const BOOKING_ROWS = {
+  dmsBookings: bookingsBy('bookingDate'),
+  deliveries: bookingsBy('deliveryDate'),
+  ndcCount: bookingsBy('ndcDate'),
+};
+
+async function bookingsFor(db, field, scope) {
+  const rows = (await BOOKING_ROWS[field](db, scope)).sort(byArrival);
+  return rows.map(({ status, ...row }) => ({ field, cancelled: status === 'cancelled', ...row }));
 }
 
-async function cashPayments(db, { outletIds, days }) {
-  const rows = await db
+const cashRows = prepared((db, { outletIds, days }) =>
+  db
     .selectFrom('payments')
     .innerJoin('bookings', 'bookings.id', 'payments.bookingId')
-    .select(['payments.id', 'payments.outletId', 'paidOn as day', 'payments.amount', 'refund', ...NAMES])
-    .where('payments.outletId', 'in', outletIds)
-    .where('paidOn', 'in', days)
+    .select([
+      'payments.seq',
+      'payments.id',
+      'payments.outletId',
+      'paidOn as day',
+      'payments.amount',
+      'refund',
+    ])
+    .select(NAMES)
+    .where(among(db, 'payments.outletId', outletIds))
+    .where(among(db, 'paidOn', days))
     .where('mode', '=', 'cash')
-    .where('voidedAt', 'is', null)
-    .orderBy('payments.seq')
-    .execute();
-  return rows.map((row) => ({ ...row, field: 'cashTally', refund: row.refund === 1 }));
+    .where('voidedAt', 'is', null),
+);
+
+async function cashPayments(db, scope) {
+  const rows = (await cashRows(db, scope)).sort(byArrival);
+  return rows.map((row) => ({ field: 'cashTally', ...row, refund: row.refund === 1 }));
 }
 
 /** Today's view of the records behind each of these DSRs, by DSR id, in four queries however many there are. */
@@ -36,10 +55,10 @@ export async function currentRecords({ db }, dsrs) {
   const scope = { outletIds: distinct('outletId'), days: distinct('reportDate') };
 
   const found = [await cashPayments(db, scope)];
-  for (const field of Object.keys(BOOKING_DAYS)) found.push(await bookingsFor(db, field, scope));
+  for (const field of Object.keys(BOOKING_ROWS)) found.push(await bookingsFor(db, field, scope));
 
   const byDay = new Map(dsrs.map((dsr) => [`${dsr.outletId} ${dsr.reportDate}`, []]));
-  for (const { outletId, day, ...record } of found.flat()) byDay.get(`${outletId} ${day}`)?.push(record);
+  for (const { seq, outletId, day, ...record } of found.flat()) byDay.get(`${outletId} ${day}`)?.push(record);
   return new Map(dsrs.map((dsr) => [dsr.id, byDay.get(`${dsr.outletId} ${dsr.reportDate}`)]));
 }
 

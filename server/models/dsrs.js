@@ -27,9 +27,8 @@ const laterVersions = (eb) =>
     .whereRef('later.seq', '>', 'dsrs.seq');
 
 /** DSRs with their current reading, the names that go with them, and what took a rejected one's place. */
-const described = (context, filters) =>
-  dsrs
-    .visible(context, filters)
+const described = (query) =>
+  query
     .innerJoin('outlets', 'outlets.id', 'dsrs.outletId')
     .leftJoin('dsrReadings', 'dsrReadings.id', 'dsrs.readingId')
     .leftJoin('users as submitter', 'submitter.id', 'dsrs.submittedBy')
@@ -46,17 +45,18 @@ const described = (context, filters) =>
 const onlyUnfinished = (query) =>
   query.where('dsrs.status', 'in', ['draft', 'rejected']).where((eb) => eb.not(eb.exists(laterVersions(eb))));
 
-export const findDsr = (context, id) => dsrs.first(described(context, { id }));
+export const findDsr = (context, id) => dsrs.first(described(dsrs.visible(context, { id })));
 
 export const findDsrs = (context, filters) =>
-  dsrs.all(described(context, filters).orderBy('dsrs.seq', 'desc'));
+  dsrs.all(described(dsrs.visible(context, filters)).orderBy('dsrs.seq', 'desc'));
 
 export const dsrPage = (context, { from, to, unfinished, after, limit, direction, ...filters }) =>
-  dsrs.page(between(described(context, filters), { from, to }).$if(unfinished, onlyUnfinished), {
+  dsrs.page(between(dsrs.visible(context, filters), { from, to }).$if(unfinished, onlyUnfinished), {
     after,
     limit,
     direction,
     by: ['reportDate'],
+    whole: described(dsrs.unscoped(context)),
   });
 
 export const liveDsr = (context, { outletId, reportDate }) =>

@@ -1,65 +1,68 @@
-import { undecidedStatuses } from '#core/violations.js';
+/** Home's counts, read from the running totals that the database's triggers keep. */
+import { among, prepared } from '../database/prepared.js';
 
-const openObservations = (priority) => (db) =>
-  db.selectFrom('observations').where('status', '=', 'open').where('priority', '=', priority);
-
-const openViolations = (db) =>
-  db
-    .selectFrom('violations')
-    .innerJoin('violationOutlets', 'violationOutlets.violationId', 'violations.id')
-    .where('status', 'in', undecidedStatuses);
-
-/** Each of Home's counts: its rows, the column that says when one arrived, and whether one waits on a role. */
-const COUNTS = {
-  dsrsPendingReview: {
-    rowsIn: (db) => db.selectFrom('dsrs').where('status', '=', 'pending_review'),
-    arrival: 'submittedAt',
-  },
-  unmatchedGatePasses: {
-    rowsIn: (db) => db.selectFrom('gatePasses').where('matchStatus', '=', 'unmatched'),
-    arrival: 'confirmedAt',
-  },
-  priorityObservations: { rowsIn: openObservations('priority'), arrival: 'createdAt', waits: true },
-  standardObservations: { rowsIn: openObservations('standard'), arrival: 'createdAt', waits: true },
-  openViolations: { rowsIn: openViolations, arrival: 'violations.createdAt' },
-};
+const OF_ONE_OUTLET = [
+  'dsrsPendingReview',
+  'unmatchedGatePasses',
+  'priorityObservations',
+  'standardObservations',
+];
 
 /** An object with `valueOf(name)` under the name of each count. */
-export const eachCount = (valueOf) =>
-  Object.fromEntries(Object.keys(COUNTS).map((name) => [name, valueOf(name)]));
+export function eachCount(valueOf) {
+  const counts = {};
+  for (const name of [...OF_ONE_OUTLET, 'openViolations']) counts[name] = valueOf(name);
+  return counts;
+}
+
+/** The slot 'all' sorts after every instant, so one range holds the totals and today's arrivals. */
+const totalsAndFresh = (db, dayStart) =>
+  db
+    .selectFrom('tallies')
+    .select(({ fn }) => [
+      'name',
+      'outlets',
+      fn.sum('count').filterWhere('slot', '=', 'all').as('total'),
+      fn.sum('count').filterWhere('slot', '<>', 'all').as('fresh'),
+    ])
+    .where('slot', '>=', dayStart)
+    .where('count', '>', 0)
+    .groupBy(['name', 'outlets']);
+
+const outletTallies = prepared((db, { names, outletIds, dayStart }) =>
+  totalsAndFresh(db, dayStart)
+    .where(among(db, 'name', names))
+    .where(among(db, 'outlets', outletIds)),
+);
+
+const violationTallies = prepared((db, { dayStart }) =>
+  totalsAndFresh(db, dayStart).where('name', '=', 'openViolations'),
+);
 
 /** The counts of outlets whose day began at the same instant, as a Map by outlet id. */
 export async function homeCounts({ db, user }, outletIds, dayStart) {
   const zeros = () => eachCount(() => 0);
-  const counts = new Map(outletIds.map((id) => [id, { ...zeros(), waitingOnMe: 0, newToday: zeros() }]));
+  const counts = new Map(outletIds.map((id) => [id, { waitingOnMe: 0, ...zeros(), newToday: zeros() }]));
+  const waiting = `waiting on ${user.role}`;
+  function add(outlet, { name, total, fresh }) {
+    outlet[name] += total;
+    outlet.newToday[name] += fresh ?? 0;
+  }
 
-  for (const [name, { rowsIn, arrival, waits = false }] of Object.entries(COUNTS)) {
-    const rows = await rowsIn(db)
-      .select(({ fn }) => [
-        'outletId',
-        fn.countAll().as('total'),
-        fn.countAll().filterWhere(arrival, '>=', dayStart).as('fresh'),
-        ...(waits ? [fn.countAll().filterWhere('waitingOn', '=', user.role).as('waiting')] : []),
-      ])
-      .where('outletId', 'in', outletIds)
-      .groupBy('outletId')
-      .execute();
-    for (const { outletId, total, fresh, waiting = 0 } of rows) {
-      const outlet = counts.get(outletId);
-      outlet[name] = total;
-      outlet.newToday[name] = fresh;
-      outlet.waitingOnMe += waiting;
-    }
+  for (const tally of await outletTallies(db, { names: [...OF_ONE_OUTLET, waiting], outletIds, dayStart })) {
+    if (tally.name === waiting) counts.get(tally.outlets).waitingOnMe = tally.total;
+    else add(counts.get(tally.outlets), tally);
+  }
+  for (const tally of await violationTallies(db, { dayStart })) {
+    for (const id of JSON.parse(tally.outlets)) if (counts.has(id)) add(counts.get(id), tally);
   }
   return counts;
 }
 
 /** `{ total, fresh }` over these outlets, where a violation between two of them counts once. */
-export const distinctViolations = ({ db }, outletIds, dayStart) =>
-  openViolations(db)
-    .select(({ fn }) => [
-      fn.count('violations.seq').distinct().as('total'),
-      fn.count('violations.seq').distinct().filterWhere('violations.createdAt', '>=', dayStart).as('fresh'),
-    ])
-    .where('outletId', 'in', ['', ...outletIds])
-    .executeTakeFirst();
+export async function distinctViolations({ db }, outletIds, dayStart) {
+  const isOwn = ({ outlets }) => JSON.parse(outlets).some((id) => outletIds.includes(id));
+  const own = (await violationTallies(db, { dayStart })).filter(isOwn);
+  const sum = (column) => own.reduce((count, tally) => count + (tally[column] ?? 0), 0);
+  return { total: sum('total'), fresh: sum('fresh') };
+}

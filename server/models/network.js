@@ -8,5 +8,5 @@ export const networks = table('networks', {
 });
 export const thresholds = table('thresholds', { entity: 'thresholds', scope: networkWide });
 
-export const theNetwork = (context) => networks.first(networks.visible(context));
-export const currentThresholds = (context) => thresholds.first(thresholds.visible(context));
+export const theNetwork = async (context) => (await networks.find(context))[0];
+export const currentThresholds = async (context) => (await thresholds.find(context))[0];

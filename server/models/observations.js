@@ -1,4 +1,4 @@
-import { priorities, timeAllowed } from '#core/observations.js';
+import { observationRules, priorities, timeAllowed } from '#core/observations.js';
 import { inOutletsOf, table } from './table.js';
 
 const COLUMNS = {
@@ -26,45 +26,71 @@ export const observations = table('observations', {
 /** Saves what only follows from another recorded change, such as whose turn it is, with no Timeline entry. */
 export const updateQuietly = table('observations', COLUMNS).update;
 
-export const observationsOf = (context, filters) =>
-  observations.all(observations.visible(context, filters).orderBy('seq'));
+export const observationsOf = observations.find;
 
-export function isOverdue(eb, now, thresholds) {
-  const late = (priority) => {
+/** Compares when an open observation was opened with the last instant that is still in time. */
+function openedIs(comparison, eb, now, thresholds) {
+  const ofPriority = (priority) => {
     const cutOff = new Date(Date.parse(now) - timeAllowed(priority, thresholds)).toISOString();
-    return eb('priority', '=', priority).and('openedAt', '<', cutOff);
+    return eb.and([
+      eb('status', '=', 'open'),
+      eb('priority', '=', priority),
+      eb('openedAt', comparison, cutOff),
+    ]);
   };
-  return eb.and([eb('status', '=', 'open'), eb.or(priorities.map(late))]);
+  return eb.or(priorities.map(ofPriority));
 }
 
-function tally({ db, user }, outletId) {
-  return inOutletsOf(user, db.selectFrom('observations'), 'outletId')
-    .$if(Boolean(outletId), (rows) => rows.where('outletId', '=', outletId))
+export const isOverdue = (eb, now, thresholds) => openedIs('<', eb, now, thresholds);
+
+const atOutlets = ({ db, user }, name, column, outletId) =>
+  inOutletsOf(user, db.selectFrom(name), column).$if(Boolean(outletId), (rows) =>
+    rows.where(column, '=', outletId),
+  );
+
+/** Counts the rows that pass `isRecent`. They are picked first, or SQLite would read the outlets' whole history. */
+function tally({ db, user }, outletId, isRecent, columns = []) {
+  const withRecent = db.with(
+    (cte) => cte('recent').materialized(),
+    (rows) =>
+      rows
+        .selectFrom('observations')
+        .select(['outletId', 'rule', ...columns])
+        .where(isRecent),
+  );
+  return atOutlets({ db: withRecent, user }, 'recent', 'outletId', outletId)
     .select(['outletId', 'rule', (eb) => eb.fn.countAll().as('count')])
     .groupBy(['outletId', 'rule']);
 }
 
-/** What is open now, by outlet and rule. */
-export const openTallies = (context, thresholds, { outletId }) =>
-  tally(context, outletId)
-    .select((eb) => [
-      eb.fn
-        .countAll()
-        .filterWhere(isOverdue(eb, context.now, thresholds))
-        .as('overdue'),
-      eb.fn.sum('stake').filterWhere('corrected', '=', 0).as('stake'),
-    ])
-    .where('status', '=', 'open')
+/** What is open now, by outlet and rule. Overdue is the running total less the last few days' arrivals. */
+export async function openTallies(context, thresholds, { outletId }) {
+  const open = await atOutlets(context, 'tallies', 'outlets', outletId)
+    .select(['outlets as outletId', 'name as rule', 'count', 'stake'])
+    .where('name', 'in', observationRules)
+    .where('slot', '=', 'all')
+    .where('count', '>', 0)
     .execute();
+  const recent = await tally(context, outletId, (eb) =>
+    openedIs('>=', eb, context.now, thresholds),
+  ).execute();
+  const keyOf = (row) => row.outletId + row.rule;
+  const inTime = new Map(recent.map((row) => [keyOf(row), row.count]));
+  // One may have been raised between the two queries.
+  return open.map((row) => ({ overdue: Math.max(0, row.count - (inTime.get(keyOf(row)) ?? 0)), ...row }));
+}
 
 /** What was resolved after an instant, by outlet, rule and outcome. */
 export const resolvedTallies = (context, { outletId, since }) =>
-  tally(context, outletId)
+  tally(context, outletId, (eb) => eb('resolvedAt', '>', since), [
+    'outcome',
+    'secondsToResolve',
+    'recoveredAmount',
+  ])
     .select((eb) => [
       'outcome',
       eb.fn.sum('secondsToResolve').as('seconds'),
       eb.fn.sum('recoveredAmount').as('recovered'),
     ])
-    .where('resolvedAt', '>', since)
     .groupBy('outcome')
     .execute();

@@ -18,15 +18,19 @@ function fromCursor(cursor, length) {
 /**
  * One page of a query, in the order of `keys`: selected, non-null columns that end with a unique one.
  * A page starts from the last row's keys, so it costs the same however deep it lies.
+ * Given `whole`, the query only picks the rows, which an index alone can do, and `whole` reads them.
  */
-export async function pageOf(query, { keys, direction, after, limit }) {
-  let ordered = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+export async function pageOf(query, { keys, direction, after, limit, whole }) {
+  const inOrder = (rows) => keys.reduce((sorted, key) => sorted.orderBy(key, direction), rows);
+  // SQLite plans a statement again at each run if its limit is a parameter.
+  let ordered = inOrder(query).limit(sql.lit(limit + 1));
   if (after) {
     const start = fromCursor(after, keys.length);
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     ordered = ordered.where(sql`(${sql.join(keys.map(sql.ref))}) ${beyond} (${sql.join(start)})`);
   }
-  const rows = await ordered.limit(limit + 1).execute();
+  if (whole) ordered = inOrder(whole).where(keys.at(-1), 'in', ordered.clearSelect().select(keys.at(-1)));
+  const rows = await ordered.execute();
   const items = rows.slice(0, limit);
   const lastKeys = () => keys.map((key) => items.at(-1)[key.split('.').pop()]);
   return { items, next: rows.length > limit ? toCursor(lastKeys()) : null };

@@ -1,4 +1,5 @@
-import { table } from './table.js';
+import { among, prepared } from '../database/prepared.js';
+import { byArrival, table } from './table.js';
 
 export const payments = table('payments', {
   entity: 'payment',
@@ -6,13 +7,16 @@ export const payments = table('payments', {
   unlogged: ['recordedBy', 'voidedBy', 'voidReason'],
 });
 
+const paymentRows = prepared((db, { bookingIds }) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where(among(db, 'bookingId', bookingIds)),
+);
+
 /** Every payment of these bookings, voided ones too, oldest first. */
-export const paymentsOf = async (context, bookingIds) =>
-  bookingIds.length
-    ? payments.all(
-        context.db.selectFrom('payments').selectAll().where('bookingId', 'in', bookingIds).orderBy('seq'),
-      )
-    : [];
+export const paymentsOf = async ({ db }, bookingIds) =>
+  (await paymentRows(db, { bookingIds })).sort(byArrival).map(payments.decode);
 
 /** Not a join, with which SQLite would sort every payment of a TL's outlets for each page. */
 const ofItsBooking = (column) => (select) =>

@@ -2,27 +2,34 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as otherCallsTurn } from 'node:timers/promises';
 import { dayOfSale } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
+import { among, prepared } from '../database/prepared.js';
 import { figuresOfLines, linesAfterAudit, REPORTED_RULES } from '../reporting/lines.js';
 import { pageOf } from './paging.js';
-import { encode, inOutletsOf } from './table.js';
+import { inOutletsOf } from './table.js';
 
 const SALES_PER_TURN = 100;
+
+const keptLines = prepared((db, { bookingId }) =>
+  db.selectFrom('reportedSales').select('lines').where('bookingId', '=', bookingId),
+);
+
+const saveRow = prepared((db, { id, bookingId, createdAt, ...row }) =>
+  db
+    .insertInto('reportedSales')
+    .values({ id, bookingId, createdAt, ...row })
+    .onConflict((conflict) => conflict.column('bookingId').doUpdateSet(row)),
+);
 
 async function saveLines({ db, now }, sale, lines) {
   const { outletId, model, modelKey, bufferDiscountMax } = sale;
   const flagged = lines.some((line) => line.shares);
-  const row = encode({ outletId, model, modelKey, bufferDiscountMax, day: dayOfSale(sale), lines, flagged });
-  await db
-    .insertInto('reportedSales')
-    .values({ ...row, id: randomUUID(), bookingId: sale.id, createdAt: now })
-    .onConflict((conflict) => conflict.column('bookingId').doUpdateSet(row))
-    .execute();
+  const row = { outletId, model, modelKey, bufferDiscountMax, day: dayOfSale(sale), lines, flagged };
+  await saveRow(db, { id: randomUUID(), bookingId: sale.id, createdAt: now, ...row });
 }
 
 /** Brings a sale up to date in the report. `audit` is `{ assessed, hiddenAmount }`, each where it was checked. */
 export async function reportSale(context, sale, audit) {
-  const kept = context.db.selectFrom('reportedSales').select('lines').where('bookingId', '=', sale.id);
-  const earlier = await kept.executeTakeFirst();
+  const [earlier] = await keptLines(context.db, { bookingId: sale.id });
   const lines = linesAfterAudit(earlier ? JSON.parse(earlier.lines) : [], audit);
   if (earlier || lines.length > 0) await saveLines(context, sale, lines);
 }
@@ -33,16 +40,18 @@ export const dropFromReport = (context, sale) => saveLines(context, sale, []);
 const isConfirmed = ({ outcome, violationStatus }) =>
   outcome ? ['breach', 'recovered'].includes(outcome) : violationStatus === 'upheld';
 
-async function confirmedObservations({ db }, bookingIds) {
-  if (bookingIds.length === 0) return [];
-  const found = await db
+const verdictsOn = prepared((db, { bookingIds }) =>
+  db
     .selectFrom('observations')
     .leftJoin('violations', 'violations.observationId', 'observations.id')
     .select(['observations.bookingId', 'rule', 'stake as amount', 'outcome', 'recoveredAmount'])
     .select('violations.status as violationStatus')
-    .where('observations.bookingId', 'in', bookingIds)
-    .where('superseded', '=', 0)
-    .execute();
+    .where(among(db, 'observations.bookingId', bookingIds))
+    .where('superseded', '=', 0),
+);
+
+async function confirmedObservations({ db }, bookingIds) {
+  const found = await verdictsOn(db, { bookingIds });
   return found.filter((observation) => REPORTED_RULES.includes(observation.rule) && isConfirmed(observation));
 }
 
@@ -105,15 +114,16 @@ export async function* reportedPages(context, filters) {
   } while (after);
 }
 
-/** Adds what people know each sale by. */
-export async function withBookings({ db }, sales) {
-  if (sales.length === 0) return [];
-  const ids = sales.map((sale) => sale.bookingId);
-  const bookings = await db
+const bookingNames = prepared((db, { ids }) =>
+  db
     .selectFrom('bookings')
     .select(['id', 'bookingNo', 'customerName', 'variant', 'status'])
-    .where('id', 'in', ids)
-    .execute();
+    .where(among(db, 'id', ids)),
+);
+
+/** Adds what people know each sale by. */
+export async function withBookings({ db }, sales) {
+  const bookings = await bookingNames(db, { ids: sales.map((sale) => sale.bookingId) });
   const byId = new Map(bookings.map((booking) => [booking.id, booking]));
   return sales.map(({ bookingId, outletId, day, model, lines }) => ({
     outletId,

@@ -5,7 +5,7 @@ import { seesEveryOutlet } from '#core/access.js';
 import { dayOf } from '#core/days.js';
 import { matchKey } from '#core/text.js';
 import { errors } from '../errors/common.js';
-import { encode, networkWide, table } from './table.js';
+import { encode, namingAnyOf, networkWide, table } from './table.js';
 
 const ROWS_PER_STATEMENT = 500;
 
@@ -15,10 +15,6 @@ export const ofOutlets = (query, outletIds) =>
   query.where((where) =>
     where.or([where('outletId', 'is', null), where('outletId', 'in', ['', ...outletIds])]),
   );
-
-/** `outletIds` is a JSON list of UUIDs, so a substring finds one on either database. */
-const approvingAt = (query, outletIds) =>
-  query.where((where) => where.or(outletIds.map((id) => where('outletIds', 'like', `%${id}%`))));
 
 const keyOf = (...parts) => parts.map(matchKey).join(' ');
 const containing = (text) =>
@@ -150,7 +146,7 @@ export const approvers = setUpList('approvers', {
     scopeKey: keyOf(name, hash('sha256', outletIds.toSorted().join())),
     searchKey: keyOf(name, title),
   }),
-  atOutlets: approvingAt,
+  atOutlets: namingAnyOf,
 });
 
 export const prices = setUpList('prices', {

@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { seesEveryOutlet } from '#core/access.js';
+import { sql } from 'kysely';
+import { seesEveryOutlet, seesOutlet } from '#core/access.js';
+import { prepared, stored } from '../database/prepared.js';
 import { errors } from '../errors/common.js';
 import { pageOf } from './paging.js';
 
-/** Both databases store flags as 0 or 1, and lists and objects as JSON text. */
-function stored(value) {
-  if (typeof value === 'boolean') return Number(value);
-  return value !== null && typeof value === 'object' ? JSON.stringify(value) : value;
-}
-
 const entriesOf = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
+
+function given(values) {
+  const kept = {};
+  for (const name in values) if (values[name] !== undefined) kept[name] = values[name];
+  return kept;
+}
 
 export const encode = (values) =>
   Object.fromEntries(entriesOf(values).map(([name, value]) => [name, stored(value)]));
+
+/** For a few rows. Asked to sort them, a planner may prefer an index that is in order to one that is narrow. */
+export const byArrival = (one, other) => one.seq - other.seq;
 
 /** Keeps a query to the rows whose `column` is one of the user's outlets. */
 export function inOutletsOf(user, query, column) {
@@ -21,10 +26,15 @@ export function inOutletsOf(user, query, column) {
   return query.where(column, 'in', user.outletIds.length ? user.outletIds : ['']);
 }
 
+/** Keeps a query to the rows whose `outletIds`, a JSON list of UUIDs, names any of these. */
+export const namingAnyOf = (query, outletIds) =>
+  query.where((eb) => eb.or(outletIds.map((id) => eb('outletIds', 'like', `%${id}%`))));
+
+const addEntry = prepared((db, row) => db.insertInto('timeline').values(row));
+
 /** Writes one Timeline entry. `insert` and `update` call it, so a change cannot go unrecorded. */
 export async function addToTimeline({ db, user, now }, entry) {
-  const row = encode({ ...entry, id: randomUUID(), userId: user?.id, createdAt: now });
-  await db.insertInto('timeline').values(row).execute();
+  await addEntry(db, given({ id: randomUUID(), userId: user?.id, createdAt: now, ...entry }));
 }
 
 /**
@@ -54,39 +64,64 @@ export function table(name, options) {
     if (entity) await addToTimeline(context, { entity, entityId: record.id, ...belongsTo(record), ...entry });
   }
 
+  const unscoped = ({ db }) => db.selectFrom(name).selectAll(name);
+
   /** A query for the rows that the user may see, narrowed by `filters` (column: value, where given). */
-  function visible({ db, user }, filters = {}) {
+  function visible(context, filters = {}) {
     const narrow = (query, [column, value]) =>
       query.where(`${name}.${column}`, value === null ? 'is' : '=', stored(value));
-    return entriesOf(filters).reduce(narrow, scope(db.selectFrom(name).selectAll(name), user));
+    return entriesOf(filters).reduce(narrow, scope(unscoped(context), context.user));
   }
 
   const all = async (query) => (await query.execute()).map(decode);
-  const first = async (query) => (await all(query.limit(1)))[0];
+  const first = async (query) => (await all(query.limit(sql.lit(1))))[0];
+
+  const rowsWith = prepared((db, values) =>
+    db
+      .selectFrom(name)
+      .selectAll()
+      .where((eb) => eb.and(values)),
+  );
+  const addRow = prepared((db, row) => db.insertInto(name).values(row).returningAll());
+  const changeRow = prepared((db, { id, ...changes }) =>
+    db.updateTable(name).set(changes).where('id', '=', id),
+  );
+
+  /** The user's records with these `values`, oldest first. It is for the few that an index leads straight to. */
+  async function find(context, values) {
+    const hasOwnScope = options.scope && scope !== networkWide;
+    const rows = await (hasOwnScope
+      ? visible(context, values).execute()
+      : rowsWith(context.db, given(values)));
+    const own = options.scope ? rows : rows.filter(({ outletId }) => seesOutlet(context.user, outletId));
+    return own.sort(byArrival).map(decode);
+  }
 
   return {
     decode,
     visible,
+    unscoped,
+    find,
     all,
     first,
 
     /** The record, or a 404 if it is unknown or another outlet's. */
     async get(context, id) {
-      const record = id && (await first(visible(context, { id })));
+      const [record] = id ? await find(context, { id }) : [];
       if (!record) throw errors.notFound(noun);
       return record;
     },
 
     /** `{items, next}`, ordered by the columns in `by` and then by arrival; newest first unless told. */
-    async page(query, { after, limit, by = [], direction = 'desc' }) {
+    async page(query, { after, limit, by = [], direction = 'desc', whole }) {
       const keys = [...by, 'seq'].map((column) => `${name}.${column}`);
-      const { items, next } = await pageOf(query, { keys, direction, after, limit });
+      const { items, next } = await pageOf(query, { keys, direction, after, limit, whole });
       return { items: items.map(decode), next };
     },
 
     async insert(context, values, { action = 'created', reason } = {}) {
-      const row = encode({ ...values, id: values.id ?? randomUUID(), createdAt: context.now });
-      const record = decode(await context.db.insertInto(name).values(row).returningAll().executeTakeFirst());
+      const row = Object.assign(given(values), { id: values.id ?? randomUUID(), createdAt: context.now });
+      const [record] = (await addRow(context.db, row)).map(decode);
       await log(context, record, { action, reason, after: loggable(values) });
       return record;
     },
@@ -99,7 +134,7 @@ export function table(name, options) {
       if (changed.length === 0) return record;
       const after = Object.fromEntries(changed);
       const before = Object.fromEntries(changed.map(([column]) => [column, record[column]]));
-      await context.db.updateTable(name).set(encode(after)).where('id', '=', record.id).execute();
+      await changeRow(context.db, { id: record.id, ...after });
       const updated = { ...record, ...after };
       await log(context, updated, { action, reason, before: loggable(before), after: loggable(after) });
       return updated;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import moment from 'moment';
+import { among, prepared } from '../database/prepared.js';
 import { networkWide, table } from './table.js';
 
-const UNREAD_DAYS = 30;
+const UNREAD_MS = 30 * 86_400_000;
 
 /** Comments and events. They have no scope of their own: ask for them by a parent that the user may see. */
 export const threadEntries = table('threadEntries', { scope: networkWide, json: ['attachments', 'data'] });
@@ -27,43 +27,51 @@ export async function hasEntry(context, parentId, { kinds, since = 0, userId }) 
   return Boolean(await threadEntries.first(query.where('kind', 'in', kinds).where('seq', '>', since)));
 }
 
-/** The latest comment of each of these threads. */
-export function lastComments(context, parentIds) {
-  const latest = context.db
+const latestComments = prepared((db, { parentIds }) => {
+  const latest = db
     .selectFrom('threadEntries')
     .select((eb) => eb.fn.max('seq').as('seq'))
-    .where('parentId', 'in', parentIds)
+    .where(among(db, 'parentId', parentIds))
     .where('text', 'is not', null)
     .groupBy('parentId');
-  return threadEntries.all(withAuthors(context).where('threadEntries.seq', 'in', latest));
-}
+  return withAuthors({ db }).where('threadEntries.seq', 'in', latest);
+});
+
+/** The latest comment of each of these threads. */
+export const lastComments = async ({ db }, parentIds) =>
+  (await latestComments(db, { parentIds })).map(threadEntries.decode);
 
 /** Older entries are not unread, or a new Team Leader would start with years of them. */
-export const newsSince = (now) => moment.utc(now).subtract(UNREAD_DAYS, 'days').toISOString();
+export const newsSince = (now) => new Date(Date.parse(now) - UNREAD_MS).toISOString();
 
 /** A subquery: other people's entries beyond the user's mark, in the thread of the column `parent`. */
-export function unreadEntries(eb, { user, now }, parent) {
+export function unreadEntries(eb, { userId, since }, parent) {
   const mark = eb
     .selectFrom('readMarks')
     .select('readSeq')
-    .where('readMarks.userId', '=', user.id)
+    .where('readMarks.userId', '=', userId)
     .whereRef('readMarks.parentId', '=', parent);
   return eb
     .selectFrom('threadEntries')
     .whereRef('threadEntries.parentId', '=', parent)
     .where('threadEntries.seq', '>', eb.fn.coalesce(mark, eb.lit(0)))
-    .where('threadEntries.createdAt', '>', newsSince(now))
-    .where('threadEntries.userId', 'is distinct from', user.id);
+    .where('threadEntries.createdAt', '>', since)
+    .where('threadEntries.userId', 'is distinct from', userId);
 }
 
+const unreadIn = (parents) =>
+  prepared((db, { ids, ...reader }) => {
+    const countOf = (eb) => unreadEntries(eb, reader, `${parents}.id`).select(eb.fn.countAll().as('count'));
+    return db
+      .selectFrom(parents)
+      .select((eb) => ['id', countOf(eb).as('count')])
+      .where(among(db, 'id', ids));
+  });
+const UNREAD = { observations: unreadIn('observations'), violations: unreadIn('violations') };
+
 /** By id, for these records of the table `parents`. */
-export async function unreadCounts(context, parents, ids) {
-  const countOf = (eb) => unreadEntries(eb, context, `${parents}.id`).select(eb.fn.countAll().as('count'));
-  const rows = await context.db
-    .selectFrom(parents)
-    .select((eb) => ['id', countOf(eb).as('count')])
-    .where('id', 'in', ids)
-    .execute();
+export async function unreadCounts({ db, user, now }, parents, ids) {
+  const rows = await UNREAD[parents](db, { ids, userId: user.id, since: newsSince(now) });
   return new Map(rows.map(({ id, count }) => [id, count]));
 }
 

@@ -8,7 +8,7 @@ export const users = table('users', {
   unlogged: ['passwordHash', 'sessionEpoch'],
 });
 
-export const findUser = (context, filters) => users.first(users.visible(context, filters));
+export const findUser = async (context, values) => (await users.find(context, values))[0];
 
 export const activeAdmins = (context) => users.all(users.visible(context, { role: 'admin', active: true }));
 

@@ -51,8 +51,8 @@ export async function up(db) {
     },
     { frozen: true },
   );
-  await createIndex(db, 'timeline', ['entityId', 'seq']);
-  await createIndex(db, 'timeline', ['bookingId', 'seq']);
+  await createIndex(db, 'timeline', ['entityId', 'outletId', 'seq']);
+  await createIndex(db, 'timeline', ['bookingId', 'outletId', 'seq']);
   await createIndex(db, 'timeline', ['outletId', 'seq']);
 
   await createTable(db, 'replies', { fingerprint: 'text not null', body: 'text not null' }, { frozen: true });

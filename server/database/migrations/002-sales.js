@@ -62,10 +62,12 @@ async function createBookings(db) {
   await createIndex(db, 'bookings', ['outletId', 'seq']);
   await createIndex(db, 'bookings', ['outletId', 'status', 'seq']);
   for (const column of ['status', 'modelKey']) await createIndex(db, 'bookings', [column, 'seq']);
-  for (const column of ['vin', 'chassisNo']) await createIndex(db, 'bookings', [column]);
+  const whenSet = (column) => ({ where: `"${column}" is not null` });
+  for (const column of ['vin', 'chassisNo']) await createIndex(db, 'bookings', [column], whenSet(column));
   for (const day of ['bookingDate', 'deliveryDate', 'ndcDate']) {
-    await createIndex(db, 'bookings', ['outletId', day, 'seq']);
-    await createIndex(db, 'bookings', [day, 'seq']);
+    const options = day === 'bookingDate' ? {} : whenSet(day);
+    await createIndex(db, 'bookings', ['outletId', day, 'seq'], options);
+    await createIndex(db, 'bookings', [day, 'seq'], options);
   }
   await runStatements(db, ...(isPostgres(db) ? POSTGRES_SEARCH : SQLITE_SEARCH));
 
@@ -100,9 +102,9 @@ async function createPayments(db) {
     voidedBy: reference('users', { required: false }),
     voidReason: 'text',
   });
-  await createIndex(db, 'payments', ['bookingId', 'seq']);
+  await createIndex(db, 'payments', ['bookingId', 'outletId', 'seq']);
   await createIndex(db, 'payments', ['outletId', 'seq']);
-  await createIndex(db, 'payments', ['outletId', 'paidOn']);
+  await createIndex(db, 'payments', ['outletId', 'paidOn', 'seq']);
   await createIndex(db, 'payments', ['paidOn']);
 }
 

@@ -31,7 +31,7 @@ export async function up(db) {
   await createIndex(db, 'dsrs', ['reportDate', 'seq']);
   await createIndex(db, 'dsrs', ['outletId', 'reportDate', 'seq']);
   await createIndex(db, 'dsrs', ['status', 'reportDate', 'seq']);
-  await createIndex(db, 'dsrs', ['status', 'outletId', 'submittedAt']);
+  await createIndex(db, 'dsrs', ['status', 'outletId', 'reportDate', 'seq']);
   await createIndex(db, 'dsrs', ['outletId', 'photoHash']);
   await createIndex(db, 'dsrs', ['reportDate', 'outletId', 'readingOutcomes']);
 

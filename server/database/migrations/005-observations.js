@@ -45,11 +45,15 @@ async function createObservations(db) {
 async function indexObservations(db) {
   const index = (columns, options) => createIndex(db, 'observations', columns, options);
   await index(['subjectId', 'rule'], { name: 'one_open', unique: true, where: `status = 'open'` });
-  for (const column of ['subjectId', 'bookingId', 'dsrId', 'gatePassId', 'paymentId', 'resolvedAt']) {
+  for (const column of ['subjectId', 'bookingId', 'dsrId', 'gatePassId', 'paymentId']) {
     await index([column], { where: `"${column}" is not null` });
   }
   await index(['lastEntryAt', 'outletId'], { name: 'news' });
-  await index(['status', 'priority', 'outletId', 'waitingOn', 'createdAt'], { name: 'home' });
+  await index(['status', 'priority', 'openedAt', 'outletId', 'rule'], { name: 'in_time' });
+  await index(['resolvedAt', 'outletId', 'rule', 'outcome', 'secondsToResolve', 'recoveredAmount'], {
+    name: 'resolved',
+    where: '"resolvedAt" is not null',
+  });
 
   const run = ['status', 'outletId', 'rule', 'priority'];
   const tested = ['waitingOn', 'openedAt', 'outcome', 'corrected'];
@@ -58,9 +62,9 @@ async function indexObservations(db) {
 
   const orders = { arrival: ['seq'], priority: ['priority', 'seq'], stake: ['stake', 'seq'] };
   for (const [name, order] of Object.entries(orders)) {
-    await index([...order, 'outletId', 'status'], { name: `in_${name}_order` });
+    await index(['status', ...order, 'outletId'], { name: `in_${name}_order` });
     // PostgreSQL does not stop at the head of each run, so it gets more indexes that are already in order.
-    if (isPostgres(db)) await index(['status', ...order, 'outletId']);
+    if (isPostgres(db)) await index([...order, 'outletId', 'status']);
   }
   if (isPostgres(db)) for (const column of ['outletId', 'rule']) await index([column, 'seq']);
 }
@@ -79,14 +83,6 @@ async function createViolations(db) {
   });
   await createIndex(db, 'violations', ['status', 'seq']);
   await createIndex(db, 'violations', ['bookingId', 'seq']);
-
-  await createTable(
-    db,
-    'violationOutlets',
-    { violationId: reference('violations'), outletId: reference('outlets') },
-    { frozen: true },
-  );
-  await createIndex(db, 'violationOutlets', ['violationId', 'seq', 'outletId']);
 }
 
 async function createThreads(db) {
