@@ -1,77 +1,92 @@
-/** Trains the number model from a seed: node train.js [--steps N] [--seed N] [--out FILE] */
+/**
+ * Trains the number model from a seed. The defaults are the recipe of the committed model.
+ * node train.js [--steps N] [--seed N] [--without KIND]... [--checkpoint FILE] [--out FILE]
+ */
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { deserialize, serialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
-import { MODEL_FILE } from './contract.js';
+import { NUMBER_MODEL } from '../server/recognition/models/numbers.js';
 import { createRandom } from './ink/random.js';
 import { exportModel } from './network/export.js';
 import { initialWeights } from './network/layers.js';
-import { createOptimiser } from './network/optimiser.js';
+import { createOptimiser, initialMomentum } from './network/optimiser.js';
 
 // The number of workers decides which samples are drawn, so it is part of the recipe and not a setting.
 const WORKERS = 2;
-const STRIP_WIDTH = 3072;
 const WARM_UP_STEPS = 40;
+const COOLING_SHARE = 0.4;
 const REPORT_EVERY = 100;
 
 const { values: options } = parseArgs({
   options: {
-    steps: { type: 'string', default: '1500' },
+    steps: { type: 'string', default: '12400' },
     seed: { type: 'string', default: '1' },
-    out: { type: 'string' },
+    without: { type: 'string', multiple: true },
+    checkpoint: { type: 'string' },
+    out: { type: 'string', default: NUMBER_MODEL },
   },
 });
-const [steps, seed] = [Number(options.steps), Number(options.seed)];
+const { seed, without, checkpoint, out } = options;
+const steps = Number(options.steps);
 
 /** The share of the full learning rate: a short climb, a plateau, then a straight fall to nothing. */
-const paceAt = (step) => Math.min(step / WARM_UP_STEPS, 1, (steps + 1 - step) / (0.6 * steps));
+const paceAt = (step) => Math.min(step / WARM_UP_STEPS, 1, (steps + 1 - step) / (COOLING_SHARE * steps));
 
 function blend(into, arrays, share) {
   for (const [name, values] of Object.entries(arrays)) {
-    const target = (into[name] ??= Float32Array.from(values));
+    const target = (into[name] ??= values.slice());
     for (let index = 0; index < target.length; index++)
       target[index] += share * (values[index] - target[index]);
   }
 }
 
-async function learnOn(worker, weights) {
-  worker.postMessage(weights);
+function startOrResume() {
+  if (checkpoint && existsSync(checkpoint)) return deserialize(readFileSync(checkpoint));
+  const weights = initialWeights(createRandom(seed));
+  return { step: 0, samples: 0, weights, momentum: initialMomentum(), statistics: {} };
+}
+
+function save(run) {
+  writeFileSync(`${checkpoint}.part`, serialize(run));
+  renameSync(`${checkpoint}.part`, checkpoint);
+}
+
+async function learnOn(worker, { weights, step }) {
+  worker.postMessage({ weights, step });
   const [result] = await once(worker, 'message');
   return result;
 }
 
-const weights = initialWeights(createRandom(seed));
-const optimise = await createOptimiser(weights);
+const run = startOrResume();
+const optimise = await createOptimiser(run.weights, run.momentum);
 const workers = Array.from({ length: WORKERS }, (_, index) => {
-  const workerData = { seed: seed * 1000 + index, stripWidth: STRIP_WIDTH };
+  const workerData = { seed: `${seed} ${index}`, firstStep: run.step + 1, without };
   return new Worker(new URL('worker.js', import.meta.url), { workerData });
 });
-const statistics = {};
 let recent = { loss: 0, count: 0 };
-let samples = 0;
 
-for (let step = 1; step <= steps; step++) {
-  const results = await Promise.all(workers.map((worker) => learnOn(worker, weights)));
+while (run.step < steps) {
+  run.step++;
+  const results = await Promise.all(workers.map((worker) => learnOn(worker, run)));
   const averages = {};
   results.forEach(({ arrays, loss, count }, index) => {
     blend(averages, arrays, 1 / (index + 1));
     recent = { loss: recent.loss + loss, count: recent.count + count };
-    samples += count;
+    run.samples += count;
   });
-  blend(
-    statistics,
-    Object.fromEntries(Object.entries(averages).filter(([name]) => !name.endsWith('.gradient'))),
-    0.02,
-  );
-  await optimise(averages, paceAt(step));
+  const measured = Object.entries(averages).filter(([name]) => !name.endsWith('.gradient'));
+  blend(run.statistics, Object.fromEntries(measured), 0.02);
+  await optimise(averages, run.step, paceAt(run.step));
 
-  if (step % REPORT_EVERY === 0 || step === steps) {
-    const loss = (recent.loss / recent.count).toFixed(3);
-    console.log(`step ${step}/${steps}  loss ${loss}  ${samples} samples  ${Math.round(process.uptime())} s`);
+  if (run.step % REPORT_EVERY === 0 || run.step === steps) {
+    const [loss, seconds] = [(recent.loss / recent.count).toFixed(3), Math.round(process.uptime())];
+    console.log(`step ${run.step}/${steps}  loss ${loss}  ${run.samples} samples  ${seconds} s`);
     recent = { loss: 0, count: 0 };
+    if (checkpoint) save(run);
   }
 }
 
-writeFileSync(options.out ?? MODEL_FILE, exportModel({ ...weights, ...statistics }));
+writeFileSync(out, exportModel({ ...run.weights, ...run.statistics }));
 await Promise.all(workers.map((worker) => worker.terminate()));

@@ -1,18 +1,20 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { createRandom } from './ink/random.js';
-import { createSample } from './ink/samples.js';
 import { loadSource, SOURCES } from './ink/sources.js';
 import { createLearner } from './network/learner.js';
-import { strips } from './network/strips.js';
+import { writeStrip } from './network/strips.js';
 
-const { seed, stripWidth } = workerData;
-const [random, source] = [createRandom(seed), loadSource(SOURCES.training)];
-const learn = await createLearner(stripWidth);
-const supply = strips(() => createSample(random, source), stripWidth);
+const STRIP_WIDTH = 3072;
 
-// The next strip is written while the main thread updates the weights.
-let nextStrip = supply.next();
-parentPort.on('message', async (weights) => {
-  parentPort.postMessage(await learn(weights, (await nextStrip).value));
-  nextStrip = supply.next();
+const source = loadSource(SOURCES.training, workerData.without);
+const learn = await createLearner(STRIP_WIDTH);
+
+// Each strip has a seed of its own, so a run that resumes sees the same samples as one that never stopped.
+const stripFor = (step) => writeStrip(createRandom(`${workerData.seed} ${step}`), source, STRIP_WIDTH);
+
+let strip = stripFor(workerData.firstStep);
+parentPort.on('message', async ({ weights, step }) => {
+  parentPort.postMessage(await learn(weights, strip));
+  // The next strip is written while the main thread updates the weights.
+  strip = stripFor(step + 1);
 });

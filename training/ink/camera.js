@@ -1,18 +1,8 @@
-import sharp from 'sharp';
 import { blur } from './plane.js';
-
-async function compress({ width, height, data }, quality, contrast) {
-  const grey = new Uint8ClampedArray(data.map((value) => 200 - value * contrast));
-  const jpeg = await sharp(grey, { raw: { width, height, channels: 1 } })
-    .jpeg({ quality })
-    .toBuffer();
-  const decoded = await sharp(jpeg).extractChannel(0).raw().toBuffer();
-  data.set(data.map((_, index) => (200 - decoded[index]) / contrast));
-}
 
 /** Ink takes unevenly to paper, which leaves strokes mottled and their edges ragged. */
 function roughen(random, { data }) {
-  const [grain, hardness] = [random.between(0.2, 0.6), random.between(1, 3)];
+  const [grain, hardness] = [random.between(0.2, 0.7), random.between(1, 3)];
   for (let index = 0; index < data.length; index++) {
     if (data[index] === 0) continue;
     const mottled = data[index] * (1 + random.between(-grain, grain));
@@ -20,29 +10,29 @@ function roughen(random, { data }) {
   }
 }
 
-/** Blur, JPEG and sensor noise, in place. Leaves the darkest ink near 1, as the reader does. */
-export async function photograph(random, plane, unit) {
-  const softness = random.weighted([
-    [6, random.between(0.01, 0.028)],
-    [3, random.between(0.028, 0.05)],
-    [0.5, random.between(0.05, 0.085)],
-  ]);
-  if (random.chance(0.2)) roughen(random, plane);
-  blur(plane, softness * unit);
-  if (random.chance(0.08)) await compress(plane, random.integer(25, 75), random.between(70, 170));
+/**
+ * Blur and sensor noise, in place. Leaves the darkest ink near 1, as the reader does, and gives the tone that
+ * is left to a firm stroke `strokeWidth` px wide.
+ */
+export function photograph(random, plane, unit, strokeWidth) {
+  const softness =
+    unit *
+    random.weighted([
+      [6, random.between(0.012, 0.03)],
+      [3, random.between(0.03, 0.05)],
+      [0.4, random.between(0.05, 0.08)],
+    ]);
+  if (random.chance(0.3)) roughen(random, plane);
+  blur(plane, softness);
 
   const { data } = plane;
   let darkest = 0.1;
-  for (let index = 0; index < data.length; index++) darkest = Math.max(darkest, data[index]);
-  const gain = random.between(0.85, random.chance(0.2) ? 1.9 : 1.25) / darkest;
-  const noise = random.chance(0.5) ? random.between(0, 0.11) : 0;
-  const paper = random.weighted([
-    [3, random.between(-0.2, 0)],
-    [3, 0],
-    [1, random.between(0, 0.1)],
-  ]);
+  for (let index = 0; index < data.length; index++) if (data[index] > darkest) darkest = data[index];
+  const gain = random.between(1, random.chance(0.25) ? 1.9 : 1.35) / darkest;
+  const noise = random.between(0, random.chance(0.3) ? 0.14 : 0.05);
   for (let index = 0; index < data.length; index++) {
-    const grain = noise && random.between(-noise, noise);
-    data[index] = Math.max(0, Math.min(1, data[index] * gain * (1 - paper) + paper + grain));
+    if (data[index] < 0.004) continue;
+    data[index] = Math.max(0, Math.min(1, data[index] * gain + random.between(-noise, noise)));
   }
+  return Math.min(1, (gain * Math.max(strokeWidth, 0.9)) / (3 * softness));
 }

@@ -1,3 +1,4 @@
+import { tracePoints } from './paths.js';
 import { drawMarks } from './pen.js';
 import { drawDot } from './plane.js';
 import { randomText } from './texts.js';
@@ -19,9 +20,12 @@ function ruleLine({ random, plane, box, unit }) {
   const inset = random.between(-0.2, 0.22) * unit;
   const y = random.chance(0.75) ? box.bottom - inset : box.top + inset - 0.1 * unit;
   const [period, phase] = [random.between(4, 9), random.between(0, 7)];
+  const row = plane.data.slice(Math.round(y) * plane.width, Math.round(y + 1) * plane.width);
+  const touchesInk = (x) => row.subarray(Math.max(0, x - 4), x + 5).some(Boolean);
   const isDrawn = random.weighted([
-    [3, () => true],
+    [2, () => true],
     [3, (along) => along % period < 1],
+    [4, (along) => along % period < 2 && touchesInk(along)],
     [1, (along) => along % (2 * period) < period * 1.2],
     [3, (along) => Math.sin(along / period + phase) + Math.sin(along / 17 + 3 * phase) > 0.8],
   ]);
@@ -53,7 +57,34 @@ function cellSide({ random, plane, box, unit }) {
   return { left: x - 1, right: x + 1, top: box.top - 0.25 * unit, bottom: box.bottom + 0.25 * unit };
 }
 
-function specks({ random, plane, unit }) {
+/** What is left of the printed boxes that some forms give each digit: faint, thin and broken. */
+function boxRemains({ random, plane, box, unit }) {
+  const pen = { radius: 0.5, darkness: random.between(0.12, 0.4) };
+  const phase = random.between(0, 7);
+  const isDrawn = (along) => Math.sin(along / 3 + phase) + Math.sin(along / 8 + 3 * phase) > -0.3;
+  const [top, bottom] = [box.top - random.between(0, 0.3) * unit, box.bottom + random.between(0, 0.3) * unit];
+  const [left, right] = [box.left - random.between(0, 0.3) * unit, box.right + random.between(0, 0.3) * unit];
+  for (const x of [left, right])
+    if (random.chance(0.5)) drawLine(plane, [x, top], [x, bottom], { ...pen, isDrawn });
+  for (const y of [top, bottom])
+    if (random.chance(0.5)) drawLine(plane, [left, y], [right, y], { ...pen, isDrawn });
+  return { left, top, right, bottom };
+}
+
+/** A printed tint or the paper's grain, of which only scraps are dark enough to be lifted with the ink. */
+function texture({ random, plane, unit }) {
+  const [angle, darkest] = [random.between(0, 3), random.between(0.2, 0.45)];
+  for (let left = (random.between(2, 12) * plane.width) / unit; left > 0; left--) {
+    const [x, y] = [random.between(0, plane.width), random.between(0, plane.height)];
+    const [length, turned] = [random.between(0.03, 0.35) * unit, angle + random.normal(0.4)];
+    drawLine(plane, [x, y], [x + length * Math.cos(turned), y + length * Math.sin(turned)], {
+      radius: 0.55,
+      darkness: random.between(0.1, darkest),
+    });
+  }
+}
+
+export function specks({ random, plane, unit }) {
   for (let left = random.integer(1, 6); left > 0; left--) {
     const [x, y] = [random.between(0, plane.width), random.between(0, plane.height)];
     drawLine(
@@ -92,6 +123,20 @@ function stamp({ random, plane, unit }, lettering) {
   plane.data.set(plane.data.map((value, at) => Math.max(value, layer.data[at] * ink.darkness)));
 }
 
+/** The tail of a signature or of a letter, which sweeps into the cell from above or below. */
+function strayStroke({ random, plane, box, unit, hand }) {
+  const [x, isAbove] = [random.between(box.left, box.right), random.chance(0.5)];
+  const level = (depth) => (isAbove ? box.top + depth * unit : box.bottom - depth * unit);
+  const turn = [x + random.normal(0.2 * unit), level(random.between(-0.1, 0.25))];
+  const back = random.chance(0.5) ? [[x + random.normal(0.5 * unit), level(-0.4)]] : [];
+  const inUnits = [[x, level(-0.4)], turn, ...back].map((point) => point.map((value) => value / unit));
+  const marks = moveMarks([{ strokes: [tracePoints(inUnits)] }], (point) =>
+    point.map((value) => value * unit),
+  );
+  drawMarks(random, plane, marks, { hand, unit });
+  return { [isAbove ? 'top' : 'bottom']: level(-0.35) };
+}
+
 /** The feet of the row above, or the heads of the row below. */
 function neighbourRow({ random, plane, box, unit, hand }) {
   const isAbove = random.chance(0.5);
@@ -111,10 +156,13 @@ function neighbourRow({ random, plane, box, unit, hand }) {
 const CLUTTER = [
   [0.14, erasedRule],
   [0.2, ruleLine],
-  [0.02, cellSide],
+  [0.012, cellSide],
+  [0.04, boxRemains],
+  [0.06, texture],
   [0.12, specks],
-  [0.05, stamp],
-  [0.05, neighbourRow],
+  [0.035, stamp],
+  [0.02, strayStroke],
+  [0.035, neighbourRow],
 ];
 
 /** Adds some of the clutter, and gives the box that a reader would take for the value's. */

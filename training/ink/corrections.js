@@ -1,6 +1,6 @@
 import { isDigit } from './hands.js';
-import { traceEllipse, traceKnots, tracePoints } from './paths.js';
-import { labelOf, randomText } from './texts.js';
+import { randomBend, traceEllipse, traceKnots, tracePoints } from './paths.js';
+import { randomText } from './texts.js';
 import { boundsOfMarks, moveMarks, write } from './writing.js';
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -37,36 +37,47 @@ function blot(random, { left, right }) {
   return { strokes: times(2, () => rings(centre(), radii())).flat(), nib: 0.12 + (right - left) * 0.1 };
 }
 
+const unreadable = (mark) => ({ ...mark, piece: mark.piece && { label: '?' } });
+const unlabelled = (mark) => ({ ...mark, piece: undefined });
+
 function struckOut(random, hand, pieces, marks) {
-  const struck = [...marks, strikeOut(random, boundsOfMarks(marks))];
+  const struck = [...marks.map(unreadable), strikeOut(random, boundsOfMarks(marks))];
   const again = randomText(random);
-  if (random.chance(0.7) || pieces.length + again.length > 12) return { marks: struck, label: '?' };
-  const start = boundsOfMarks(struck).right + random.between(0.2, 0.6);
-  const written = moveMarks(write(random, hand, again), ([x, y]) => [x + start, y]);
-  return { marks: [...struck, ...written], label: labelOf([{ label: '?' }, ...again]) };
+  if (random.chance(0.6) || pieces.length + again.length > 14) return struck;
+  const start = boundsOfMarks(struck).right + random.between(0.2, 0.9);
+  return [...struck, ...moveMarks(write(random, hand, again), ([x, y]) => [x + start, y])];
 }
 
 function blotted(random, hand, pieces, marks) {
   const first = random.integer(0, pieces.length - 1);
   const hidden = pieces.slice(first, first + random.pick([1, 1, 2, 3, 6]));
+  if (!hidden.some(({ written }) => isDigit(written))) return marks;
   const covered = marks.filter(({ piece }) => hidden.includes(piece));
-  const label = labelOf(pieces.map((piece) => (hidden.includes(piece) ? { label: '?' } : piece)));
-  if (!hidden.some(({ written }) => isDigit(written))) return { marks, label: labelOf(pieces) };
-  return { marks: [...marks, blot(random, boundsOfMarks(covered))], label };
+  return [
+    ...marks.map((mark) => (covered.includes(mark) ? unreadable(mark) : mark)),
+    blot(random, boundsOfMarks(covered)),
+  ];
 }
 
 /** A digit changed into another by writing over it: nobody can be sure which one is meant. */
 function overwritten(random, hand, pieces, marks) {
   const target = random.pick(marks);
-  if (!isDigit(target.piece?.written) || hand.isPrint) return { marks, label: labelOf(pieces) };
+  if (!isDigit(target.piece?.written) || hand.isPrint) return marks;
   const { left } = boundsOfMarks([target]);
   const other = { written: random.pick([...'23457'].filter((digit) => digit !== target.piece.written)) };
   const over = times(2, () => write(random, hand, [other])).flatMap((written) => {
     const shift = left - boundsOfMarks(written).left;
     return moveMarks(written, ([x, y]) => [x + shift, y]);
   });
-  const label = labelOf(pieces.map((piece) => (piece === target.piece ? { label: '?' } : piece)));
-  return { marks: [...marks, ...over], label };
+  return [...marks.map((mark) => (mark === target ? unreadable(mark) : mark)), ...over];
+}
+
+/** The same digit written again on top, as people do when the pen skips. */
+function goneOver(random, hand, pieces, marks) {
+  const target = random.pick(marks);
+  const [bend, shiftX, shiftY] = [randomBend(random, 0.025), random.normal(0.04), random.normal(0.04)];
+  const again = moveMarks([target], ([x, y]) => bend([x + shiftX, y + shiftY]));
+  return [...marks, ...again.map(unlabelled)];
 }
 
 function emphasised(random, hand, pieces, marks) {
@@ -83,20 +94,20 @@ function emphasised(random, hand, pieces, marks) {
     pieces.length <= 2 && random.chance(0.5)
       ? [traceEllipse([(left + right) / 2, 0.5], radii, random.between(0, 7), random.between(0.9, 1.1))]
       : times(random.integer(1, 2), underline);
-  return { marks: [...marks, { strokes }], label: labelOf(pieces) };
+  return [...marks, { strokes }];
 }
 
-/** Writes the pieces, now and then struck out, blotted, overwritten, circled or underlined: { marks, label }. */
+/** Writes the pieces, now and then struck out, blotted, overwritten, circled or underlined. Gives marks. */
 export function writeWithCorrections(random, hand, pieces) {
   const marks = write(random, hand, pieces);
-  const untouched = () => ({ marks, label: labelOf(pieces) });
-  if (labelOf(pieces) === '-') return untouched();
+  if (pieces[0].written === '-') return marks;
   const change = random.weighted([
-    [90, untouched],
-    [4, struckOut],
-    [2, blotted],
-    [1, overwritten],
-    [3, emphasised],
+    [88, () => marks],
+    [3.5, struckOut],
+    [1.6, blotted],
+    [0.7, overwritten],
+    [3.5, goneOver],
+    [2.5, emphasised],
   ]);
   return change(random, hand, pieces, marks);
 }

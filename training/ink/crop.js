@@ -1,32 +1,48 @@
-import { fitLine } from '../../server/recognition/values/crop.js';
-import { CONTRACT } from '../contract.js';
+import { ALPHABET, NUMBER_LINE } from '../../server/recognition/models/numbers.js';
+import { bodyOf, fitLine } from '../../server/recognition/values/fitLine.js';
+import { isDigit } from './hands.js';
 import { cutOut } from './plane.js';
 
-// The reader leaves 3 px around an entry's ink: the strokes' soft edge, then clean paper.
-const SOFT_EDGE = 1;
-const CLEAN_PAPER = 2;
+const MARGIN = 3;
 
-function scaled(source, target, factor) {
-  for (let index = 0; index < source.length; index++) target[index] = source[index] * factor;
-  return target;
+/** Lifts the ink in a box off the paper as the reader does: what passes the threshold, and its soft edge. */
+export function liftInk(plane, box, threshold) {
+  const inside = (value, limit) => Math.max(0, Math.min(limit, Math.round(value)));
+  const [left, right] = [box.left - 1, box.right + 1].map((x) => inside(x, plane.width));
+  const [top, bottom] = [box.top - 1, box.bottom + 1].map((y) => inside(y, plane.height));
+  const { data: tones, width, height } = cutOut(plane, { left, top, right, bottom }, MARGIN);
+  const data = new Uint8Array(tones.length);
+  for (let index = 0; index < tones.length; index++) {
+    if (tones[index] < threshold) continue;
+    for (let row = index - width; row <= index + width; row += width) {
+      for (let near = row - 1; near <= row + 1; near++) data[near] = 255 * tones[near];
+    }
+  }
+  return { data, width, height, left: left - MARGIN };
 }
 
-/** Scales a box of a plane into the model's input with the reader's own function, over its range of views. */
-export function toModelInput(random, plane, box, unit) {
-  const inside = (value, limit) => Math.max(0, Math.min(limit, Math.round(value)));
-  const [left, right] = [box.left - SOFT_EDGE, box.right + SOFT_EDGE].map((x) => inside(x, plane.width));
-  const [top, bottom] = [box.top - SOFT_EDGE, box.bottom + SOFT_EDGE].map((y) => inside(y, plane.height));
-  const crop = cutOut(plane, { left, top, right, bottom }, CLEAN_PAPER);
+/**
+ * A token's number, and the frames in which it may be read. Left free, CTC learns to name the first digit at
+ * the line's edge, before it has seen it. Holding each digit to its own middle also teaches faster.
+ */
+function targetFor({ token, left, right }, toFrame) {
+  const [start, end] = [left, right].map(toFrame);
+  const reach = Math.max(1.3, (end - start) * (isDigit(token) ? 0.25 : 0.55));
+  return { token: ALPHABET.indexOf(token), from: (start + end) / 2 - reach, to: (start + end) / 2 + reach };
+}
+
+/** Fits a sample into the model's input with the reader's own functions, over a wider range than its views. */
+export function toModelInput(random, { crop, unit, tokens }) {
+  const body = bodyOf(crop, unit * random.between(0.55, 0.85));
   const line = fitLine(
-    { ...crop, data: scaled(crop.data, new Uint8Array(crop.data.length), 255) },
+    crop,
+    { ...body, middle: body.middle + random.normal(0.03 * body.height) },
     {
-      height: CONTRACT.height,
-      inkHeight: random.chance(0.65) ? CONTRACT.inkHeight + random.normal(0.9) : random.between(22, 30),
-      stretch: random.chance(0.35) ? random.between(0.82, 1.3) : 1,
-      minHeight: unit * random.between(0.45, 0.9),
-      padding: CONTRACT.margin + random.between(-1, 1),
-      step: CONTRACT.widthMultiple,
+      ...NUMBER_LINE,
+      bodyHeight: NUMBER_LINE.bodyHeight * Math.exp(random.normal(0.07)),
+      stretch: Math.exp(random.normal(0.09)),
     },
   );
-  return { ink: scaled(line.data, new Float32Array(line.data.length), 1 / 255), width: line.width };
+  const toFrame = (x) => line.fromCrop(x + 0.5 - crop.left) / NUMBER_LINE.step - 0.5;
+  return { ...line, targets: tokens.map((token) => targetFor(token, toFrame)) };
 }

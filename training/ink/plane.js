@@ -16,7 +16,8 @@ export function sampleAt({ width, height, data }, x, y) {
 
 export function drawDot({ width, height, data }, x, y, radius, darkness) {
   const reach = radius + 0.5;
-  const [right, bottom] = [Math.min(width - 1, x + reach), Math.min(height - 1, y + reach)];
+  const right = Math.min(width - 1, x + reach);
+  const bottom = Math.min(height - 1, y + reach);
   for (let row = Math.max(0, Math.ceil(y - reach)); row <= bottom; row++) {
     for (let column = Math.max(0, Math.ceil(x - reach)); column <= right; column++) {
       const cover = Math.min(1, reach - Math.sqrt((column - x) * (column - x) + (row - y) * (row - y)));

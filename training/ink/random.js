@@ -1,11 +1,15 @@
-/** A seeded source of choices (the Mulberry32 generator). */
+import { createHash } from 'node:crypto';
+
+/** A source of choices seeded by any text or number (the SFC32 generator). */
 export function createRandom(seed) {
-  let state = Math.imul(seed, 0x9e3779b1);
+  const digest = createHash('sha256').update(String(seed)).digest();
+  const state = Int32Array.from([0, 4, 8, 12], (offset) => digest.readInt32LE(offset));
   function next() {
-    state = (state + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
-    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+    const mixed = (state[0] + state[1] + state[3]++) | 0;
+    state[0] = state[1] ^ (state[1] >>> 9);
+    state[1] = state[2] + (state[2] << 3);
+    state[2] = ((state[2] << 21) | (state[2] >>> 11)) + mixed;
+    return (mixed >>> 0) / 2 ** 32;
   }
   const between = (low, high) => low + next() * (high - low);
   return {

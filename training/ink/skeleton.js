@@ -24,24 +24,45 @@ function patternAround(cells, index, ring) {
   return pattern;
 }
 
-/** The centre line of a picture glyph as loose points, so that any pen can write a person's digit again. */
+/** The middle of a point's neighbours on the line, which takes the grid's steps out of it. */
+function smoothed(cells, index, width) {
+  let [sumX, sumY, count] = [0, 0, 0];
+  for (let dy = -2; dy <= 2; dy++) {
+    for (let dx = -2; dx <= 2; dx++) {
+      if (!cells[index + dy * width + dx]) continue;
+      sumX += dx;
+      sumY += dy;
+      count++;
+    }
+  }
+  return [(index % width) + sumX / count, Math.floor(index / width) + sumY / count];
+}
+
+/**
+ * The centre line of a picture glyph as loose `points`, so that any pen can write a person's digit again, and
+ * the `strokeWidth` that it had.
+ */
 export function centreLine({ plane, unit, top }) {
   const zoom = GRID / unit;
   const { width, height, data: cells } = createPlane(plane.width * zoom + 4, plane.height * zoom + 4);
   let inked = [];
   for (let y = 1; y < height - 1; y++) {
     for (let x = 1; x < width - 1; x++) {
-      if (sampleAt(plane, (x - 2) / zoom, (y - 2) / zoom) < 0.5) continue;
+      if (sampleAt(plane, (x - 2) / zoom, (y - 2) / zoom) < 0.42) continue;
       cells[y * width + x] = 1;
       inked.push(y * width + x);
     }
   }
-  const ring = ringAround(width);
+  const [ring, area] = [ringAround(width), inked.length];
   for (let pass = 0, idle = 0; idle < 2; pass++) {
     const spare = inked.filter((index) => SPARE[pass % 2][patternAround(cells, index, ring)]);
     for (const index of spare) cells[index] = 0;
     inked = inked.filter((index) => cells[index]);
     idle = spare.length ? 0 : idle + 1;
   }
-  return inked.map((index) => [((index % width) - 2) / GRID, (Math.floor(index / width) - 2) / GRID + top]);
+  const points = inked.map((index) => {
+    const [x, y] = smoothed(cells, index, width);
+    return [(x - 2) / GRID, (y - 2) / GRID + top];
+  });
+  return { points, strokeWidth: area / inked.length / GRID };
 }

@@ -11,9 +11,11 @@ export const SOURCES = {
       annie-use-your-telescope architects-daughter bad-script caveat cedarville-cursive chilanka dancing-script
       delicious-handrawn gloria-hallelujah handlee homemade-apple indie-flower kalam liu-jian-mao-cao long-cang
       marck-script nanum-brush-script neucha oooh-baby patrick-hand playpen-sans poor-story rock-salt
-      shadows-into-light shantell-sans short-stack swanky-and-moo-moo the-girl-next-door yomogi zhi-mang-xing`),
+      shadows-into-light shantell-sans short-stack swanky-and-moo-moo the-girl-next-door yomogi zhi-mang-xing
+      allura birthstone caveat-brush comic-neue corinthia damion delius ephesis farsan itim licorice
+      mr-de-haviland ms-madi permanent-marker sacramento satisfy twinkle-star vibur whisper zen-kurenaido`),
     print: names(
-      'arimo carlito courier-prime noto-sans noto-serif poppins roboto-condensed roboto-mono tinos',
+      'arimo caladea carlito dejavu-sans noto-sans noto-serif poppins roboto-condensed roboto-mono tinos',
     ),
   },
   validation: {
@@ -25,9 +27,18 @@ export const SOURCES = {
   },
 };
 
+/**
+ * Where a hand's digits come from, with each kind's share of the samples: drawn pen paths, people's digits
+ * written again with another pen, people's digits as scanned, handwriting fonts and print.
+ */
+export const HAND_SHARES = { strokes: 38, retraced: 27, people: 13, script: 16, print: 6 };
+
 const RUPEE_FONTS = names('noto-sans noto-serif poppins');
 
-export const loadSource = ({ mnist, script, print }) => ({
+export const loadSource = ({ mnist, script, print }, without = []) => ({
+  hands: Object.entries(HAND_SHARES).flatMap(([kind, share]) =>
+    without.includes(kind) ? [] : [[share, kind]],
+  ),
   people: loadPeoplesDigits(mnist),
   script: script.map((name) => loadFont(name)),
   print: print.flatMap((name) => [400, 700].map((weight) => loadFont(name, { weight }))),

@@ -1,4 +1,5 @@
-import { boundsOf, moveStrokes, randomBend, tracePoints } from './paths.js';
+import { entryOf, exitOf, strokeEnd, strokeStart, trail } from './joins.js';
+import { boundsOf, moveStrokes, randomBend } from './paths.js';
 
 const frameOf = ({ plane, unit, top }) => [
   [0, top],
@@ -20,20 +21,19 @@ function shapeGlyph(random, hand, glyph, { size, lift }) {
   });
 }
 
-function ligature(random, from, to) {
-  const middle = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2 + random.normal(0.04)];
-  return { strokes: [tracePoints([from, middle, to])], weight: random.between(0.6, 1) };
-}
-
 function sizeAt(hand, pieces, index) {
   const { written } = pieces[index];
+  if (written === ',') return { size: 1, lift: hand.commaLift };
   const isPaise = index >= pieces.length - 2 && /^[.=-]$/.test(pieces.at(-3)?.written);
   const isSmallZero = written === '0' && pieces.length > 1;
   const small = Math.min(isPaise ? hand.paiseSize : 1, isSmallZero ? hand.zeroSize : 1);
   const shrunk = written.includes('/') ? 1 : Math.max(0.62, 1 - hand.shrinking * index);
   const tail = /^[4679]$/.test(written) ? hand.tails : 0;
   const hanging = written === '6' ? 0 : tail;
-  return { size: Math.max(0.42, small * shrunk) + tail, lift: (1 - small) * hand.zeroLift - hanging };
+  return {
+    size: Math.max(0.4, small * (index === 0 ? hand.firstSize : shrunk)) + tail,
+    lift: (1 - small) * hand.zeroLift - hanging,
+  };
 }
 
 /** How far a glyph starts from the end of the last, and how far it moves the pen. */
@@ -46,8 +46,31 @@ function spacing(random, hand, { picture }, bounds, written) {
   const room = bounds.right - bounds.left < 0.3 && written !== ',' ? 0.07 : 0;
   const before = gap + (picture ? -0.08 : hand.nib * 0.6) + room - (isTucked ? random.between(0, 0.16) : 0);
   const overhang = /^[2457]$/.test(written) ? hand.overhang : 0;
-  const overlap = written === ',' ? hand.gap / 2 : overhang;
+  const overlap = written === ',' ? hand.gap / 2 - hand.commaRoom : overhang;
   return { before, advance: before + bounds.right - bounds.left + room - overlap };
+}
+
+/** How likely the pen is to stay down on its way from one mark into the next. */
+function joinChance(hand, last, mark, rise) {
+  const [from, to] = [last.piece.written, mark.piece.written];
+  if (hand.joinsZeros && to === '0' && '05'.includes(from)) return from === '0' ? 0.88 : 0.6;
+  if (last.piece === mark.piece) return 2 * hand.joinsOthers;
+  if (!/^\d$/.test(from) || !/^[\d/]/.test(to)) return 0;
+  return hand.joinsOthers * (rise < 0.7 ? 1 : 0.25);
+}
+
+/** What the pen leaves on its way into a mark, and between the mark's strokes. */
+function trailsInto(random, hand, last, mark) {
+  if (mark.picture) return [];
+  const [from, to] = [last && exitOf(last), entryOf(mark)];
+  const between = mark.strokes
+    .slice(1)
+    .flatMap((stroke, index) =>
+      trail(random, hand, strokeEnd(mark.strokes[index]), strokeStart(stroke), hand.drags),
+    );
+  if (!from || !to) return between;
+  const chance = joinChance(hand, last, mark, Math.abs(from.at[1] - to.at[1]));
+  return [...trail(random, hand, from, to, chance), ...between];
 }
 
 /**
@@ -61,7 +84,7 @@ export function write(random, hand, pieces) {
   pieces.forEach((piece, index) => {
     const { written } = piece;
     if (written === ' ') {
-      penX += random.between(0.2, 0.55);
+      penX += random.between(0.2, pieces.length === 3 ? 0.9 : 0.55);
       last = null;
       return;
     }
@@ -74,16 +97,12 @@ export function write(random, hand, pieces) {
       const strokes = moveStrokes(shaped, ([x, y]) => [x - bounds.left + penX + before, y]);
       penX += advance;
 
-      const joinChance = inRun ? ({ 0: 0.88, 5: 0.6 }[previous] ?? hand.joinsOthers) : hand.joinsOthers;
-      const canJoin = last && glyph.isOrdered && /^[\dNnR]/.test(written);
-      if (canJoin && random.chance(joinChance)) {
-        const isShort = Math.abs(last[1] - strokes[0][0][1]) < 0.7;
-        if (isShort || random.chance(0.25)) marks.push(ligature(random, last, strokes[0][0]));
-      }
       // A resting pen leaves a dot wider than its line.
       const nib = written === '.' ? Math.max(hand.nib, random.between(0.08, 0.15)) : undefined;
-      marks.push({ ...glyph, strokes, piece, nib });
-      last = glyph.isOrdered && /^[\dNnR]/.test(written) ? strokes.at(-1).at(-1) : null;
+      const mark = { ...glyph, strokes, piece, nib };
+      const isDab = /^[.,:]/.test(written);
+      marks.push(...(isDab ? [] : trailsInto(random, hand, last, mark)), mark);
+      last = isDab ? null : mark;
     }
   });
   return marks;
@@ -97,7 +116,7 @@ export const moveMarks = (marks, move) =>
 /** Slants the writing, and lets its line climb, fall and wander. */
 export function leanMarks(random, hand, marks) {
   const { right } = boundsOfMarks(marks);
-  const tilt = random.normal(hand.isPrint ? 0.012 : Math.min(0.07, 0.17 / Math.max(right, 1)));
+  const tilt = random.normal(hand.isPrint ? 0.012 : Math.min(0.08, 0.25 / Math.max(right, 1)));
   const [wander, phase] = [random.normal(0.05 * hand.unevenness), random.between(0, 7)];
   return moveMarks(marks, ([x, y]) => [
     x + hand.slant * (0.5 - y),

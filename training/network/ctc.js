@@ -1,4 +1,4 @@
-const BLANK = 0;
+const BLANK = { token: 0, from: 0, to: Infinity };
 const FLOOR = 1e-12;
 
 /** For each frame and state, the chance of arriving there, before that frame's own token is counted. */
@@ -11,22 +11,25 @@ function arrivals(states, frames, chance) {
       const leaving = table[frame - 1][state] * chance(frame - 1, states[state]);
       next[state] += leaving;
       if (state + 1 < states.length) next[state + 1] += leaving;
-      if (state + 2 < states.length && states[state + 2] !== states[state]) next[state + 2] += leaving;
+      if (state + 2 < states.length && states[state + 2].token !== states[state].token)
+        next[state + 2] += leaving;
     }
   }
   return table;
 }
 
 /**
- * Connectionist temporal classification. Takes [frames x tokens] probabilities and a label's token numbers;
- * gives the loss and its gradient by the scores under the softmax. A label that cannot fit teaches nothing.
+ * Connectionist temporal classification. Takes [frames x tokens] probabilities and a label, as `{ token, from, to }`
+ * for each token and the frames that it may take. Gives the loss and its gradient by the scores under the softmax.
+ * A label that cannot fit teaches nothing.
  */
 export function ctc(probabilities, tokens, label) {
   const frames = probabilities.length / tokens;
-  const states = [BLANK, ...label.flatMap((token) => [token, BLANK])];
-  const chance = (frame, token) => probabilities[frame * tokens + token] + FLOOR;
+  const states = [BLANK, ...label.flatMap((target) => [target, BLANK])];
+  const chance = (frame, { token, from, to }) =>
+    frame >= from && frame <= to ? probabilities[frame * tokens + token] + FLOOR : 0;
   const before = arrivals(states, frames, chance);
-  const after = arrivals(states.toReversed(), frames, (frame, token) => chance(frames - 1 - frame, token));
+  const after = arrivals(states.toReversed(), frames, (frame, state) => chance(frames - 1 - frame, state));
   const through = (frame, state) =>
     before[frame][state] *
     chance(frame, states[state]) *
@@ -37,17 +40,8 @@ export function ctc(probabilities, tokens, label) {
   const gradient = Float32Array.from(probabilities);
   for (let frame = 0; frame < frames; frame++) {
     for (let state = 0; state < states.length; state++) {
-      gradient[frame * tokens + states[state]] -= through(frame, state) / total;
+      gradient[frame * tokens + states[state].token] -= through(frame, state) / total;
     }
   }
   return { loss: -Math.log(total), gradient };
-}
-
-/** The likeliest token of each frame, with repeats merged and blanks dropped. */
-export function bestPath(probabilities, tokens) {
-  const best = Array.from({ length: probabilities.length / tokens }, (_, frame) => {
-    const row = probabilities.subarray(frame * tokens, (frame + 1) * tokens);
-    return row.indexOf(Math.max(...row));
-  });
-  return best.filter((token, frame) => token !== BLANK && token !== best[frame - 1]);
 }

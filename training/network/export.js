@@ -1,4 +1,4 @@
-import { CONTRACT } from '../contract.js';
+import { ALPHABET, NUMBER_LINE } from '../../server/recognition/models/numbers.js';
 import { Graph } from './graph.js';
 import { HEAD, LAYERS, NORM_EPSILON, toFrames } from './layers.js';
 
@@ -16,7 +16,7 @@ function addFoldedLayer(graph, input, { name, channels, filterDims, convolution 
 /** The model that the product runs, with each normalisation folded into its convolution. */
 export function exportModel(values) {
   const graph = new Graph();
-  let features = graph.input(CONTRACT.input, ['batch', 1, CONTRACT.height, 'width']);
+  let features = graph.input('ink', ['batch', 1, NUMBER_LINE.height, 'width']);
   for (const layer of LAYERS) {
     const active = addFoldedLayer(graph, features, layer, values);
     features = layer.residual ? graph.op('Add', [features, active]) : active;
@@ -27,6 +27,6 @@ export function exportModel(values) {
     graph.floats(values['head.shift'], [HEAD.channels]),
   ]);
   const probabilities = graph.op('Softmax', [toFrames(graph, scores)]);
-  graph.output(CONTRACT.output, probabilities, ['batch', 'frames', CONTRACT.alphabet.length]);
+  graph.output('probabilities', probabilities, ['batch', 'frames', ALPHABET.length]);
   return graph.toBytes();
 }

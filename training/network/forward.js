@@ -1,4 +1,4 @@
-import { CONTRACT } from '../contract.js';
+import { NUMBER_LINE } from '../../server/recognition/models/numbers.js';
 import { Graph } from './graph.js';
 import { COLUMN_WIDTH, PARAMETERS, sizedLayers, toFrames } from './layers.js';
 
@@ -10,7 +10,7 @@ import { COLUMN_WIDTH, PARAMETERS, sizedLayers, toFrames } from './layers.js';
 export function addNetwork(graph, width, convolve) {
   for (const { name, dims } of PARAMETERS) graph.input(name, dims);
   const mask = graph.input('mask', [1, 1, 1, width / COLUMN_WIDTH]);
-  let output = graph.input('ink', [1, 1, CONTRACT.height, width]);
+  let output = graph.input('ink', [1, 1, NUMBER_LINE.height, width]);
   const trace = sizedLayers(width).map((layer) => {
     const input = output;
     const sums = convolve(layer, input);

@@ -1,7 +1,7 @@
-import { CONTRACT } from '../contract.js';
+import { ALPHABET, NUMBER_LINE } from '../../server/recognition/models/numbers.js';
 
 /** Pixels of width that one column of the last layers stands for. */
-export const COLUMN_WIDTH = CONTRACT.stride;
+export const COLUMN_WIDTH = NUMBER_LINE.step;
 export const NORM_EPSILON = 1e-5;
 
 // Each is a convolution, batch normalisation and ReLU. The last four look along the line of writing.
@@ -12,7 +12,7 @@ const PLAN = [
   { channels: 80, kernel: [3, 3], strides: [2, 1], padding: [1, 1] },
   { channels: 80, kernel: [3, 3], padding: [1, 1], residual: true },
   { channels: 128, kernel: [4, 1], padding: [0, 0] },
-  ...[1, 2, 4, 3].map((reach) => ({
+  ...[1, 2, 3, 3].map((reach) => ({
     channels: 128,
     kernel: [1, 3],
     dilations: [1, reach],
@@ -22,7 +22,7 @@ const PLAN = [
 ];
 
 /** Blank paper between samples on a training strip: as wide as the longest reach, so none sees another. */
-export const SAMPLE_GAP = COLUMN_WIDTH * 4;
+export const SAMPLE_GAP = COLUMN_WIDTH * 3;
 
 export const LAYERS = PLAN.map((plan, index) => {
   const inputs = PLAN[index - 1]?.channels ?? 1;
@@ -38,7 +38,7 @@ export const LAYERS = PLAN.map((plan, index) => {
 
 export const HEAD = {
   inputs: LAYERS.at(-1).channels,
-  channels: CONTRACT.alphabet.length,
+  channels: ALPHABET.length,
 };
 
 /** Every trained array. Those marked `hidden` are the filters that the optimiser treats as matrices. */
@@ -60,7 +60,7 @@ export function initialWeights(random) {
 
 /** The layers, each with the [height, width] that it takes and gives for an input of this width. */
 export function sizedLayers(width) {
-  let size = [CONTRACT.height, width];
+  let size = [NUMBER_LINE.height, width];
   return LAYERS.map((layer) => {
     const { strides, dilations } = layer.convolution;
     const inputSize = size;
@@ -74,4 +74,4 @@ export function sizedLayers(width) {
 
 /** Turns the head's [batch, channels, 1, columns] into [batch, frames, tokens]. */
 export const toFrames = (graph, scores) =>
-  graph.reshape(graph.op('Transpose', [scores], { perm: [0, 3, 2, 1] }), [0, -1, CONTRACT.alphabet.length]);
+  graph.reshape(graph.op('Transpose', [scores], { perm: [0, 3, 2, 1] }), [0, -1, ALPHABET.length]);

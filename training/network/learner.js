@@ -1,18 +1,18 @@
-import { CONTRACT, encodeLabel } from '../contract.js';
+import { ALPHABET, NUMBER_LINE } from '../../server/recognition/models/numbers.js';
 import { backwardGraph } from './backward.js';
 import { ctc } from './ctc.js';
 import { forwardGraph } from './forward.js';
 import { openSession, tensor } from './graph.js';
 import { COLUMN_WIDTH, HEAD, PARAMETERS } from './layers.js';
 
-const TOKENS = CONTRACT.alphabet.length;
+const TOKENS = ALPHABET.length;
 
 function scoreStrip(probabilities, samples) {
   const gradient = new Float32Array(probabilities.length);
   let loss = 0;
-  for (const { left, width, label } of samples) {
-    const [start, end] = [left, left + width].map((x) => (x / CONTRACT.stride) * TOKENS);
-    const result = ctc(probabilities.subarray(start, end), TOKENS, encodeLabel(label));
+  for (const { left, width, targets } of samples) {
+    const [start, end] = [left, left + width].map((x) => (x / COLUMN_WIDTH) * TOKENS);
+    const result = ctc(probabilities.subarray(start, end), TOKENS, targets);
     gradient.set(result.gradient, start);
     loss += result.loss;
   }
@@ -28,7 +28,7 @@ export async function createLearner(width) {
   return async (weights, { ink, mask, samples }) => {
     const inputs = {
       ...Object.fromEntries(PARAMETERS.map(({ name, dims }) => [name, tensor(weights[name], dims)])),
-      ink: tensor(ink, [1, 1, CONTRACT.height, width]),
+      ink: tensor(ink, [1, 1, NUMBER_LINE.height, width]),
       mask: tensor(mask, [1, 1, 1, columns]),
     };
     const { probabilities, ...sums } = await forward.run(inputs);

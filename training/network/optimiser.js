@@ -32,13 +32,13 @@ function orthogonalisingGraph() {
   return graph.toBytes();
 }
 
-/** Muon for the hidden filters and Adam for the rest. The function changes the weights in place. */
-export async function createOptimiser(weights) {
+/** All that the optimiser remembers from step to step. */
+export const initialMomentum = () => ({ velocities: zeros(), squares: zeros() });
+
+/** Muon for the hidden filters and Adam for the rest. The function changes the weights and momentum in place. */
+export async function createOptimiser(weights, { velocities, squares }) {
   const orthogonaliser = await openSession(orthogonalisingGraph());
-  const velocities = zeros();
-  const squares = zeros();
   const lookaheads = zeros();
-  let steps = 0;
 
   function accelerate(name, gradient) {
     const [velocity, lookahead] = [velocities[name], lookaheads[name]];
@@ -48,9 +48,9 @@ export async function createOptimiser(weights) {
     }
   }
 
-  function adam(name, gradient, rate) {
+  function adam(name, gradient, rate, step) {
     const square = squares[name];
-    const warmth = 1 - SQUARE_MOMENTUM ** steps;
+    const warmth = 1 - SQUARE_MOMENTUM ** step;
     for (let index = 0; index < gradient.length; index++) {
       square[index] = SQUARE_MOMENTUM * square[index] + (1 - SQUARE_MOMENTUM) * gradient[index] ** 2;
       weights[name][index] -= (rate * velocities[name][index]) / (Math.sqrt(square[index] / warmth) + 1e-8);
@@ -63,10 +63,9 @@ export async function createOptimiser(weights) {
     }
   }
 
-  return async (arrays, pace) => {
-    steps++;
+  return async (arrays, step, pace) => {
     for (const { name } of PARAMETERS) accelerate(name, arrays[`${name}.gradient`]);
-    for (const { name } of PLAIN) adam(name, arrays[`${name}.gradient`], PLAIN_RATE * pace);
+    for (const { name } of PLAIN) adam(name, arrays[`${name}.gradient`], PLAIN_RATE * pace, step);
     const directions = await orthogonaliser.run(
       Object.fromEntries(HIDDEN.map((each) => [each.name, tensor(lookaheads[each.name], matrixDims(each))])),
     );

@@ -1,5 +1,5 @@
-import { grow, heightOf, widthOf } from '../image/boxes.js';
-import { createPlane, frameOf, resample } from '../image/plane.js';
+import { heightOf, widthOf } from '../image/boxes.js';
+import { createPlane } from '../image/plane.js';
 import { quantile } from '../statistics.js';
 
 const MARGIN = 3;
@@ -24,18 +24,4 @@ export function cropEntry({ writing }, { marks, box }) {
     }
   }
   return crop;
-}
-
-/**
- * Fits a crop into a line `height` px high, with its ink `inkHeight` px high, widened by `stretch`.
- * Ink lower than `minHeight`, such as a dash, stays small.
- */
-export function fitLine(crop, { height, inkHeight, stretch, minHeight, padding, step, minWidth = 0 }) {
-  const ink = grow([0, 0, crop.width, crop.height], -MARGIN);
-  const scale = inkHeight / Math.max(heightOf(ink), minHeight);
-  const width = Math.min(1280, Math.ceil((widthOf(ink) * scale * stretch + 2 * padding) / step) * step);
-  const spareX = Math.max(0, (width / (scale * stretch) - widthOf(ink)) / 2);
-  const frame = frameOf(grow(ink, spareX, (height / scale - heightOf(ink)) / 2));
-  const lineWidth = Math.max(width, minWidth);
-  return resample(crop, { ...frame, across: [(frame.across[0] * lineWidth) / width, 0] }, lineWidth, height);
 }

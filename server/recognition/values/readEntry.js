@@ -1,76 +1,40 @@
-import { maxBy, sum } from '../statistics.js';
+import { sum } from '../statistics.js';
 import { cropEntry } from './crop.js';
-import { parseAmount, parseCount, parseDate } from './grammar.js';
-import { toNumberAlphabet } from './lookalikes.js';
+import { bodyOf } from './fitLine.js';
+import { chanceOf, generalOpinion, ownOpinion } from './opinions.js';
 import { readWithGeneralModel, readWithNumberModel } from './recognisers.js';
+import { weigh } from './weigh.js';
 
-const GRAMMARS = { count: parseCount, amount: parseAmount, date: parseDate };
-// How far each recogniser is believed, and the chance it leaves to a value that it did not think of.
-const OWN = { weight: 1, floor: 0.001 };
-const GENERAL = { weight: 0.7, floor: 0.004 };
+// When the number model is this sure in all its views, a second opinion changes nothing.
+const BEYOND_DOUBT = 0.99;
 
-const asItIs = (text) => [[text, 1]];
-
-/** Averages a recogniser's views into a Map from value to probability. What is not a value is left out of it. */
-function valuesIn(views, spell, parse) {
-  const values = new Map();
-  for (const [raw, chance] of views.flatMap((view) => [...view])) {
-    for (const [text, likeness] of spell(raw)) {
-      for (const [value, plausibility] of parse(text)) {
-        values.set(value, (values.get(value) ?? 0) + (chance * likeness * plausibility) / views.length);
-      }
-    }
-  }
-  return values;
-}
-
-const chanceOf = (views, pattern) =>
-  sum(
-    views
-      .flatMap((view) => [...view])
-      .map(([text, chance]) => (pattern.test(text) ? chance / views.length : 0)),
-  );
-
-/** Each value's share of the two recognisers' joint belief, best first. */
-function combine(own, general) {
-  const belief = (value) =>
-    ((own.get(value) ?? 0) + OWN.floor) ** OWN.weight *
-    ((general.get(value) ?? 0) + GENERAL.floor) ** GENERAL.weight;
-  const values = [...new Set([...own.keys(), ...general.keys()])];
-  const total = sum(values.map(belief)) + belief(null);
-  return values
-    .map((value) => ({
-      value,
-      share: belief(value) / total,
-      own: own.get(value) ?? 0,
-      general: general.get(value) ?? 0,
-    }))
-    .sort((a, b) => b.share - a.share);
-}
-
-// A struck-out figure before the one that replaces it, or a word after a count.
-const withoutAsides = (text) => [
-  [text.replace(/^₹?\?+(?=[₹N\d])/, '').replace(/(?<=[\d/=-])\?$/, ''), text.includes('?') ? 0.5 : 1],
-];
+const totalOf = (opinion) => Math.min(1, sum([...opinion.values()]));
 
 /**
- * Reads one entry as a `kind` of value. Returns its `choices` (`{ value, share, own, general }`, best first),
- * and the chances that it is `spoilt` (struck out, blotted or a word) or `empty` (only specks).
+ * What each recogniser makes of a crop from a sheet whose print is `unit` px high. PP-OCR is asked only while the
+ * number model is less sure than `askBelow`.
+ */
+export async function opinionsOn({ crop, unit }, kind, { askBelow = BEYOND_DOUBT, model } = {}) {
+  const body = bodyOf(crop, 0.7 * unit);
+  const views = await readWithNumberModel(crop, body, model);
+  const own = ownOpinion(views, kind);
+  const [spoilt, empty] = [chanceOf(views, /\?/), chanceOf(views, /^[₹.,]*$/)];
+  const isSettled = Math.max(empty, ...own.values()) >= askBelow;
+  const general = generalOpinion(isSettled ? [] : await readWithGeneralModel(crop, body), kind);
+  // The number model has no letters, so a date with a month's name is PP-OCR's alone.
+  if (kind === 'date' && totalOf(own) < 0.2)
+    return { own: general, general, spoilt: 1 - totalOf(general), empty };
+  return { own, general, spoilt, empty };
+}
+
+/**
+ * Reads one entry as a `kind` of value: 'count', 'amount' or 'date'. Returns its `choices` as `{ value, share }`,
+ * best first, where `share` is a cautious chance that the ink says that value. Also gives the chances that
+ * the entry is `legible` as that kind, `spoilt` (struck out, blotted or holding a word) or `empty` (only specks).
  * A `quick` reading uses the number model alone.
  */
 export async function readEntry(sheet, entry, kind, { quick = false } = {}) {
-  const crop = cropEntry(sheet, entry);
-  const ownViews = await readWithNumberModel(crop, sheet.unit);
-  const generalViews = quick ? [] : await readWithGeneralModel(crop, sheet.unit);
-  const own = valuesIn(ownViews, withoutAsides, GRAMMARS[kind]);
-  const general = valuesIn(generalViews, kind === 'date' ? asItIs : toNumberAlphabet, GRAMMARS[kind]);
-  return {
-    entry,
-    choices: combine(own, general),
-    spoilt: chanceOf(ownViews, /\?/),
-    empty: chanceOf(ownViews, /^[₹.,]*$/),
-    texts: [ownViews[0], generalViews[0]].map(
-      (view) => view && maxBy([...view], ([, chance]) => chance)?.[0],
-    ),
-  };
+  const ink = { crop: cropEntry(sheet, entry), unit: sheet.unit };
+  const { own, general, spoilt, empty } = await opinionsOn(ink, kind, quick ? { askBelow: 0 } : {});
+  return { entry, choices: weigh(own, general, kind), legible: totalOf(own), spoilt, empty };
 }

@@ -1,50 +1,47 @@
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { createPlane } from '../image/plane.js';
+import { ALPHABET, NUMBER_LINE, NUMBER_MODEL } from '../models/numbers.js';
 import { LINE_HEIGHT, lineProbabilities } from '../ocr/recognise.js';
 import { runModel } from '../ocr/sessions.js';
-import { fitLine } from './crop.js';
+import { sum } from '../statistics.js';
 import { likelyTexts } from './ctc.js';
+import { fitLine } from './fitLine.js';
 
-const NUMBER_MODEL = fileURLToPath(new URL('../models/numbers.onnx', import.meta.url));
-const NUMBER_CLASSES = ['', ...'0123456789,./-=₹N?'];
-
+// A misreading seldom survives a change of size, width and slant; a right one does.
 const NUMBER_VIEWS = [
-  { inkHeight: 28, stretch: 1 },
-  { inkHeight: 24, stretch: 1 },
-  { inkHeight: 27, stretch: 1.25 },
-  { inkHeight: 29, stretch: 0.85 },
+  {},
+  { bodyHeight: 18.5, stretch: 1.12, lean: 0.1 },
+  { bodyHeight: 22.5, stretch: 0.85, lean: -0.1 },
+  { stretch: 0.85, lean: 0.12 },
 ];
-const GENERAL_VIEWS = [
-  { inkHeight: 36, stretch: 1 },
-  { inkHeight: 29, stretch: 1.15 },
-];
+const ODDS_PER_DIGIT = 2.5;
+const GENERAL_LINE = { height: LINE_HEIGHT, bodyHeight: 33, padding: 6, step: 8 };
+// PP-OCR learnt from lines filled out with mid-grey, and drops digits from a line that has none.
+const GREY_TAIL = 80;
+
+/** The model tends to pass over a digit of a shape that it does not know, or one of two that stand close. */
+function favouringMoreDigits(texts) {
+  const odds = (text) => ODDS_PER_DIGIT ** text.replace(/\D/g, '').length;
+  const typical = sum([...texts].map(([text, chance]) => chance * odds(text))) / sum([...texts.values()]);
+  return new Map([...texts].map(([text, chance]) => [text, (chance * odds(text)) / typical]));
+}
 
 /** What our own number model reads in a crop: for each view of it, a Map from text to probability. */
-export async function readWithNumberModel(crop, unit) {
+export async function readWithNumberModel(crop, body, model = NUMBER_MODEL) {
   const views = [];
-  if (!existsSync(NUMBER_MODEL)) return views;
   for (const view of NUMBER_VIEWS) {
-    const line = fitLine(crop, { ...view, height: 32, minHeight: 0.85 * unit, padding: 8, step: 4 });
-    const input = Float32Array.from(line.data, (ink) => ink / 255);
-    const { data, dims } = await runModel(NUMBER_MODEL, input, [1, 1, line.height, line.width]);
-    views.push(likelyTexts({ data, steps: dims[1], classes: NUMBER_CLASSES }));
+    const line = fitLine(crop, body, { ...NUMBER_LINE, ...view });
+    const input = new Float32Array(line.data).map((ink) => ink / 255);
+    const { data, dims } = await runModel(model, input, [1, 1, line.height, line.width]);
+    views.push(favouringMoreDigits(likelyTexts({ data, steps: dims[1], classes: ALPHABET })));
   }
   return views;
 }
 
-/** The same from PP-OCR, which knows print and letters better and handwriting less well. */
-export async function readWithGeneralModel(crop, unit) {
-  const views = [];
-  for (const view of GENERAL_VIEWS) {
-    const line = fitLine(crop, {
-      ...view,
-      height: LINE_HEIGHT,
-      minHeight: 0.85 * unit,
-      padding: Number(process.env.PAD ?? 20),
-      minWidth: Number(process.env.MW ?? 160),
-      step: 8,
-    });
-    views.push(likelyTexts(await lineProbabilities({ ...line, data: line.data.map((ink) => 255 - ink) })));
-  }
-  return views;
+/** The same from PP-OCR, which knows print and letters better, handwriting less well, and is far slower. */
+export async function readWithGeneralModel(crop, body) {
+  const line = fitLine(crop, body, GENERAL_LINE);
+  const padded = createPlane(line.width + GREY_TAIL, line.height);
+  padded.data.fill(128);
+  line.data.forEach((ink, i) => (padded.data[i + GREY_TAIL * Math.floor(i / line.width)] = 255 - ink));
+  return [likelyTexts(await lineProbabilities(padded))];
 }
