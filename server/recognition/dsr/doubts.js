@@ -5,7 +5,7 @@ const FACTORS = {
   'unclear label': 0.7,
   'rival label': 0.6,
   'other section': 0.3,
-  'blank beside': 0.5,
+  'beside or beneath': 0.6,
   'several columns': 0.5,
   'several rows': 0.4,
   // Is it all of the figure, and nothing else?

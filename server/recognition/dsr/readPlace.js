@@ -1,4 +1,6 @@
-import { grow, heightOf, midY, overlapX, overlapY, union } from '../image/boxes.js';
+import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY } from '../image/boxes.js';
+import { joinEntries } from '../layout/entries.js';
+import { isUnitWord, namesSubject } from '../layout/meaning.js';
 import { maxBy, sum } from '../statistics.js';
 import { readEntry as readInk } from '../values/readEntry.js';
 import { isInFrame } from './frame.js';
@@ -25,6 +27,17 @@ function hasStrayInk({ loose }, { box, marks }) {
   );
 }
 
+/** Words that lie across the entry or in its slot are a stamp's, and may have taken part of the figure. */
+const isOverprinted = ({ labels }, place, { box }) =>
+  labels.some(
+    (label) =>
+      !isUnitWord(label.sense) &&
+      !namesSubject(label.sense) &&
+      (holdsCentreOf(place.box, label.box) || (overlapX(label.box, box) > 0 && overlapY(label.box, box) > 0)),
+  );
+
+const overruns = ({ box }, place, unit) => box[0] < place.box[0] - unit || box[2] > place.box[2] + 1.5 * unit;
+
 const isStamped = ({ stamps }, { box }) =>
   stamps.some(({ centre: [x, y], radius }) => {
     const nearest = [Math.min(Math.max(x, box[0]), box[2]), Math.min(Math.max(y, box[1]), box[3])];
@@ -35,7 +48,8 @@ function doubtsAbout(sheet, place, entry) {
   const { box } = entry;
   const fromEdge = Math.min(midY(box) - place.box[1], place.box[3] - midY(box));
   return [
-    hasStrayInk(sheet, entry) && 'stray ink',
+    (hasStrayInk(sheet, entry) || isOverprinted(sheet, place, entry) || overruns(entry, place, sheet.unit)) &&
+      'stray ink',
     fromEdge < 0.12 * heightOf(box) && 'between rows',
     !isInFrame(sheet, grow(box, 2.5 * sheet.unit, 0.5 * sheet.unit)) && 'cut off',
     isStamped(sheet, entry) && 'stamped',
@@ -51,8 +65,7 @@ async function chooseAmong(sheet, readings, kind, options) {
   if (rivals.length === 0) return { ...best, doubts: others.some(isNear) ? ['corrected'] : [] };
 
   const parts = [best, ...rivals.filter(isNear)].map(({ entry }) => entry);
-  const joined = { marks: parts.flatMap(({ marks }) => marks), box: union(parts.map(({ box }) => box)) };
-  const whole = parts.length > 1 && kind !== 'count' ? await readEntry(sheet, joined, kind, options) : best;
+  const whole = parts.length > 1 ? await readEntry(sheet, joinEntries(parts), kind, options) : best;
   return { ...(whole.legible > 0.5 ? whole : best), doubts: ['several entries'] };
 }
 

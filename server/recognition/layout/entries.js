@@ -11,6 +11,9 @@ import {
 } from '../image/boxes.js';
 import { maxBy, sum } from '../statistics.js';
 
+// A mark this much paler than the slot's darkest is a fold, a shadow's edge or the rim of a pasted slip.
+const FAINT = 0.42;
+
 const boxOf = (marks) => union(marks.map(({ box }) => box));
 const inkIn = (marks) => sum(marks.map(({ pixels }) => pixels.length));
 
@@ -32,7 +35,8 @@ function groupByGaps(marks, unit) {
 
 /** A comma or a tail from the next row can fall inside the slot; it lies off the line that the entry is on. */
 function onMainLine(group) {
-  const main = maxBy(group, ({ box, pixels }) => heightOf(box) * Math.sqrt(pixels.length)).box;
+  const inLineWith = ({ box }) => group.filter((mark) => overlapY(mark.box, box) > 0.4 * heightOf(mark.box));
+  const main = maxBy(group, (mark) => inkIn(inLineWith(mark)) + heightOf(mark.box)).box;
   return group.filter(
     ({ box }) => Math.min(box[3], main[3]) - Math.max(box[1], main[1]) > -0.25 * heightOf(main),
   );
@@ -42,19 +46,24 @@ function onMainLine(group) {
 function withSmallMarks(figures, { loose, unit }, slot) {
   const box = boxOf(figures);
   const height = heightOf(box);
-  const reach = [
-    box[0] - 0.3 * height,
-    box[1] - 0.12 * height,
-    Math.min(box[2] + 0.9 * height, slot[2] + unit),
-    box[3] + 0.2 * height,
-  ];
   const isSmall = (mark) =>
     !isFigure(mark, unit) ||
     (heightOf(mark.box) < 0.55 * height && mark.box[1] < box[3] && midY(mark.box) > midY(box));
-  return [
-    ...figures,
-    ...loose.filter((mark) => !figures.includes(mark) && isSmall(mark) && holdsCentreOf(reach, mark.box)),
+  const line = [
+    box[0] - 0.3 * height,
+    box[1] - 0.12 * height,
+    Math.max(box[2], slot[2]) + unit,
+    box[3] + 0.2 * height,
   ];
+  const small = loose.filter(
+    (mark) => holdsCentreOf(line, mark.box) && isSmall(mark) && !figures.includes(mark),
+  );
+  // Zeros shrink as the pen hurries, so each that is more than a speck carries the figure further.
+  let end = box[2];
+  for (const mark of small.sort((a, b) => a.box[0] - b.box[0])) {
+    if (mark.box[0] < end + 0.6 * height && heightOf(mark.box) > 0.3 * unit) end = Math.max(end, mark.box[2]);
+  }
+  return [...figures, ...small.filter((mark) => mark.box[0] < end + 0.6 * height)];
 }
 
 function dashIn(marks, { loose, unit }, slot) {
@@ -99,12 +108,43 @@ export function linesIn(sheet, [x0, y0, x1, y1]) {
   return lines.map((_, i) => slotAt(sheet, [x0, edges[i], x1, edges[i + 1]]));
 }
 
+export function joinEntries(entries) {
+  const marks = entries.flatMap((entry) => entry.marks);
+  return { marks, box: boxOf(marks) };
+}
+
+/** Follows a figure out of its slot, where the pen ran on past the side. A longer run outside is the neighbour's. */
+function withOverrun(figures, { loose, unit }, slot) {
+  const own = boxOf(figures);
+  const height = heightOf(own);
+  const outside = loose.filter(
+    (mark) =>
+      overlapY(mark.box, own) > 0.7 * heightOf(mark.box) &&
+      (midX(mark.box) < slot[0] || midX(mark.box) >= slot[2]) &&
+      (isFigure(mark, unit) || midY(mark.box) > midY(own)),
+  );
+  const all = [...figures];
+  for (
+    let next;
+    (next = outside.find((mark) => !all.includes(mark) && overlapX(mark.box, boxOf(all)) > -0.4 * height));
+  )
+    all.push(next);
+  return widthOf(boxOf(all)) < 1.8 * widthOf(own) ? all : figures;
+}
+
 /** What is written in a slot of the sheet: its separate entries from left to right, each `{ marks, box }`. */
 export function entriesIn(sheet, slot) {
   const inside = sheet.loose.filter(({ box }) => holdsCentreOf(slot, box));
-  const figures = inside.filter((mark) => isFigure(mark, sheet.unit));
+  const faint =
+    FAINT *
+    Math.max(
+      ...inside
+        .filter((mark) => isFigure(mark, sheet.unit) || isDash(mark, sheet.unit))
+        .map(({ peak }) => peak),
+    );
+  const figures = inside.filter((mark) => isFigure(mark, sheet.unit) && mark.peak > faint);
   const groups = groupByGaps(figures, sheet.unit).map((group) =>
-    withSmallMarks(onMainLine(group), sheet, slot),
+    withSmallMarks(withOverrun(onMainLine(group), sheet, slot), sheet, slot),
   );
   return (groups.length > 0 ? groups : dashIn(inside, sheet, slot)).map((marks) => ({
     marks,

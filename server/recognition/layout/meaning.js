@@ -18,8 +18,15 @@ export const CLEAR = 0.7;
 /** What a label says: `has(...concepts)`, and how many of its `letters` are `unknown`. */
 export function understand(text) {
   const { words, unknown, letters } = splitWords(text);
-  const concepts = new Set(words.map(({ concept }) => concept));
-  return { words, unknown, letters, has: (...wanted) => wanted.some((concept) => concepts.has(concept)) };
+  const except = words.findIndex(({ concept, typos }) => concept === 'except' && typos === 0);
+  const concepts = new Set(words.slice(0, except > 0 ? except : undefined).map(({ concept }) => concept));
+  return {
+    text,
+    words,
+    unknown,
+    letters,
+    has: (...wanted) => wanted.some((concept) => concepts.has(concept)),
+  };
 }
 
 export const namesSubject = ({ has }) => has(...SUBJECTS);
@@ -32,6 +39,12 @@ export const isBareTotal = (sense) =>
 /** A label that says nothing of what is counted, and so takes that from a heading. */
 export const isBare = (sense) =>
   !sense.has('booking', 'cash', 'delivery', 'ndc', 'otherSubject', 'denomination', 'aside');
+
+/** "Nos.", "Rs.", "units" */
+export const isUnitWord = ({ unknown, words }) =>
+  unknown <= 1 &&
+  words.length > 0 &&
+  words.every(({ concept }) => ['amount', 'count', 'filler', 'vehicle'].includes(concept));
 
 /** "Today", "MTD", "Target", "Amount": says which figure, but not of what. */
 export const isQualifier = (sense) =>
@@ -54,8 +67,11 @@ export const isQualifier = (sense) =>
   !sense.has('report', 'title') &&
   sense.unknown <= 3;
 
-function cashStrength({ has }) {
-  if (has('handed')) return 0;
+function cashStrength({ has, letters }) {
+  if (has('handed') || /cashout|cashbook$/.test(letters)) return 0;
+  // Cash payments may be money in or money out.
+  if (/payment/.test(letters) && !has('receipt')) return 0.6;
+  if (has('dms')) return 0.72;
   if (has('tally')) return 1;
   if (has('receipt')) return 0.92;
   if (has('balance')) return 0.74;
@@ -65,13 +81,15 @@ function cashStrength({ has }) {
 
 function bySubject(sense) {
   const { has } = sense;
+  // The balance of bookings or deliveries is what is still to come.
+  if (has('balance') && !has('cash', 'denomination') && !/handover/.test(sense.letters)) return null;
   if (has('ndc')) return { field: 'ndcCount', strength: has('delivery') ? 0.72 : 0.9 };
   if (has('booking')) {
     if (has('cash', 'delivery', 'amount')) return null;
     const ordersOnly = sense.words.every(
       ({ concept, word }) => concept !== 'booking' || word.startsWith('order'),
     );
-    return { field: 'dmsBookings', strength: has('dms') ? 1 : ordersOnly ? 0.71 : 0.8 };
+    return { field: 'dmsBookings', strength: has('dms') ? 1 : ordersOnly ? 0.72 : 0.8 };
   }
   if (has('cash')) return has('delivery') ? null : { field: 'cashTally', strength: cashStrength(sense) };
   if (has('delivery') || (has('handed') && has('vehicle'))) {
@@ -91,6 +109,7 @@ function byWording(sense, wordings) {
   const wording = wordings.find(({ text }) => {
     const { letters } = lettersOf(text);
     const limit = Math.floor(letters.length / 8);
+    if (sense.has('nearMiss') && !understand(text).has('nearMiss')) return false;
     return letters.length > 0 && editDistance(letters, sense.letters, limit) <= limit;
   });
   return wording && { field: wording.field, strength: 1.5 };
@@ -100,20 +119,32 @@ function byWording(sense, wordings) {
 export function fieldOf(sense, wordings = []) {
   const own = byWording(sense, wordings);
   if (own) return own;
-  if (namesOtherFigure(sense)) return null;
+  // "Deliveries (gate pass issued)" may be the deliveries, or only some of them.
+  const [, beforeAside] = sense.text.match(/^([^(/]{3,})[(/]/) ?? [];
+  const isGlossed =
+    beforeAside && !sense.has(...OTHER_FIGURE.filter((concept) => concept !== 'otherSubject'));
+  if (namesOtherFigure(sense)) {
+    const glossed = isGlossed && fieldOf(understand(beforeAside));
+    return glossed ? { ...glossed, strength: 0.6 * glossed.strength } : null;
+  }
   const named = bySubject(sense);
   if (!named?.strength) return null;
   // A word that the reader does not know might be a near miss.
-  const doubt = sense.unknown > 12 ? 0.3 : sense.unknown > 3 ? 0.65 : 1;
-  return { field: named.field, strength: named.strength * doubt + (sense.has('today') ? 0.03 : 0) };
+  const doubt = sense.unknown > 12 ? 0.3 : sense.unknown > 3 ? 0.65 : 1 - 0.015 * sense.unknown;
+  const isDated = named.field !== 'reportDate' && sense.has('date');
+  return {
+    field: named.field,
+    strength: named.strength * doubt * (isDated ? 0.55 : 1) + (sense.has('today') ? 0.03 : 0),
+  };
 }
 
 /** How well a column or row heading suits the day's figure for `field`. Below zero rules it out. */
 export function headingFit(sense, field) {
   const { has } = sense;
-  if (has('otherPeriod', 'nearMiss', 'opening', 'otherMode', 'aside')) return -10;
+  if (has('otherPeriod', 'nearMiss', 'opening', 'otherMode', 'aside') || sense.text.includes('%')) return -10;
+  if (sense.letters === 'unit') return -1;
   const [own, other] = field === 'cashTally' ? ['amount', 'count'] : ['count', 'amount'];
-  const measure = has(own) ? 1.5 : has(other) ? -1 : has('figure') ? 1 : 0;
+  const measure = has(own) ? 1.5 : has(other) ? -3 : has('figure') ? 1 : 0;
   const source =
     has('dms') && field === 'dmsBookings'
       ? 4.5

@@ -55,6 +55,8 @@ export function rowAt(sheet, label, x) {
     top: ruledTop ? top.at : halfUp,
     bottom: ruledBottom ? bottom.at : halfDown,
     ruled: Boolean(ruledBottom),
+    // A rule below and none above is the top of the table under a title.
+    underlined: Boolean(ruledBottom) && !ruledTop,
   };
 }
 

@@ -1,26 +1,26 @@
 /** The words that sales reports use, by what they mean to the reader. Spaces and dots are ignored in matching. */
 export const WORDS_BY_CONCEPT = {
   // What is counted.
-  booking: 'booking bookings booked bkg bkgs bkng bkngs bking bkings bookg order orders',
-  dms: 'dms system punched punching erp',
+  booking: 'booking bookings booked bkg bkgs bkng bkngs bking bkings bookg bkd order orders',
+  dms: 'dms gdms ctdms system sys punched punching punch erp crm sap siebel portal software dealermanagement',
   cash: 'cash',
   delivery: `delivery deliveries delivered deliverys dlv dlvs dlvy dlvry dlvd dlvrs dlvries del dely delv delvs delvy
-    delvd delvry deliv handover handovers`,
+    delvd delvry deliv delivs dels dlvys dlvries dlys handover handovers`,
   handed: 'handed',
   ndc: 'ndc ndcs nodue nodues nildue nildues duesclearance duescleared duesclear duescertificate duescertificates',
-  retail: 'retail retails retailed sold gateout',
+  retail: 'retail retails retailed sold gateout gateouts gatedout rolledout dispatched dispatches despatched',
   denomination: 'denomination denominations denom',
   date: 'date dated dt',
 
   // Which cash.
-  tally: 'tally tallied counted physical',
+  tally: 'tally tallied counted physical physically reconciled',
   receipt:
-    'collection collections collected coll colln collec received recd rcvd recvd receipt receipts takings inflow',
-  balance: 'closing balance bal inhand onhand hand',
+    'collection collections collected coll colln collec colltn collctn received rec recd rcvd recvd receipt receipts rcpt rcpts takings inflow inward intake',
+  balance: 'closing clg balance bal inhand onhand hand',
 
   // When, and which column.
   today: 'today todays ftd day days daily tdy fortheday ontheday',
-  otherPeriod: `mtd ytd wtd qtd lmtd lymtd ftm month monthly months cumulative cum cumm cumul yesterday yesterdays yday
+  otherPeriod: `mtd ytd wtd qtd lmtd lymtd lm ly lysm mth accumulated ftm month monthly months cumulative cum cumm cumul yesterday yesterdays yday
     previous prev last week weekly year yearly quarter tilldate todate uptodate sofar tomorrow next progressive running`,
   actual: 'actual actuals act achieved achievement achvd ach achv',
   total: 'total totals tot ttl grand net overall',
@@ -31,7 +31,7 @@ export const WORDS_BY_CONCEPT = {
   vehicle: 'vehicle vehicles veh vehs car cars keys',
 
   // Anything that makes a label another figure than the one wanted.
-  opening: 'opening opg bf broughtforward',
+  opening: 'opening op opg opn ob bf broughtforward',
   nearMiss: `pending pend pendg pndg manual manually cancelled canceled cancel cancellation cancellations cancelations canc
     cxl awaited awaiting await waiting due outstanding backlog target targets tgt plan planned budget forecast
     expected projected scheduled proposed promised tentative lost hold held delayed postponed deferred overdue not non
@@ -39,26 +39,33 @@ export const WORDS_BY_CONCEPT = {
     deposit deposited deposits banked remitted petty expense expenses exp paid spent payout payouts disbursed
     discount discounts short shortage excess difference diff variance gap shortfall memo advance advances float
     withdrawn withdrawal open live carried carry forward cf applied requested required process progress remaining
-    ready back percent average avg ratio charges challan challans complaints feedback provisional kaccha register`,
+    ready back percent average avg ratio charges challan challans complaints feedback provisional kaccha register
+    wip tbd unissued unposted missed missing late void voided dropped aborted rescheduled upcoming pipeline estimated
+    estimate likely goal objective committed commitment lapsed expired stuck blocked incomplete unconfirmed duplicate
+    handwritten paper old outflow outward imprest conversion growth ageing aging left`,
   otherMode: `card cards upi neft rtgs imps cheque cheques chq dd draft online digital bank finance financier pos swipe
-    swipes wallet paytm gpay transfer credit debit cashless`,
+    swipes wallet paytm gpay phonepe qr netbanking transfer transfers credit debit cashless`,
   otherSubject: `enquiry enquiries inquiry inquiries enq walk walkins walkin footfall test drive drives exchange evaluation
     evaluations invoice invoices invoiced billing billed stock transit insurance accessories accessory warranty service
     workshop spares parts leads calls visits follow followups registration registrations rto noc nocs gate pass passes
-    loan loans quotation quotations allotment allotments pdi used`,
+    loan loans quotation quotations allotment allotments pdi used prospects demo corporate fleet amc rsa fastag`,
   heading: `particulars description details item items parameter parameters activity head metric model models variant segment
-    kpi line period category type prepared checked verified approved cashier manager accountant executive consultant
+    kpi line period category type checked verified approved cashier manager accountant executive consultant
     leader outlet branch code name mode time`,
-  aside: 'sr sl sno serial remarks remark comments comment sign signature signed initials uom',
+  aside: 'sr sl sno serial remarks remark comments comment sign signature initials uom',
   coins: 'coins coin',
   title: 'dsr',
+
+  // What follows one of these qualifies the figure, and does not make it another.
+  except: 'excl excluding except incl including netof otherthan after',
 
   // Words that change nothing.
   report: 'report statement mis',
   done: `made done taken issued issue given entered logged created recorded posted generated raised completed complete
-    confirmed obtained cleared released effected executed registered updated uploaded new fresh`,
+    confirmed obtained cleared released effected executed registered updated uploaded new fresh keyed fed prepared granted closed`,
   sales: 'sales sale',
   filler: `of in on the for as per at by to and from with entries entry certificate certificates cert certs certi letter
     letters slips form forms customer customers showroom counter over out all final end eod during only clearance
-    payment payments summary box drawer safe position status gross this business via`,
+    payment payments summary box drawer safe position status gross this business via through thru into is were was how many much
+    signed accounts acct dept close hard chest till cust clients docs documents sheet data whole dealer dealership`,
 };

@@ -82,5 +82,7 @@ export function splitWords(text) {
     ({ word }) => word.length > 3 || unknown <= 2 || /^(dms|ndc|mtd|ytd|upi|not|non)$/.test(word),
   );
   const doubted = words.filter((word) => !trusted.includes(word)).map(({ word }) => word);
-  return { words: trusted, unknown: unknown + doubted.join('').length, letters };
+  // Beside unknown letters, a short word with a typo is more likely a piece of a word that we do not know.
+  const forced = unknown > 1 ? trusted.filter(({ word, typos }) => typos > 0 && word.length < 7).length : 0;
+  return { words: trusted, unknown: unknown + doubted.join('').length + 2 * forced, letters };
 }

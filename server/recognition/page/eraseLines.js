@@ -1,5 +1,4 @@
 import { createPlane, sample } from '../image/plane.js';
-import { quantile } from '../statistics.js';
 
 const BAND = 6;
 const STRETCH = 80;
@@ -8,10 +7,12 @@ const DOT_REACH = 3;
 
 /** The line's own ink at each half pixel across it. A low quantile along it leaves out the writing on it. */
 function crossSection(ink, line, start, end) {
+  const count = Math.max(1, Math.floor((end - start) / 5) + 1);
+  const tones = new Uint8Array(count);
   return Array.from({ length: 4 * BAND + 1 }, (_, half) => {
-    const tones = [];
-    for (let x = start; x <= end; x += 5) tones.push(sample(ink, x, line.at(x) + half / 2 - BAND));
-    return quantile(tones, line.dotted ? 0.7 : 0.35);
+    for (let i = 0, x = start; i < count; i++, x += 5)
+      tones[i] = sample(ink, x, line.at(x) + half / 2 - BAND) + 0.5;
+    return tones.sort()[Math.floor(count * (line.dotted ? 0.7 : 0.35))];
   });
 }
 

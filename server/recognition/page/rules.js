@@ -22,6 +22,8 @@ const meets = (line, along, crossing) =>
 const joinedAtBothEnds = (line, crossing) =>
   meets(line, line.from, crossing) && meets(line, line.to, crossing);
 
+const isPlumb = (line) => Math.abs(line.at(line.to) - line.at(line.from)) < 1.5 + 0.03 * lengthOf(line);
+
 /** Whether the paper is brighter on one side of the line, as at a fold or the sheet's edge. */
 function isStep(line, paperAt) {
   const steps = [0.1, 0.3, 0.5, 0.7, 0.9].map((share) => {
@@ -46,12 +48,17 @@ function isCrease(line, parallel, crossing, doubtful) {
  * `level` are its traced level lines. A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.
  */
 export function separateRules({ ink, paperAt, unit }, level) {
-  const upright = traceLines(transpose(ink), { stripWidth: 10, maxGap: 4 }).filter(
-    (line) => line.clear > 0.4 * lengthOf(line) && lengthOf(line) > 1.3 * unit,
+  const turned = transpose(ink);
+  const upright = traceLines(turned, { stripWidth: 10, maxGap: 4 }).filter(
+    (line) => line.clear > 0.3 * lengthOf(line) && lengthOf(line) > 1.3 * unit,
   );
-  const vertical = upright.filter((line) => line.clear > 5 * unit || joinedAtBothEnds(line, level));
-  const horizontal = level.filter((line) => line.clear > 3.6 * unit || joinedAtBothEnds(line, vertical));
-  const writing = transpose(eraseLines(transpose(eraseLines(ink, horizontal)), vertical));
+  const vertical = upright.filter(
+    (line) => line.clear > 5 * unit || (joinedAtBothEnds(line, level) && isPlumb(line)),
+  );
+  const horizontal = level.filter(
+    (line) => (line.clear > 3.6 * unit && lengthOf(line) > 4.2 * unit) || joinedAtBothEnds(line, vertical),
+  );
+  const writing = eraseLines(transpose(eraseLines(turned, vertical)), horizontal);
   const solid = [...horizontal, ...vertical].filter((line) => !line.dotted && lengthOf(line) > 8 * unit);
   const usualLevel = quantile(
     solid.map((line) => line.level),
@@ -62,7 +69,14 @@ export function separateRules({ ink, paperAt, unit }, level) {
     ...horizontal.filter((line) => (isFaint(line) && !line.dotted) || isStep(line, paperAt)),
     ...vertical.filter((line) => isFaint(line) || isStep(line, (y, x) => paperAt(x, y))),
   ]);
-  const printed = (parallel, crossing) =>
-    parallel.filter((line) => !isCrease(line, parallel, crossing, doubtful));
+  const printed = (parallel, crossing) => {
+    const creases = parallel.filter((line) => isCrease(line, parallel, crossing, doubtful));
+    // Where a fold crosses a table, it ends on rules as they do, but it is in line with the rest of itself.
+    const carriesOn = (line) =>
+      doubtful.has(line) &&
+      line.level < 0.75 * usualLevel &&
+      creases.some((crease) => Math.abs(crease.at(line.from) - line.at(crease.from)) < JOINT);
+    return parallel.filter((line) => !creases.includes(line) && !carriesOn(line));
+  };
   return { horizontal: printed(horizontal, vertical), vertical: printed(vertical, horizontal), writing };
 }

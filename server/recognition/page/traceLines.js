@@ -3,6 +3,7 @@ import { median } from '../statistics.js';
 const SIDE = 4;
 const MIN_RIDGE = 9;
 const MAX_DRIFT = 2;
+const FOLD_SHADE = 10;
 
 /** Mean ink of each row within each upright strip. */
 function stripProfiles({ data, width, height }, stripWidth) {
@@ -27,7 +28,7 @@ function ridgesOf(profile) {
       Math.min(profile[y - SIDE], profile[y - SIDE - 1]),
       Math.min(profile[y + SIDE], profile[y + SIDE + 1]),
     );
-    if (level - side < MIN_RIDGE || side > 0.3 * level + 3) continue;
+    if (level - side < MIN_RIDGE || side > 0.3 * level + FOLD_SHADE * Math.min(1, level / 60) + 3) continue;
     const centre =
       y + (profile[y + 1] - profile[y - 1]) / (2 * (2 * level - profile[y - 1] - profile[y + 1]));
     ridges.push({ y: centre, level });
@@ -101,9 +102,11 @@ function solidity({ data, width }, from, to, at) {
     const i = Math.round(at(x)) * width + x;
     peaks.push(Math.max(data[i - width], data[i], data[i + width]));
   }
-  const unbroken = peaks.filter(
-    (peak, i) => peak > 0.62 * Math.max(...peaks.slice(Math.max(0, i - 4), i + 5)),
-  );
+  const unbroken = peaks.filter((peak, i) => {
+    for (let near = Math.max(0, i - 4); near <= i + 4 && near < peaks.length; near++)
+      if (peak <= 0.62 * peaks[near]) return false;
+    return true;
+  });
   return unbroken.length / peaks.length;
 }
 
