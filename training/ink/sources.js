@@ -3,7 +3,7 @@ import { loadPeoplesDigits } from './mnist.js';
 
 const names = (text) => text.trim().split(/\s+/);
 
-// The generated test sheets' fonts and MNIST images 50000-59999 must stay out of the training source.
+// The generated test sheets' handwriting fonts and MNIST images 50000-59999 must stay out of the training source.
 export const SOURCES = {
   training: {
     mnist: [0, 50_000],
