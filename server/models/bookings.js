@@ -87,18 +87,23 @@ const setAudit = prepared((db, { id, audit }) =>
 /** What the audit worked out is derived, not a change that someone made, so it has no Timeline entry. */
 export const keepAudit = ({ db }, id, audit) => setAudit(db, { id, audit });
 
-/** Yields the bookings that have an open observation under one of `rules`, a page at a time. */
-export async function* bookingsObserved(context, rules) {
-  const observed = context.db
-    .selectFrom('observations')
-    .select('bookingId')
-    .where('status', '=', 'open')
-    .where('rule', 'in', rules);
-  let after;
-  do {
-    const query = bookings.visible(context).where('bookings.id', 'in', observed);
-    const { items, next } = await bookings.page(query, { after, limit: 500 });
-    yield* items;
-    after = next;
-  } while (after);
+/** Yields the cars sold `since` a day that have an open observation under one of `rules`. */
+export async function* bookingsObserved({ db }, rules, since = '') {
+  const openCount = (eb) =>
+    eb
+      .selectFrom('observations')
+      .select(({ fn }) =>
+        fn
+          .countAll()
+          .filterWhere('observations.status', '=', 'open')
+          .filterWhere('rule', 'in', rules)
+          .as('count'),
+      )
+      .whereRef('bookingId', '=', 'bookings.id');
+  yield* await db
+    .selectFrom('bookings')
+    .select(['id', 'outletId', 'model', 'modelKey', 'variant', 'status', 'bookingDate', 'deliveryDate'])
+    .where((eb) => eb('bookingDate', '>=', since).or('deliveryDate', '>=', since))
+    .where(openCount, '>', 0)
+    .execute();
 }

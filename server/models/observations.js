@@ -17,6 +17,17 @@ export const INNER_COLUMNS = [
   'lastEntryAt',
 ];
 
+/** An observation without those. */
+export const outward = ({
+  subjectId,
+  stake,
+  reasonKeys,
+  lastCheck,
+  secondsToResolve,
+  lastEntryAt,
+  ...shown
+}) => shown;
+
 export const observations = table('observations', {
   ...COLUMNS,
   entity: 'observation',

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import { isNotANumber } from '../database/dialect.js';
 import { errors } from '../errors/common.js';
 
+const strangeCursor = () => errors.invalid({ after: 'Pass the "next" of the previous page' });
 const toCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');
 
 function fromCursor(cursor, length) {
@@ -12,7 +14,7 @@ function fromCursor(cursor, length) {
   } catch {
     // Refused below, like any other cursor that we did not make.
   }
-  throw errors.invalid({ after: 'Pass the "next" of the previous page' });
+  throw strangeCursor();
 }
 
 /**
@@ -30,7 +32,9 @@ export async function pageOf(query, { keys, direction, after, limit, whole }) {
     ordered = ordered.where(sql`(${sql.join(keys.map(sql.ref))}) ${beyond} (${sql.join(start)})`);
   }
   if (whole) ordered = inOrder(whole).where(keys.at(-1), 'in', ordered.clearSelect().select(keys.at(-1)));
-  const rows = await ordered.execute();
+  const rows = await ordered.execute().catch((error) => {
+    throw after && isNotANumber(error) ? strangeCursor() : error;
+  });
   const items = rows.slice(0, limit);
   const lastKeys = () => keys.map((key) => items.at(-1)[key.split('.').pop()]);
   return { items, next: rows.length > limit ? toCursor(lastKeys()) : null };
