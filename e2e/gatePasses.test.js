@@ -67,7 +67,7 @@ test('a VIN that two bookings share is a Conflict, shown with its observation', 
   const page = await open(pc, { viewport: DESKTOP });
   await uploadGatePass(page, PDF);
   await confirmGatePass(page);
-  await button(page, 'Correct the values').click();
+  await button(page, 'Correct or match again').click();
   await field(page, 'VIN').fill(OTHER_VIN);
   await confirmGatePass(page);
 

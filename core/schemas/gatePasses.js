@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { chassisNo, flag, id, instant, listQuery, mediaKey, oneOf, optional, text, vin } from './fields.js';
 
-export const matchStatuses = ['matched', 'unmatched', 'conflict'];
+const matchStatuses = ['matched', 'unmatched', 'conflict'];
 
 /** Only this many pages of a PDF are read. */
 export const PAGES_READ = 10;

@@ -24,7 +24,9 @@ export async function settleGatePass(context, pass, values = {}) {
     const gatedOut = { status: 'gated_out', gateOutAt: vehicle.gateOutAt };
     await bookings.update(context, booking, gatedOut, { action: 'gated_out' });
     await checkDelivery(context, pass, booking);
-  } else if (matchStatus === 'conflict') {
+  }
+  // With no findings, an earlier conflict's observation is marked corrected and stays open for the TL.
+  if ([pass.matchStatus, matchStatus].includes('conflict')) {
     const subject = { outletId: pass.outletId, gatePassId: pass.id, bookingId: booking?.id };
     await recordFindings(context, subject, ['gate_pass_conflict'], findings);
   }

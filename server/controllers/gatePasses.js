@@ -58,7 +58,7 @@ export async function createGatePass(context, { reading, ...input }) {
   return showGatePass(context, { gatePassId: pass.id });
 }
 
-/** An unmatched pass may be confirmed again, to mend a slip. A matched or conflicting one stays as it is. */
+/** Only a match is final. Any other pass may be confirmed again, once a slip in it or in a booking is mended. */
 export async function confirmGatePass(context, { gatePassId, ...given }) {
   const pass = await gatePasses.get(context, gatePassId);
   const values = valuesOf({ ...pass, ...given });
@@ -66,7 +66,7 @@ export async function confirmGatePass(context, { gatePassId, ...given }) {
   const outlet = await ownOutlet(context, pass.outletId);
   requireNotFuture(context, outlet, { gateOutAt: dayOf(values.gateOutAt, outlet.timeZone) });
 
-  if (['matched', 'conflict'].includes(pass.matchStatus)) {
+  if (pass.matchStatus === 'matched') {
     if (differ(values, pass)) throw errors.alreadyConfirmed();
   } else {
     const manual = differ(values, pass.reading) || !pass.reading.vin;

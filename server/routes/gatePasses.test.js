@@ -182,3 +182,18 @@ test("a gate-out belongs to the outlet's day", async (t) => {
   setClock('2027-01-05T19:00:00Z');
   assert.equal((await confirm(pc, pass, afterMidnight)).gateOutAt, '2027-01-05T18:45:00.000Z');
 });
+
+test('a conflict is matched again once the wrong booking is cancelled, and its observation stays open', async (t) => {
+  const { pc } = await startTestServer({ t, reader });
+  const right = await deliver(pc, await book(pc, { vin: VIN }));
+  const wrong = await book(pc, { vin: VIN });
+  const pass = await gateOut(pc, { vin: VIN });
+  await pc.post(`/bookings/${wrong.id}/cancel`, { reason: 'Entered twice' });
+
+  const { bookingId, observations } = await confirm(pc, pass);
+  assert.equal(bookingId, right.id);
+  assert.deepEqual(
+    observations.map(({ rule, corrected }) => [rule, corrected]),
+    [['gate_pass_conflict', true]],
+  );
+});

@@ -57,12 +57,15 @@ async function readLevelled(turned, readLines) {
   return { plane, fragments };
 }
 
+// The text reader also reads lines that run down the page, which says nothing of the way up.
+const liesLevel = ({ box: [x0, y0, x1, y1] }) => x1 - x0 > y1 - y0;
+
 /** Reads a scanned page, whichever way up it was fed: `{ plane, fragments }`, or null if it is no gate pass. */
 export async function readScan(picture, readLines) {
   const page = await toPlane(sharp(picture).flatten({ background: WHITE }));
   for (const turn of TURNS) {
     const scan = await readLevelled(await toPlane(open(page).rotate(turn)), readLines);
-    if (hasLabels(scan.fragments)) return scan;
+    if (hasLabels(scan.fragments.filter(liesLevel))) return scan;
     if (!scan.fragments.length) break;
   }
   return null;

@@ -25,7 +25,7 @@ export function GatePassDetailScreen({ route, navigation }) {
 
   function page(pass) {
     if (formIsOpen) return <ConfirmGatePass pass={pass} onDone={closeForm} />;
-    const canCorrect = canRecord && [null, 'unmatched'].includes(pass.matchStatus);
+    const canCorrect = canRecord && pass.matchStatus !== 'matched';
     return (
       <Screen width="form" query={query}>
         <MatchResult pass={pass} unsent={unsent} onCorrect={canCorrect && (() => setFormIsOpen(true))} />

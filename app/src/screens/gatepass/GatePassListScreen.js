@@ -1,11 +1,10 @@
 import { formatInstant } from '#core/days.js';
-import { matchStatuses } from '#core/schemas/gatePasses.js';
 import { ListFilters, PagedList, PendingBadge, RecordCard, StatusPill } from '../../components';
 import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
 import { optionsOf } from '../../utils';
 import { useGatePassPagesInfiniteQuery } from './api';
 
-const SHOWN = [{ value: '', label: 'All' }, ...optionsOf(['to_confirm', ...matchStatuses])];
+const SHOWN = [{ value: '', label: 'All' }, ...optionsOf(['unmatched', 'to_confirm', 'conflict', 'matched'])];
 
 const queryOf = ({ matchStatus, ...filters }) =>
   matchStatus === 'to_confirm' ? { ...filters, confirmed: 'false' } : { ...filters, matchStatus };

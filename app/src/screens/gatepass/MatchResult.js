@@ -89,7 +89,7 @@ export function MatchResult({ pass, unsent, onCorrect }) {
             <Button
               variant="outline"
               icon="edit"
-              label={pass.matchStatus ? 'Correct the values' : 'Check the values'}
+              label={pass.matchStatus ? 'Correct or match again' : 'Check the values'}
               onPress={onCorrect}
             />
           )}
