@@ -32,11 +32,8 @@ export async function launchBrowser({ url, camera }) {
   const browser = await chromium.launch({ executablePath, args });
   const pageErrors = [];
 
-  /** A page on a device of its own, at `/app/<path>`, signed in unless `user` is null. */
-  async function open(
-    user,
-    { path = '', viewport = PHONE, geolocation, permissions, ...contextOptions } = {},
-  ) {
+  /** A blank page on a device of its own. */
+  async function newPage({ viewport = PHONE, geolocation, permissions, ...contextOptions } = {}) {
     const context = await browser.newContext({
       baseURL: `${url}/app/`,
       locale: 'en-IN',
@@ -48,12 +45,17 @@ export async function launchBrowser({ url, camera }) {
       ...contextOptions,
     });
     context.setDefaultTimeout(TIMEOUT_MS);
-    const page = await context.newPage();
-    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
-    page.on('console', (message) => {
+    context.on('weberror', (fault) => pageErrors.push(fault.error().stack ?? fault.error().message));
+    context.on('console', (message) => {
       const isNetworkNoise = message.text().startsWith('Failed to load resource');
       if (message.type() === 'error' && !isNetworkNoise) pageErrors.push(message.text());
     });
+    return context.newPage();
+  }
+
+  /** A new page at `/app/<path>`, signed in unless `user` is null. */
+  async function open(user, { path = '', ...options } = {}) {
+    const page = await newPage(options);
     await page.goto(path || './');
     if (user) await signIn(page, user);
     return page;
@@ -65,5 +67,5 @@ export async function launchBrowser({ url, camera }) {
     assert.deepEqual(pageErrors, [], 'The page reported errors');
   }
 
-  return { open, close };
+  return { newPage, open, close };
 }

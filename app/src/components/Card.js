@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, radius, shadows, space, tones } from '../constants/tokens';
+import { useWide } from '../hooks/useWide';
 import { Row, Stack } from './Layout';
 import { IconRow } from './Rows';
 import { Text } from './Text';
@@ -24,17 +25,19 @@ export function Card({ onPress, edge, style, ...rest }) {
 export function Section({ title, hint, action, children, ...rest }) {
   return (
     <Card {...rest}>
-      <Row spread>
-        <Stack gap="xs" grow>
-          <Text variant="heading">{title}</Text>
-          {Boolean(hint) && (
-            <Text variant="small" tone="muted">
-              {hint}
-            </Text>
-          )}
-        </Stack>
-        {action}
-      </Row>
+      <Stack gap="xs">
+        <Row spread>
+          <Text variant="heading" style={styles.titles}>
+            {title}
+          </Text>
+          {action}
+        </Row>
+        {Boolean(hint) && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </Stack>
       <Stack gap="ms">{children}</Stack>
     </Card>
   );
@@ -42,6 +45,8 @@ export function Section({ title, hint, action, children, ...rest }) {
 
 /** A list's card: bold title, grey subtitle, a pill at top right, icon rows and more pills below. */
 export function RecordCard({ title, subtitle, pill, rows = [], footer, children, ...rest }) {
+  const wide = useWide();
+  const facts = rows.filter((row) => row?.text);
   return (
     <Card style={styles.record} {...rest}>
       <Row spread align="flex-start">
@@ -55,11 +60,13 @@ export function RecordCard({ title, subtitle, pill, rows = [], footer, children,
         </View>
         {pill}
       </Row>
-      {rows
-        .filter((row) => row?.text)
-        .map((row) => (
-          <IconRow key={row.icon + row.text} {...row} />
-        ))}
+      {facts.length > 0 && (
+        <View style={[styles.record, wide && styles.inLine]}>
+          {facts.map((row) => (
+            <IconRow key={row.icon + row.text} {...row} />
+          ))}
+        </View>
+      )}
       {children}
       {Boolean(footer) && <Row wrap>{footer}</Row>}
     </Card>
@@ -78,5 +85,6 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: palette.pressed },
   record: { gap: space.sm },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   titles: { flex: 1 },
 });

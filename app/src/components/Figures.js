@@ -1,15 +1,18 @@
 import { Children } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, radius, sizes, space, typography } from '../constants/tokens';
+import { useLargeText } from '../hooks/useLargeText';
 import { useWide } from '../hooks/useWide';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-/** Equal cells: `columns` to a row on a phone and `wideColumns` on a wide screen. */
+/** Equal cells: `columns` to a row on a phone and `wideColumns` on a wide screen; half as many with large text. */
 export function Grid({ columns = 2, wideColumns = 4, children }) {
-  const flexBasis = `${Math.floor(1000 / (useWide() ? wideColumns : columns)) / 10}%`;
+  const usual = useWide() ? wideColumns : columns;
+  const across = useLargeText() ? Math.ceil(usual / 2) : usual;
+  const flexBasis = `${Math.floor(1000 / across) / 10}%`;
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map((child) => (

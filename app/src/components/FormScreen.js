@@ -55,7 +55,7 @@ export function FormScreen({ form, submitLabel = 'Save', summary, cancel = true,
     <>
       <FormProblems />
       {summary}
-      <Row gap="ms">
+      <Row gap="ms" align="stretch">
         {cancel && <Button grow variant="secondary" label="Cancel" onPress={navigation.goBack} />}
         <Button grow label={submitLabel} busy={form.isSubmitting} onPress={form.submitForm} />
       </Row>

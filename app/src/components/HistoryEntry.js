@@ -1,4 +1,5 @@
 import { sizes } from '../constants/tokens';
+import { dotted } from '../utils';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -39,7 +40,7 @@ export function HistoryEntry({ title, who, when, note, changes = [], icon = 'his
         <Stack gap="xs" grow>
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="muted">
-            {[who, when].filter(Boolean).join(' · ')}
+            {dotted(who, when)}
           </Text>
         </Stack>
       </Row>

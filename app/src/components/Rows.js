@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 export function IconRow({ icon, text, tone, lines }) {
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" style={styles.fact}>
       <Icon name={icon} size={sizes.iconSmall} tone={tone} style={styles.icon} />
       <Text variant="small" tone={tone ?? 'charcoal'} numberOfLines={lines}>
         {text}
@@ -54,6 +54,7 @@ export function LinkRow({ icon, title, subtitle, right, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  fact: { maxWidth: '100%' },
   icon: { marginTop: space.xs / 2 },
   key: { flexShrink: 0, maxWidth: '55%' },
   link: {

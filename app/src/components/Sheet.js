@@ -49,7 +49,7 @@ export function Sheet({ visible, title, onClose, children, footer, scroll = true
             <View style={[styles.body, styles.fill]}>{children}</View>
           )}
           {Boolean(footer) && (
-            <Row gap="ms" style={styles.footer}>
+            <Row gap="ms" align="stretch" style={styles.footer}>
               {footer}
             </Row>
           )}

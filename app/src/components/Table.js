@@ -1,6 +1,7 @@
 import { isValidElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { palette, sizes, space, tones } from '../constants/tokens';
+import { palette, sizes, space, tones, widths } from '../constants/tokens';
+import { useLargeText } from '../hooks/useLargeText';
 import { Text } from './Text';
 
 const cellStyle = ({ flex = 1, align }) => [
@@ -27,15 +28,17 @@ function Cells({ columns, row, role }) {
   });
 }
 
-/** A short table. With `minWidth` it scrolls sideways on a narrower screen. */
+/** A short table. With `minWidth`, or in large text, it scrolls sideways on a narrower screen. */
 export function Table({
   columns,
   rows,
   keyOf = (row, index) => row.id ?? index,
   onRowPress,
   toneOf,
-  minWidth,
+  minWidth: least,
 }) {
+  const crowded = useLargeText() && columns.length > 2;
+  const minWidth = least ?? (crowded ? widths.dialog : undefined);
   // Rows that can be pressed are buttons, which a table may not hold.
   const role = (name) => (onRowPress ? undefined : name);
   const table = (

@@ -26,6 +26,7 @@ export {
   PasswordField,
   TextField,
 } from './fields/TextFields';
+export { FigureRow } from './FigureRow';
 export { FigureCard, Grid, Tile } from './Figures';
 export { FormScreen, LeaveGuard } from './FormScreen';
 export { Change, HistoryEntry } from './HistoryEntry';
@@ -42,4 +43,5 @@ export { Sheet } from './Sheet';
 export { Blank, Failure, Loaded, Loading } from './States';
 export { PendingBadge, StatusPill } from './StatusPill';
 export { Table } from './Table';
+export { TakenPhoto } from './TakenPhoto';
 export { Text } from './Text';

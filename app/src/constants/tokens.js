@@ -11,6 +11,7 @@ export const palette = {
   card: '#FFFFFF',
   pressed: '#E5E7EB',
   border: '#E5E7EB',
+  pillBorder: '#D1D5DB',
   inputBorder: '#8B93A1',
   text: '#111827',
   // A shade darker than the usual #6B7280, which misses 4.5:1 on the grey page.
@@ -76,3 +77,6 @@ export const shadows = {
   card: { boxShadow: '0 1px 2px rgba(17, 24, 39, 0.06)' },
   raised: { boxShadow: '0 4px 14px rgba(17, 24, 39, 0.25)' },
 };
+
+/** The pressed look of whatever has a fill of its own. */
+export const dimmed = { opacity: 0.65 };

@@ -3,6 +3,7 @@ export { useCan, useOnline, useUser } from './session';
 export { useDownload } from './useDownload';
 export { useFilters } from './useFilters';
 export { useForm } from './useForm';
-export { useChosenOutlet, useOutlets } from './useOutlets';
+export { useLargeText } from './useLargeText';
+export { useChosenOutlet, useOutlets, useTimeZone } from './useOutlets';
 export { useRemembered } from './useRemembered';
 export { useWide } from './useWide';

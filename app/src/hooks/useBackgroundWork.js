@@ -22,18 +22,24 @@ export function useBackgroundWork(offlineEndpoints) {
   useEffect(() => {
     if (!online) return undefined;
     const outbox = dispatch(outboxOf(userId));
+    let connected = true;
+    function saveOfflineData() {
+      if (!connected) return;
+      for (const endpoint of offlineEndpoints) dispatch(endpoint.initiate(undefined, { subscribe: false }));
+    }
     function catchUp() {
-      outbox.resume();
+      // After the queue, so that a booking which has just left it is among the saved copies.
+      outbox.resume().then(saveOfflineData);
       if (AppState.currentState === 'background') return;
       // A refusal ends the session by itself; after any other failure the next round tries again.
       dispatch(renewSession()).catch(() => {});
       dispatch(refreshEverything());
-      for (const endpoint of offlineEndpoints) dispatch(endpoint.initiate(undefined, { subscribe: false }));
     }
     catchUp();
     const timer = setInterval(catchUp, CATCH_UP_EVERY_MS);
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     return () => {
+      connected = false;
       clearInterval(timer);
       foreground.remove();
       outbox.pause();

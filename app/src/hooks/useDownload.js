@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { saveFile } from '../platform/saveFile';
-import { callAs } from '../store/http';
+import { callAs, FILE_SILENCE_MS } from '../store/http';
 import { showError } from '../utils/showToast';
 import { withoutBlanks } from '../utils/withoutBlanks';
 import { useUser } from './session';
@@ -15,7 +15,12 @@ export function useDownload() {
   async function download({ url, params = {}, name }) {
     setBusy(true);
     try {
-      const request = { url, params: withoutBlanks(params), responseType: 'arraybuffer' };
+      const request = {
+        url,
+        params: withoutBlanks(params),
+        responseType: 'arraybuffer',
+        silenceMs: FILE_SILENCE_MS,
+      };
       const { data, headers } = await callAs(userId, request, store);
       await saveFile(data, name, headers['content-type'].split(';')[0]);
     } catch (failure) {

@@ -12,17 +12,21 @@ export function useOutlets() {
     const all = data ?? [];
     const mine = user.role === 'admin' ? all : all.filter((outlet) => user.outletIds.includes(outlet.id));
     const byId = (id) => all.find((outlet) => outlet.id === id);
+    const options = mine.map(optionOf);
     return {
       all,
       mine,
       byId,
       loaded: data !== undefined,
       nameOf: (id) => byId(id)?.name ?? '',
-      options: mine.map(optionOf),
+      options,
+      filter: { name: 'outletId', label: 'Outlet', options },
       allOptions: all.map(optionOf),
     };
   }, [data, user]);
 }
+
+export const useTimeZone = (outletId) => useOutlets().byId(outletId)?.timeZone;
 
 /** `outletId` is undefined for "all my outlets"; `defaultOutletId` is where a new record should start. */
 export function useChosenOutlet() {

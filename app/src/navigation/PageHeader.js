@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, IconButton, Row, Text } from '../components';
 import { palette, radius, sizes, space } from '../constants/tokens';
 import { useUser, useWide } from '../hooks';
+import { useLargeText } from '../hooks/useLargeText';
 import { OfflineStrip } from './OfflineStrip';
 
 /** A page that the drawer opens has the menu button; any other has Back. */
@@ -11,6 +12,7 @@ export function PageHeader({ navigation, title, topLevel }) {
   const { top, left, right } = useSafeAreaInsets();
   const { name } = useUser();
   const wide = useWide();
+  const largeText = useLargeText();
   const openMenu = () => navigation.dispatch(DrawerActions.openDrawer());
 
   return (
@@ -31,7 +33,7 @@ export function PageHeader({ navigation, title, topLevel }) {
             {title}
           </Text>
           <Row style={styles.person}>
-            {(wide || topLevel) && (
+            {(wide || (topLevel && !largeText)) && (
               <Text variant="label" tone="onDark" numberOfLines={1}>
                 {wide ? name : name.split(' ')[0]}
               </Text>

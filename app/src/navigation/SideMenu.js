@@ -1,7 +1,7 @@
 import { labelOf } from '#core/labels.js';
 import { getDrawerStatusFromState } from '@react-navigation/drawer';
 import { CommonActions, DrawerActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -12,6 +12,8 @@ import { useCan, useOnline, usePending, useUser, useWide } from '../hooks';
 import { endSession } from '../store';
 import { useHomeCountsQuery } from '../store/serverApi';
 import { MenuItem } from './MenuItem';
+
+const isSetUp = (route) => route?.can === 'manage';
 
 function SignOut({ unsent }) {
   const dispatch = useDispatch();
@@ -96,15 +98,17 @@ export function SideMenu({ routes, state, navigation }) {
         </Stack>
       </Stack>
       <ScrollView contentContainerStyle={styles.items}>
-        {entries.map(({ name, title, drawer }) => (
-          <MenuItem
-            key={name}
-            icon={drawer.icon}
-            label={drawer.label ?? title}
-            count={waiting[name]}
-            active={name === section?.name}
-            onPress={() => open(name)}
-          />
+        {entries.map(({ name, title, drawer }, place) => (
+          <Fragment key={name}>
+            {isSetUp(entries[place]) !== isSetUp(entries[place - 1]) && <View style={styles.parting} />}
+            <MenuItem
+              icon={drawer.icon}
+              label={drawer.label ?? title}
+              count={waiting[name]}
+              active={name === section?.name}
+              onPress={() => open(name)}
+            />
+          </Fragment>
         ))}
       </ScrollView>
       <SignOut unsent={waiting.Outbox} />
@@ -123,5 +127,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.brandTint,
   },
   items: { padding: space.sm },
+  parting: { margin: space.sm, borderTopWidth: 1, borderColor: palette.onBrandWash },
   foot: { padding: space.sm, borderTopWidth: 1, borderColor: palette.onBrandWash },
 });

@@ -6,7 +6,8 @@ import { fileForm } from '../platform/fileForm';
 import { tokenRefused } from './slices';
 
 const SILENCE_MS = 30_000;
-const UPLOAD_SILENCE_MS = 90_000;
+/** The server may work for minutes on an import or an export before it says anything. */
+export const FILE_SILENCE_MS = 180_000;
 
 function failureOf(response) {
   if (!response) return unreachable();
@@ -27,6 +28,7 @@ export async function callServer({
   file,
   idempotencyKey,
   onProgress,
+  silenceMs = file ? FILE_SILENCE_MS : SILENCE_MS,
   ...rest
 }) {
   const data = file ? await fileForm(file) : body;
@@ -35,7 +37,7 @@ export async function callServer({
   let timer;
   function restartTimer() {
     clearTimeout(timer);
-    timer = setTimeout(() => silence.abort(), file ? UPLOAD_SILENCE_MS : SILENCE_MS);
+    timer = setTimeout(() => silence.abort(), silenceMs);
   }
   function onUploadProgress({ progress = 0 }) {
     restartTimer();
@@ -54,6 +56,7 @@ export async function callServer({
         ...(file && { 'Content-Type': 'multipart/form-data' }),
       },
       onUploadProgress: file && onUploadProgress,
+      onDownloadProgress: rest.responseType && restartTimer,
       method,
       url,
       params,

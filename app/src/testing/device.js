@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
-import Toast from 'react-native-toast-message';
 import { saveServerAddress } from '../config/serverAddress';
 import { createAppStore } from '../store/createAppStore';
 import { serverApi } from '../store/serverApi';
@@ -15,7 +14,6 @@ const stores = [];
 // The query cache's timers would outlive the test.
 afterEach(() =>
   act(async () => {
-    Toast.hide();
     stores.splice(0).forEach((store) => store.dispatch(serverApi.util.resetApiState()));
   }),
 );

@@ -56,3 +56,15 @@ jest.mock('../platform/queueFiles', () => {
     },
   };
 });
+
+// The real toast's spring would go on drawing after its test has ended.
+jest.mock('react-native-toast-message', () => {
+  const { useEffect, useState } = jest.requireActual('react');
+  let show;
+  function Toast({ config }) {
+    const [toast, setToast] = useState(null);
+    useEffect(() => void (show = setToast), []);
+    return toast && config[toast.type]({ ...toast, isVisible: true });
+  }
+  return Object.assign(Toast, { show: (toast) => show?.(toast), hide: () => show?.(null) });
+});

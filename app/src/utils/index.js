@@ -1,4 +1,5 @@
+export { dotted } from './dotted';
 export { newId } from './newId';
-export { optionsOf } from './optionsOf';
-export { showError, showToast } from './showToast';
+export { allOr, optionsOf } from './optionsOf';
+export { showError, showSaved, showToast } from './showToast';
 export { withoutBlanks } from './withoutBlanks';

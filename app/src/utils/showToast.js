@@ -10,3 +10,6 @@ export function showToast(message, tone = 'success', { onPress } = {}) {
 }
 
 export const showError = (error) => showToast(error.message, 'danger');
+
+/** Says `done` of a write that the server has, and otherwise that it waits. */
+export const showSaved = (sent, done) => showToast(sent ? done : 'Saved on this device');

@@ -8,7 +8,7 @@ import { boxStyle } from './Field';
 /** A browser may put the month first, so until the input has focus its date is written out over it. */
 export function DateControl({ mode, label, value, onChange, onBlur, min, max, error, disabled }) {
   const [focused, setFocused] = useState(false);
-  const written = mode === 'date' && !focused && Boolean(value);
+  const written = mode === 'date' && !focused;
   function blur() {
     setFocused(false);
     onBlur?.();
@@ -16,8 +16,8 @@ export function DateControl({ mode, label, value, onChange, onBlur, min, max, er
   return (
     <View style={boxStyle({ error, disabled, focused })}>
       {written && (
-        <Text aria-hidden numberOfLines={1} style={styles.written}>
-          {inWords(mode, value)}
+        <Text aria-hidden tone={value ? 'text' : 'muted'} numberOfLines={1} style={styles.written}>
+          {inWords(mode, value) || 'Choose a date'}
         </Text>
       )}
       <input

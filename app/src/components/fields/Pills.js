@@ -1,9 +1,10 @@
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { palette, radius, sizes, space } from '../../constants/tokens';
+import { dimmed, palette, radius, sizes, space } from '../../constants/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-export function Pill({ label, icon, chosen, onPress, role = 'radio' }) {
+export function Pill({ label, icon, chosen, onPress, onLayout, role = 'radio' }) {
   const tone = chosen ? 'onDark' : 'charcoal';
   return (
     <Pressable
@@ -11,10 +12,11 @@ export function Pill({ label, icon, chosen, onPress, role = 'radio' }) {
       aria-checked={role === 'button' ? undefined : chosen}
       aria-label={label}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       {({ pressed }) => (
-        <View style={[styles.pill, chosen && styles.chosen, pressed && styles.pressed]}>
+        <View style={[styles.pill, chosen && styles.chosen, pressed && dimmed]}>
           {icon && <Icon name={icon} tone={tone} size={sizes.iconSmall} />}
           <Text variant="label" tone={tone}>
             {label}
@@ -25,8 +27,20 @@ export function Pill({ label, icon, chosen, onPress, role = 'radio' }) {
   );
 }
 
-/** One choice among a few. They wrap, or with `scroll` stay on one line. */
+/** One choice among a few. They wrap, or with `scroll` stay on one line, where the chosen one comes into view. */
 export function Pills({ label, options, value = '', onChange, scroll }) {
+  const line = useRef(null);
+  const [starts, setStarts] = useState({});
+  const noteStart =
+    (choice) =>
+    ({ nativeEvent: { layout } }) =>
+      setStarts((known) => ({ ...known, [choice]: layout.x }));
+  const start = starts[value];
+  useEffect(() => {
+    if (start !== undefined)
+      line.current.scrollTo({ x: Math.max(0, start - 2 * sizes.touch), animated: false });
+  }, [start]);
+
   const pills = options.map((option) => (
     <Pill
       key={option.value}
@@ -34,6 +48,7 @@ export function Pills({ label, options, value = '', onChange, scroll }) {
       icon={option.icon}
       chosen={option.value === value}
       onPress={() => onChange(option.value)}
+      onLayout={scroll ? noteStart(option.value) : undefined}
     />
   ));
   const group = (
@@ -44,6 +59,7 @@ export function Pills({ label, options, value = '', onChange, scroll }) {
   if (!scroll) return group;
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -55,7 +71,13 @@ export function Pills({ label, options, value = '', onChange, scroll }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touch, minWidth: sizes.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,11 +87,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.ms,
     borderRadius: radius.round,
     borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.page,
+    borderColor: palette.pillBorder,
+    backgroundColor: palette.card,
   },
   chosen: { backgroundColor: palette.brand, borderColor: palette.brand },
-  pressed: { opacity: 0.7 },
   group: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   line: { flexGrow: 0, flexShrink: 1 },

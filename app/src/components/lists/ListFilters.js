@@ -1,7 +1,8 @@
 import { formatDay } from '#core/days.js';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '../../constants/tokens';
+import { palette, radius, sizes, space } from '../../constants/tokens';
+import { useWide } from '../../hooks/useWide';
 import { Button, IconButton } from '../Button';
 import { ChoiceInput, PillInput, SwitchInput } from '../fields/ChoiceFields';
 import { DateInput } from '../fields/DateFields';
@@ -64,6 +65,13 @@ function Filter({ filter: { label, type, options }, value = '', onChange }) {
   );
 }
 
+/** A phone has no room for the word: it goes to the search box or the pills. */
+function FilterButton({ tall, onPress }) {
+  const action = { icon: 'filter-list', label: 'Filter', onPress };
+  if (useWide()) return <Button compact={!tall} variant="outline" {...action} />;
+  return <IconButton tone="brand" style={[styles.filter, tall && styles.tall]} {...action} />;
+}
+
 function describe({ label, type, options }, value) {
   if (type === 'date') return `${label}: ${formatDay(value)}`;
   return options?.find((option) => option.value === value)?.label ?? label;
@@ -94,21 +102,13 @@ export function ListFilters({ values, onChange, search, pills, filters = [], chi
   return (
     <View style={styles.bar}>
       <View style={[styles.content, centred('list')]}>
-        <Row spread>
+        <Row spread align="stretch">
           {search ? (
             <SearchBox grow placeholder={search} value={values.q} onSearch={(q) => onChange({ q })} />
           ) : (
             (pillRow ?? <View />)
           )}
-          {offered.length > 0 && (
-            <Button
-              compact
-              variant="outline"
-              icon="filter-list"
-              label="Filter"
-              onPress={() => setOpen(true)}
-            />
-          )}
+          {offered.length > 0 && <FilterButton tall={Boolean(search)} onPress={() => setOpen(true)} />}
         </Row>
         {Boolean(search) && pillRow}
         {applied.length > 0 && (
@@ -144,4 +144,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.border },
   content: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   applied: { rowGap: 0 },
+  filter: { borderRadius: radius.md, borderWidth: 1, borderColor: palette.brand },
+  tall: { width: sizes.input, height: sizes.input },
 });

@@ -1,5 +1,6 @@
 import { formatInstant } from '#core/days.js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sizes, space } from '../../constants/tokens';
@@ -27,6 +28,11 @@ export function PendingCard({ item, onPress }) {
 export const itemsOf = ({ currentData }) => currentData?.pages?.flatMap((page) => page.items) ?? currentData;
 
 const pendingCard = (item) => <PendingCard item={item} />;
+
+// The list draws its cells again whenever it adds a batch; the cards in them need not follow.
+const Item = memo(function Item({ item, index, renderItem }) {
+  return renderItem(item, index);
+});
 
 export function PagedList({
   query,
@@ -69,12 +75,13 @@ export function PagedList({
         <FlatList
           data={items ?? []}
           keyExtractor={keyOf}
-          renderItem={({ item, index }) => renderItem(item, index)}
+          renderItem={({ item, index }) => <Item {...{ item, index, renderItem }} />}
           ListHeaderComponent={top || null}
           ListEmptyComponent={placeholder()}
           ListFooterComponent={query.isFetchingNextPage ? <Loading /> : <RefreshFailed query={query} />}
           onEndReached={loadMore}
           onEndReachedThreshold={1}
+          windowSize={11}
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl colors={[palette.brand]} {...refresh} />}
           contentContainerStyle={[styles.content, centred(width), { paddingBottom }]}

@@ -1,0 +1,2 @@
+/** One line of the parts that are there. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
