@@ -16,11 +16,15 @@ const { version } = JSON.parse(readFileSync(new URL('../package.json', import.me
 const LOCAL = ["'self'", 'blob:', 'data:'];
 const directives = { imgSrc: LOCAL, connectSrc: LOCAL, mediaSrc: LOCAL, upgradeInsecureRequests: null };
 
+// A small answer fits in the first packets anyway, and level 1 takes a third of the time for a little more size.
+const chunkSize = 64 * 1024;
+const COMPRESSION = { threshold: '10kb', level: 1, chunkSize, brotli: { chunkSize } };
+
 export function createApp(services, { log, webFolder = WEB_FOLDER }) {
   return express()
     .set('etag', false)
     .use(helmet({ contentSecurityPolicy: { directives } }))
-    .use(compression())
+    .use(compression(COMPRESSION))
     .use(apiRouter(services, routes))
     .get('/openapi.json', (_request, response) => response.json(describeApi(routes, version)))
     .get('/', (_request, response) => response.redirect('/app/'))
