@@ -52,10 +52,10 @@ const RULES = {
   },
 };
 
-export const observationRules = Object.keys(RULES);
+export const OBSERVATION_RULES = Object.keys(RULES);
 export const DISCOUNT_RULES = ['unauthorized_discount', 'discount_over_limit', 'hidden_discount'];
-export const priorities = ['priority', 'standard'];
-export const observationStatuses = ['open', 'resolved'];
+export const PRIORITIES = ['priority', 'standard'];
+export const OBSERVATION_STATUSES = ['open', 'resolved'];
 export const OBSERVATION_ORDERS = ['priority', 'oldest', 'newest', 'amount'];
 export const OUTCOMES = ['breach', 'recovered', 'justified', 'entry_error'];
 

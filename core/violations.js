@@ -11,7 +11,7 @@ const NEXT_STATUSES = {
 
 export const VIOLATION_STATUSES = Object.keys(NEXT_STATUSES);
 export const nextStatuses = (status) => NEXT_STATUSES[status];
-export const undecidedStatuses = VIOLATION_STATUSES.filter((status) => nextStatuses(status).length > 0);
+export const UNDECIDED_STATUSES = VIOLATION_STATUSES.filter((status) => nextStatuses(status).length > 0);
 
 /** Every outlet named sees a violation, but only a TL of the one that raised it moves it. */
 export const mayMove = (user, { raisedFromId }) =>

@@ -1,5 +1,5 @@
 import { can } from '#core/access.js';
-import { errors } from './errors/common.js';
+import { errors } from './errors/index.js';
 import { perform } from './middleware/perform.js';
 import { routes } from './routes/index.js';
 

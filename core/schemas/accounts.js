@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roles } from '../access.js';
 import { characterCount } from '../text.js';
-import { anyText, id, oneOf, text } from './fields.js';
+import { anyText, flag, id, listQuery, oneOf, text } from './fields.js';
 
 const email = text(254, 'Enter an e-mail address')
   .toLowerCase()
@@ -36,3 +36,5 @@ export const newUser = userFields.extend({
 });
 
 export const userChange = userFields.partial();
+
+export const userQuery = listQuery({ outletId: id, role: oneOf(roles), active: flag });

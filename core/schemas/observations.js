@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   OBSERVATION_ORDERS,
-  observationRules,
-  observationStatuses,
+  OBSERVATION_RULES,
+  OBSERVATION_STATUSES,
   OUTCOMES,
-  priorities,
+  PRIORITIES,
 } from '../observations.js';
 import { anyText, count, flag, id, listQuery, longText, money, oneOf, optional, text } from './fields.js';
 import { commentText, entrySeq } from './threads.js';
@@ -14,7 +14,7 @@ export const newObservation = z
     id: id.optional(),
     bookingId: optional(id),
     dsrId: optional(id),
-    priority: oneOf(priorities).default('standard'),
+    priority: oneOf(PRIORITIES).default('standard'),
     description: longText('Say what you saw'),
     expected: optional(text()),
     actual: optional(text()),
@@ -50,9 +50,9 @@ export const observationQuery = listQuery({
   dsrId: id,
   paymentId: id,
   gatePassId: id,
-  status: oneOf(observationStatuses),
-  priority: oneOf(priorities),
-  rule: oneOf(observationRules),
+  status: oneOf(OBSERVATION_STATUSES),
+  priority: oneOf(PRIORITIES),
+  rule: oneOf(OBSERVATION_RULES),
   outcome: oneOf(OUTCOMES),
   corrected: flag,
   waitingOnMe: flag,

@@ -22,16 +22,16 @@ const exchangeOf = ({ id, exchange, audit }) =>
 
 function present(booking, payments) {
   const { due, paid, balance } = dues({ ...booking, payments });
-  return {
-    ...asEntered(booking),
-    ...Object.fromEntries(LINE_LISTS.map((name) => [name, linesOf(booking, name)])),
+  const lines = Object.fromEntries(LINE_LISTS.map((name) => [name, linesOf(booking, name)]));
+  // Lists pass through here, and assigning to a fresh object is several times quicker than spreading.
+  return Object.assign(asEntered(booking), lines, {
     exchange: exchangeOf(booking),
     verificationMissing: isVerificationMissing(booking),
     due,
     paid,
     balance,
     payments,
-  };
+  });
 }
 
 /** The booking as it now stands, with its payments, open observations and the figures of its last audit. */
@@ -39,7 +39,7 @@ export async function showBooking(context, { bookingId }) {
   const booking = await bookings.get(context, bookingId);
   const payments = await paymentsOf(context, [bookingId]);
   const observations = await openObservations(context, { bookingId });
-  return { ...present(booking, payments), audit: booking.audit, observations };
+  return Object.assign(present(booking, payments), { audit: booking.audit, observations });
 }
 
 export async function listBookings(context, query) {
@@ -48,10 +48,8 @@ export async function listBookings(context, query) {
   const payments = await paymentsOf(context, ids);
   const own = ({ id }) => payments.filter((payment) => payment.bookingId === id);
   const counts = await openObservationCounts(context, ids);
-  const listed = (booking) => ({
-    ...present(booking, own(booking)),
-    openObservations: counts.get(booking.id) ?? 0,
-  });
+  const listed = (booking) =>
+    Object.assign(present(booking, own(booking)), { openObservations: counts.get(booking.id) ?? 0 });
   return { items: items.map(listed), next };
 }
 

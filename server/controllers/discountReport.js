@@ -1,7 +1,8 @@
 import { dayOf } from '#core/days.js';
 import { FIGURES } from '#core/discountReport.js';
 import { firstDayOf, monthOf } from '#core/months.js';
-import { errors } from '../errors/policy.js';
+import { sumBy } from '#core/sums.js';
+import { errors } from '../errors/index.js';
 import { everyOutlet, ownOutlet } from '../models/outlets.js';
 import { reportedPage, reportedPages, withBookings } from '../models/reportedSales.js';
 import { newTally } from '../reporting/tally.js';
@@ -25,7 +26,7 @@ export async function showReport(context, query) {
 }
 
 function withTotals({ lines, ...booking }) {
-  const totalOf = (figure) => [figure, lines.reduce((sum, line) => sum + line[figure], 0)];
+  const totalOf = (figure) => [figure, sumBy(lines, (line) => line[figure])];
   const totals = Object.fromEntries(Object.keys(FIGURES).map(totalOf));
   return { ...booking, ...totals, lines: lines.map(({ approverKey, ...line }) => line) };
 }

@@ -19,20 +19,19 @@ async function withRecords(context, dsrs) {
   const waiting = dsrs.filter(({ status }) => status === 'pending_review');
   const live = await currentRecords(context, waiting);
   return dsrs.map((dsr) => ({
-    ...dsr,
     records: live.get(dsr.id) ?? dsr.recordsAtApproval ?? dsr.recordsAtSubmission,
+    ...dsr,
   }));
 }
 
 function summaryOf({ seq, photoHash, records, recordsAtSubmission, recordsAtApproval, ...dsr }) {
   const system = records && systemValues(records);
-  return {
-    ...dsr,
+  return Object.assign(dsr, {
     confidence: dsr.reading?.confidence ?? null,
     edited: dsr.extracted ? editedFields(dsr.reading, dsr.extracted) : [],
     system,
     differences: system ? differingFields(dsr.extracted, system) : [],
-  };
+  });
 }
 
 function linkTo({ id, reportDate, status, submittedAt, rejectReason }) {

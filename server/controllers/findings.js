@@ -66,16 +66,14 @@ export async function applyCheck(context, open, { facts, passing, reason }) {
   );
 }
 
-async function recordCheck(context, subject, rule, check) {
-  const subjectId = subjectIdOf(rule, subject);
-  if (!subjectId) return;
-  const earlier = await observationsOf(context, { subjectId, rule });
+async function recordCheck(context, subject, rule, earlier, check) {
   const current = earlier.find(({ superseded }) => !superseded);
 
   if (current?.status === 'open') {
     await applyCheck(context, current, check);
   } else if (effectOfCheck(earlier, check.facts) === 'raised') {
     const { outletId, bookingId, dsrId, paymentId, gatePassId } = subject;
+    const subjectId = subjectIdOf(rule, subject);
     const links = { outletId, bookingId, dsrId, paymentId, gatePassId, subjectId, previousId: current?.id };
     const raised = await raise(context, { ...links, rule, priority: priorityOf(rule), ...check.facts });
     if (current) await supersede(context, current, raised);
@@ -85,16 +83,17 @@ async function recordCheck(context, subject, rule, check) {
 }
 
 /**
- * Records one run of `rules` on `subject` (`{ outletId, bookingId?, dsrId?, paymentId?, gatePassId? }`).
- * A finding is `{ rule, expected, actual, amount, reasons, reasonKeys, details? }`, where `reasonKeys` name the
- * reasons without their figures. `reason` is why the record was edited, and `passing` gives, by rule, the
- * figure that now passes; both are for the thread.
+ * Records one run of `rules`, which all judge the same record of `subject`:
+ * `{ outletId, bookingId?, dsrId?, paymentId?, gatePassId? }`. `reason` is why the record was edited, and
+ * `passing` gives, by rule, the figure that now passes; both are for the thread.
  */
 export async function recordFindings(context, subject, rules, findings, { reason, passing = {} } = {}) {
+  const ofSubject = await observationsOf(context, { subjectId: subjectIdOf(rules[0], subject) });
   for (const rule of rules) {
+    const earlier = ofSubject.filter((observation) => observation.rule === rule);
     const finding = findings.find((found) => found.rule === rule);
     const facts = finding ? factsOf(finding) : null;
-    await recordCheck(context, subject, rule, { facts, passing: passing[rule], reason });
+    await recordCheck(context, subject, rule, earlier, { facts, passing: passing[rule], reason });
   }
 }
 

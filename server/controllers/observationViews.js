@@ -1,11 +1,8 @@
 import { timeAllowed } from '#core/observations.js';
 import { captions } from '../models/captions.js';
 import { currentThresholds } from '../models/network.js';
-import { INNER_COLUMNS, observationsOf } from '../models/observations.js';
+import { observationsOf, outward } from '../models/observations.js';
 import { threadOf, threadPreviews } from './threads.js';
-
-const outward = (row) =>
-  Object.fromEntries(Object.entries(row).filter(([column]) => !INNER_COLUMNS.includes(column)));
 
 /** Observations as a card shows them: with names, whose turn it is, the due time and the unread count. */
 export async function observationCards(context, rows) {
@@ -20,17 +17,14 @@ export async function observationCards(context, rows) {
 
   return rows.map((row) => {
     const dueAt = new Date(Date.parse(row.openedAt) + timeAllowed(row.priority, thresholds)).toISOString();
-    return {
-      ...outward(row),
-      ...bookings.get(row.bookingId),
-      ...previewOf(row.id),
+    return Object.assign(outward(row), bookings.get(row.bookingId), previewOf(row.id), {
       reportDate: dsrs.get(row.dsrId)?.reportDate,
       outletName: outlets.get(row.outletId).name,
       resolvedByName: users.get(row.resolvedBy)?.name ?? null,
       waitingOnMe: row.waitingOn === context.user.role,
       dueAt,
       overdue: row.status === 'open' && dueAt < context.now,
-    };
+    });
   });
 }
 

@@ -15,9 +15,7 @@ const FIGURE_EVENTS = ['changed', 'corrected', 'returned'];
 async function enteredByUser(context, { id, rule, bookingId, dsrId }) {
   const userId = context.user.id;
   if (dsrId) return (await captions.dsrs(context, [dsrId])).get(dsrId).submittedBy === userId;
-  const ownSaves = bookingId
-    ? await bookingRevisions.all(bookingRevisions.visible(context, { bookingId, userId }))
-    : [];
+  const ownSaves = bookingId ? await bookingRevisions.find(context, { bookingId, userId }) : [];
   if (ownSaves.some(({ action }) => action !== 'cancelled')) return true;
   return rule !== 'manual' && hasEntry(context, id, { kinds: ['raised', ...FIGURE_EVENTS], userId });
 }

@@ -1,6 +1,6 @@
 /** Adding, ending, superseding and withdrawing a row of one of the set-up lists. */
 import { addDays } from '#core/days.js';
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 import { everyOutlet, ownOutlet } from '../models/outlets.js';
 import { auditPolicy } from '../models/policy.js';
 import { setUpLists } from '../models/setUpLists.js';

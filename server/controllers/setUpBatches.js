@@ -8,12 +8,12 @@ import { everyOutlet } from '../models/outlets.js';
 import { shown } from '../models/setUpLists.js';
 import { spreadsheetDownload } from './spreadsheetDownload.js';
 
-export const template = (_context, { name }, { format }) =>
+export const downloadTemplate = (_context, { name }, { format }) =>
   spreadsheetDownload(`${name}-template`, format, [
     { name: labelOf(name), columns: LAYOUTS[name].columns, pages: [] },
   ]);
 
-export const readFile = async (context, list, { file, preview }) => ({
+export const readImport = async (context, list, { file, preview }) => ({
   preview,
   source: file.name.replaceAll('\0', ''),
   ...(await readUpload(file, list.name, await everyOutlet(context))),

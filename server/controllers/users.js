@@ -23,13 +23,11 @@ export async function setPassword(context, user, passwordHash) {
   return users.update(context, user, changes, { action: 'password_changed' });
 }
 
-export async function listUsers(context, { after, limit, ...filters }) {
-  const page = await users.page(users.visible(context, filters), {
-    after,
-    limit,
-    by: ['name'],
-    direction: 'asc',
-  });
+export async function listUsers(context, { after, limit, outletId, ...filters }) {
+  const query = users
+    .visible(context, filters)
+    .$if(Boolean(outletId), (rows) => rows.where('outletIds', 'like', `%${outletId}%`));
+  const page = await users.page(query, { after, limit, by: ['name'], direction: 'asc' });
   return { ...page, items: page.items.map(publicUser) };
 }
 

@@ -1,5 +1,5 @@
 import { Piscina } from 'piscina';
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 import { Refusal } from '../errors/refusal.js';
 
 /** One file at a time, in a thread that exists only while files are coming. */

@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { limits } from '#core/limits.js';
 import { fieldErrors } from '#core/schemas/fields.js';
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 import { setUpLists } from '../models/setUpLists.js';
 import { readCsv } from '../spreadsheets/readCsv.js';
 import { readXlsx } from '../spreadsheets/readXlsx.js';

@@ -1,5 +1,5 @@
 /** Finds the table in a sheet: its headings below any titles, and its rows above any notes. */
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 import { textOf } from './cells.js';
 import { columnHeaded } from './layouts.js';
 

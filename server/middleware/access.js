@@ -1,6 +1,6 @@
 import { can } from '#core/access.js';
 import { identify } from '../controllers/sessions.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 
 /** Checks token, `active` and role on every request, before any of its body is read. */
 export const requireAccess = (services, action) => async (request, _response, next) => {

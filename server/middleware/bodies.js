@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import express from 'express';
 import multer from 'multer';
 import { limits } from '#core/limits.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 
 const parseJson = express.json({ limit: limits.bodyBytes });
 

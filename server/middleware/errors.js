@@ -1,5 +1,5 @@
 import { isDuplicate } from '../database/dialect.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { Refusal } from '../errors/refusal.js';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|53100)$/;

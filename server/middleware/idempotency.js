@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { findReply, saveReply } from '../models/replies.js';
 
 const MAX_KEY_LENGTH = 255;

@@ -2,7 +2,7 @@ import { inRupees } from '#core/money.js';
 import { fieldErrors } from '#core/schemas/fields.js';
 import { Download } from '../controllers/download.js';
 import { inTransaction } from '../database/transaction.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { memoryOf } from './idempotency.js';
 
 function checked(schema, values = {}) {

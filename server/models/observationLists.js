@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { can, seesEveryOutlet } from '#core/access.js';
-import { observationRules, observationStatuses, priorities } from '#core/observations.js';
+import { OBSERVATION_RULES, OBSERVATION_STATUSES, PRIORITIES } from '#core/observations.js';
 import { isPostgres } from '../database/dialect.js';
 import { bookingPage, mentions } from './bookings.js';
 import { isOverdue, observations } from './observations.js';
@@ -47,10 +47,10 @@ async function startFrom(context, filters, { shortcut, isWide, order }) {
   if (shortcut) return inOutletsOf(user, using(shortcut), 'outletId');
 
   const isInOrder = (isWide || (seesEveryOutlet(user) && !filters.outletId)) && !filters.rule;
-  const runs = { status: observationStatuses };
+  const runs = { status: OBSERVATION_STATUSES };
   if (!isInOrder) {
     const outletId = seesEveryOutlet(user) ? idsOf(await ownOutlets(context)) : user.outletIds;
-    Object.assign(runs, { priority: priorities, outletId, rule: observationRules });
+    Object.assign(runs, { priority: PRIORITIES, outletId, rule: OBSERVATION_RULES });
   }
   const wanted = (column) => runs[column].filter((value) => value === (filters[column] ?? value));
   return Object.keys(runs).reduce(

@@ -1,4 +1,4 @@
-import { observationRules, priorities, timeAllowed } from '#core/observations.js';
+import { OBSERVATION_RULES, PRIORITIES, timeAllowed } from '#core/observations.js';
 import { inOutletsOf, table } from './table.js';
 
 const COLUMNS = {
@@ -49,7 +49,7 @@ function openedIs(comparison, eb, now, thresholds) {
       eb('openedAt', comparison, cutOff),
     ]);
   };
-  return eb.or(priorities.map(ofPriority));
+  return eb.or(PRIORITIES.map(ofPriority));
 }
 
 export const isOverdue = (eb, now, thresholds) => openedIs('<', eb, now, thresholds);
@@ -78,7 +78,7 @@ function tally({ db, user }, outletId, isRecent, columns = []) {
 export async function openTallies(context, thresholds, { outletId }) {
   const open = await atOutlets(context, 'tallies', 'outlets', outletId)
     .select(['outlets as outletId', 'name as rule', 'count', 'stake'])
-    .where('name', 'in', observationRules)
+    .where('name', 'in', OBSERVATION_RULES)
     .where('slot', '=', 'all')
     .where('count', '>', 0)
     .execute();

@@ -1,5 +1,5 @@
 import { seesOutlet } from '#core/access.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { networkWide, table } from './table.js';
 
 /** Everyone sees every outlet's name, to name another in a violation. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isNotANumber } from '../database/dialect.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 
 const strangeCursor = () => errors.invalid({ after: 'Pass the "next" of the previous page' });
 const toCursor = (values) => Buffer.from(JSON.stringify(values)).toString('base64url');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as otherCallsTurn } from 'node:timers/promises';
+import { isDiscountRule } from '#core/observations.js';
 import { dayOfSale } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
 import { among, prepared } from '../database/prepared.js';
-import { figuresOfLines, linesAfterAudit, REPORTED_RULES } from '../reporting/lines.js';
+import { figuresOfLines, linesAfterAudit } from '../reporting/lines.js';
 import { pageOf } from './paging.js';
 import { inOutletsOf } from './table.js';
 
@@ -52,7 +53,7 @@ const verdictsOn = prepared((db, { bookingIds }) =>
 
 async function confirmedObservations({ db }, bookingIds) {
   const found = await verdictsOn(db, { bookingIds });
-  return found.filter((observation) => REPORTED_RULES.includes(observation.rule) && isConfirmed(observation));
+  return found.filter((observation) => isDiscountRule(observation.rule) && isConfirmed(observation));
 }
 
 /** Reads `limit` of a period's sales, latest first, each with the figures of its lines that pass the filters. */

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { seesEveryOutlet } from '#core/access.js';
 import { dayOf } from '#core/days.js';
 import { matchKey } from '#core/text.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { encode, namingAnyOf, networkWide, table } from './table.js';
 
 const ROWS_PER_STATEMENT = 500;

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { seesEveryOutlet, seesOutlet } from '#core/access.js';
 import { prepared, stored } from '../database/prepared.js';
-import { errors } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { pageOf } from './paging.js';
 
 const entriesOf = (values) => Object.entries(values).filter(([, value]) => value !== undefined);

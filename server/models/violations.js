@@ -1,5 +1,5 @@
 import { seesEveryOutlet } from '#core/access.js';
-import { undecidedStatuses } from '#core/violations.js';
+import { UNDECIDED_STATUSES } from '#core/violations.js';
 import { inOutletsOf, namingAnyOf, table } from './table.js';
 
 /** Its Timeline entries name the booking, so they stay with the booking's outlet. */
@@ -23,7 +23,7 @@ export function violationPage(context, { after, limit, outletId, undecided, ...f
   const query = violations
     .visible(context, filters)
     .$if(Boolean(outletId), (rows) => namingAnyOf(rows, [outletId]))
-    .$if(Boolean(undecided), (rows) => rows.where('status', 'in', undecidedStatuses))
+    .$if(Boolean(undecided), (rows) => rows.where('status', 'in', UNDECIDED_STATUSES))
     .$if(Boolean(filters.bookingId), (rows) => inOutletsOf(context.user, rows, 'bookingOutletId'));
   return violations.page(query, { after, limit });
 }

@@ -3,16 +3,15 @@
  * and, by rule, its `shares` of what that rule found. Two rules may point at the same rupees.
  */
 import { HIDDEN_KIND, NO_APPROVER } from '#core/discountReport.js';
+import { DISCOUNT_RULES } from '#core/observations.js';
 import { DISCOUNT_KINDS } from '#core/sale.js';
+import { sum } from '#core/sums.js';
 import { matchKey } from '#core/text.js';
 
-export const REPORTED_RULES = ['unauthorized_discount', 'discount_over_limit', 'hidden_discount'];
-
-const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
 const isHidden = (line) => line.kind === HIDDEN_KIND;
 
 /** Splits whole paise in proportion to `weights`, losing none. */
-export function apportion(paise, weights) {
+function apportion(paise, weights) {
   let left = paise;
   let weightLeft = sum(weights);
   return weights.map((weight) => {
@@ -58,7 +57,7 @@ const hiddenLines = (amount) =>
 /** A breach that was edited away keeps its observation, so its verdict still needs a kind and an approver. */
 function sharesEditedAway(earlier, lines) {
   const isFoundIn = (rule) => (line) => line.shares?.[rule] > 0;
-  return REPORTED_RULES.filter((rule) => !lines.some(isFoundIn(rule))).flatMap((rule) =>
+  return DISCOUNT_RULES.filter((rule) => !lines.some(isFoundIn(rule))).flatMap((rule) =>
     earlier
       .filter(isFoundIn(rule))
       .map((line) => ({ ...line, amount: 0, atStakeAmount: 0, shares: { [rule]: line.shares[rule] } })),

@@ -1,6 +1,4 @@
 import * as schemas from '#core/schemas/accounts.js';
-import { flag, listQuery, oneOf } from '#core/schemas/fields.js';
-import { roles } from '#core/access.js';
 import { createFirstAdmin } from '../controllers/firstRun.js';
 import { changeOwnPassword, checkCurrentPassword, renewSession, signIn } from '../controllers/sessions.js';
 import { changeUser, createUser, hashPassword, listUsers, showUser } from '../controllers/users.js';
@@ -35,11 +33,7 @@ export default [
     },
     createFirstAdmin,
   ),
-  route(
-    'GET /users',
-    { summary: 'List users', may: 'manage', query: listQuery({ role: oneOf(roles), active: flag }) },
-    listUsers,
-  ),
+  route('GET /users', { summary: 'List users', may: 'manage', query: schemas.userQuery }, listUsers),
   route('GET /users/:userId', { summary: 'Show a user', may: 'manage' }, showUser),
   route(
     'POST /users',

@@ -82,3 +82,11 @@ test('a limit above the page size gives a full page, and the rest follows', asyn
   const rest = await admin.get(`/prices?limit=1000&after=${next}`);
   assert.deepEqual([items.length, rest.items.length, rest.next], [limits.pageSize, 1, null]);
 });
+
+test('an id in upper case finds its record, and a blank filter is no filter', async (t) => {
+  const { admin } = await startTestServer({ t });
+  const id = randomUUID().toUpperCase();
+  await admin.post('/outlets', { id, name: 'East', code: 'E1' });
+  assert.equal((await admin.get(`/outlets/${id}`)).name, 'East');
+  assert.equal((await admin.get('/home?outletId')).items.length, 3);
+});

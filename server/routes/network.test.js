@@ -62,3 +62,12 @@ test("the Timeline holds no secret, and shows a PC only their outlet's entries",
     [outlet.id],
   );
 });
+
+test('users can be listed by outlet', async (t) => {
+  const { admin, outlet } = await startTestServer({ t });
+  const { items } = await admin.get(`/users?outletId=${outlet.id}`);
+  assert.deepEqual(
+    items.map(({ name }) => name),
+    ['North PC', 'North TL'],
+  );
+});

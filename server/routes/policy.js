@@ -2,7 +2,7 @@ import { limits } from '#core/limits.js';
 import * as schemas from '#core/schemas/policy.js';
 import { recheckCovered } from '../controllers/recheck.js';
 import * as setUp from '../controllers/setUp.js';
-import { carryForward, importRows, readFile, template } from '../controllers/setUpBatches.js';
+import { carryForward, downloadTemplate, importRows, readImport } from '../controllers/setUpBatches.js';
 import { route } from './route.js';
 
 const { forList } = setUp;
@@ -26,9 +26,15 @@ const rowCalls = (name, noun, body, query) => [
 ];
 
 function fileCalls(name) {
-  const upload = { upload: limits.importBytes, query: previewQuery, prepare: forList(name, readFile) };
+  const upload = { upload: limits.importBytes, query: previewQuery, prepare: forList(name, readImport) };
   return [
-    read(name, '/template', `Download a template for ${name}`, { query: schemas.formatQuery }, template),
+    read(
+      name,
+      '/template',
+      `Download a template for ${name}`,
+      { query: schemas.formatQuery },
+      downloadTemplate,
+    ),
     change(name, '/import', `Import ${name} from a CSV or XLSX file`, upload, importRows),
   ];
 }

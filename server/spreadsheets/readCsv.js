@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_ABOVE_HEADINGS = 50;

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Open } from 'unzipper-esm';
-import { errors } from '../errors/policy.js';
+import { errors } from '../errors/index.js';
 import { Refusal } from '../errors/refusal.js';
 
 const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;

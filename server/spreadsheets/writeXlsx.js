@@ -1,12 +1,12 @@
 /** Writes a workbook as a stream. The XLSX libraries that we know hold a whole sheet in memory. */
 import { Zip, ZipDeflate } from 'fflate';
+import { DAY_MS } from '#core/days.js';
 
 const OFFICE = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${OFFICE}/spreadsheetml/2006/main"`;
 const LINKS = `${OFFICE}/officeDocument/2006/relationships`;
 const PART_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 const DAYS_FROM_EXCEL_EPOCH = 25_569;
-const DAY_MS = 86_400_000;
 
 /** Places in the `cellXfs` list below. */
 const STYLE = { heading: 1, money: 2, day: 3, text: 4 };

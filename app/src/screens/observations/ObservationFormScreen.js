@@ -1,4 +1,4 @@
-import { priorities } from '#core/observations.js';
+import { PRIORITIES } from '#core/observations.js';
 import { newObservation } from '#core/schemas/observations.js';
 import { useState } from 'react';
 import { FormScreen, MoneyField, PillField, Section, TextField } from '../../components';
@@ -41,7 +41,7 @@ export function ObservationFormScreen({ navigation, route }) {
         hint="For something that the audit rules cannot see."
       >
         <TextField name="description" label="What did you see?" multiline />
-        <PillField name="priority" label="Priority" options={optionsOf(priorities)} />
+        <PillField name="priority" label="Priority" options={optionsOf(PRIORITIES)} />
         <MoneyField name="amount" label="Amount at stake" optional />
         <TextField name="expected" label="Expected" optional />
         <TextField name="actual" label="Actual" optional />

@@ -1,4 +1,4 @@
-import { observationRules, priorities } from '#core/observations.js';
+import { OBSERVATION_RULES, PRIORITIES } from '#core/observations.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ const ORDERS = [
   { value: 'amount', label: 'Largest amount first' },
 ];
 
-const RULES = observationRules.map((rule) => ({ value: rule, label: ruleTitle(rule) }));
+const RULES = OBSERVATION_RULES.map((rule) => ({ value: rule, label: ruleTitle(rule) }));
 
 function OrderButton({ order, onChange }) {
   const [open, setOpen] = useState(false);
@@ -77,7 +77,7 @@ export function ObservationListScreen({ navigation }) {
       search="Booking or customer"
       pills={{ name: 'view', options: VIEWS.filter(({ value }) => canRecord || value !== 'waiting') }}
       filters={[
-        { name: 'priority', label: 'Priority', options: optionsOf(priorities) },
+        { name: 'priority', label: 'Priority', options: optionsOf(PRIORITIES) },
         { name: 'outletId', label: 'Outlet', options: outlets.options },
         { name: 'rule', label: 'Rule', options: RULES },
       ]}
