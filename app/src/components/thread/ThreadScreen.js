@@ -2,7 +2,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, Stack } from '..';
 import { palette, space } from '../../constants/tokens';
-import { useCan, useOutlets, useWide } from '../../hooks';
+import { useCan, useTimeZone, useWide } from '../../hooks';
 import { useRefresh } from '../../hooks/useRefresh';
 import { RefreshFailed } from '../Screen';
 import { Composer } from './Composer';
@@ -16,7 +16,7 @@ export function ThreadScreen({ query, path, outletId, about, facts, banner, acti
   const wide = useWide();
   const canComment = useCan('record');
   const refresh = useRefresh(query);
-  const timeZone = useOutlets().byId(outletId)?.timeZone;
+  const timeZone = useTimeZone(outletId);
   const { bottom } = useSafeAreaInsets();
   const details = (
     <>

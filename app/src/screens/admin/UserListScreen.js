@@ -3,7 +3,7 @@ import { labelOf } from '#core/labels.js';
 import { matchKey } from '#core/text.js';
 import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
 import { useFilters, useOutlets } from '../../hooks';
-import { optionsOf } from '../../utils';
+import { allOr } from '../../utils';
 import { useEveryUserQuery } from './api';
 import { outletsText } from './wording';
 
@@ -22,8 +22,8 @@ export function UserListScreen({ navigation }) {
       search="Name or e-mail"
       values={filters}
       onChange={setFilters}
-      pills={{ name: 'role', options: [{ value: '', label: 'All' }, ...optionsOf(roles)] }}
-      filters={[{ name: 'outletId', label: 'Outlet', options: outlets.options }]}
+      pills={{ name: 'role', options: allOr(roles) }}
+      filters={[outlets.filter]}
     />
   );
   return (

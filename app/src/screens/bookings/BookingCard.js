@@ -5,7 +5,8 @@ import { dayOfSale, isDelivered, isVerificationMissing } from '#core/sale.js';
 import { countOf } from '#core/text.js';
 import { useNavigation } from '@react-navigation/native';
 import { PendingBadge, RecordCard, StatusPill } from '../../components';
-import { carOf, dotted } from './wording';
+import { dotted } from '../../utils';
+import { carOf } from './wording';
 
 export const VerificationMissing = () => (
   <StatusPill tone="warning" icon="no-photography" label="Verification missing" />

@@ -2,14 +2,14 @@ import { inPaise } from '#core/money.js';
 import { BOOKING_STATUSES, searchable, searchTextOf } from '#core/sale.js';
 import { ListFilters, PagedList, itemsOf } from '../../components';
 import { useCan, useFilters, useOnline, useOutlets, usePending } from '../../hooks';
-import { optionsOf } from '../../utils';
+import { allOr } from '../../utils';
 import { laterOf, useBookingPagesInfiniteQuery, useBookingsAtHandQuery } from './api';
 import { BookingCard } from './BookingCard';
 import { changesBooking, isNewBooking, isSaleWrite, withUnsent } from './unsent';
 
 const STATUS_PILLS = {
   name: 'status',
-  options: [{ value: '', label: 'All' }, ...optionsOf(BOOKING_STATUSES)],
+  options: allOr(BOOKING_STATUSES),
 };
 
 /** The server's filters, for bookings that only this device can list. */
@@ -71,7 +71,7 @@ export function BookingListScreen({ navigation }) {
       onChange={setFilters}
       pills={STATUS_PILLS}
       filters={[
-        { name: 'outletId', label: 'Outlet', options: outlets.options },
+        outlets.filter,
         { name: 'from', label: 'Booked from', type: 'date' },
         { name: 'to', label: 'Booked until', type: 'date' },
       ]}

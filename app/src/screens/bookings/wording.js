@@ -1,4 +1,5 @@
 import { rupees } from '#core/money.js';
+import { dotted } from '../../utils';
 
 export const TAB_NAMES = [
   'Pricing',
@@ -10,7 +11,6 @@ export const TAB_NAMES = [
   'Timeline',
 ];
 
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const carOf = ({ model, variant }) => `${model} ${variant}`;
 export const signed = (paise) => `${paise > 0 ? '+' : ''}${rupees(paise)}`;
 

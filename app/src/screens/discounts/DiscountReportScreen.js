@@ -32,7 +32,7 @@ export function DiscountReportScreen({ navigation }) {
         filters={[
           { name: 'from', label: 'From', type: 'date' },
           { name: 'to', label: 'To', type: 'date' },
-          { name: 'outletId', label: 'Outlet', options: outlets.options },
+          outlets.filter,
         ]}
       />
       <Screen width="list" query={query}>

@@ -5,6 +5,7 @@ import { formatRupees } from '#core/money.js';
 import { countOf } from '#core/text.js';
 import { FigureCard, KeyValue, PagedList, RecordCard, Text } from '../../components';
 import { useFilters, useOutlets } from '../../hooks';
+import { dotted } from '../../utils';
 import { useDiscountReportQuery, useReportBookingsInfiniteQuery } from './api';
 import { FIGURE_LOOKS } from './figures';
 import { periodOn } from './periods';
@@ -42,7 +43,7 @@ export function ReportBookingsScreen({ navigation }) {
 
   const header = (
     <>
-      <ReportHeading title={narrowing.filter(Boolean).join(' · ') || 'All discounts'} filters={filters} />
+      <ReportHeading title={dotted(...narrowing) || 'All discounts'} filters={filters} />
       {totals && (
         <FigureCard
           label={FIGURES[figure]}

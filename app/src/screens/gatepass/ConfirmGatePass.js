@@ -1,7 +1,7 @@
 import { today } from '#core/days.js';
 import { gatePassConfirmation, PAGES_READ } from '#core/schemas/gatePasses.js';
 import { DateTimeField, FormScreen, Notice, Section, TextField } from '../../components';
-import { useCorrection, useForm, useOutlets, useSubmit } from '../../hooks';
+import { useCorrection, useForm, useSubmit, useTimeZone } from '../../hooks';
 import { DownloadPdf } from './DownloadPdf';
 
 const PROBLEMS = {
@@ -21,7 +21,7 @@ const mapFields = (valueOf) => Object.fromEntries(FIELDS.map((name) => [name, va
 export function ConfirmGatePass({ pass, onDone }) {
   const submit = useSubmit();
   const given = useCorrection()?.body ?? pass;
-  const timeZone = useOutlets().byId(pass.outletId)?.timeZone;
+  const timeZone = useTimeZone(pass.outletId);
 
   const form = useForm({
     initialValues: mapFields((name) => given[name] ?? ''),

@@ -1,10 +1,10 @@
 import { formatInstant } from '#core/days.js';
 import { ListFilters, PagedList, PendingBadge, RecordCard, StatusPill } from '../../components';
 import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
-import { optionsOf } from '../../utils';
+import { allOr } from '../../utils';
 import { useGatePassPagesInfiniteQuery } from './api';
 
-const SHOWN = [{ value: '', label: 'All' }, ...optionsOf(['unmatched', 'to_confirm', 'conflict', 'matched'])];
+const SHOWN = allOr(['unmatched', 'to_confirm', 'conflict', 'matched']);
 
 const queryOf = ({ matchStatus, ...filters }) =>
   matchStatus === 'to_confirm' ? { ...filters, confirmed: 'false' } : { ...filters, matchStatus };
@@ -41,7 +41,7 @@ export function GatePassListScreen({ navigation }) {
       values={filters}
       onChange={setFilters}
       pills={{ name: 'matchStatus', options: SHOWN }}
-      filters={[{ name: 'outletId', label: 'Outlet', options: outlets.options }]}
+      filters={[outlets.filter]}
     />
   );
   return (

@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { statusLooks } from '../../constants/statuses';
 import { space } from '../../constants/tokens';
-import { useOutlets } from '../../hooks';
+import { useOutlets, useTimeZone } from '../../hooks';
 import { ObservationCard } from '../observations/ObservationCard';
 import { DownloadPdf } from './DownloadPdf';
 
@@ -49,7 +49,7 @@ function Outcome({ pass, children }) {
 }
 
 function Details({ title, values, outletId, children, ...rest }) {
-  const timeZone = useOutlets().byId(outletId)?.timeZone;
+  const timeZone = useTimeZone(outletId);
   return (
     <Section title={title} {...rest}>
       <KeyValue label="VIN" value={values.vin} />

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { Divider, LinkRow, Section, Table, Text } from '../../components';
 import { useWide } from '../../hooks';
+import { dotted } from '../../utils';
 import { counts } from './counts';
 
 const columns = [
@@ -14,10 +15,8 @@ const columns = [
 ];
 
 const summaryOf = (outlet) =>
-  counts
-    .filter(({ key }) => outlet[key] > 0)
-    .map(({ key, short }) => `${short}\u00A0${outlet[key]}`)
-    .join(' · ') || 'Nothing open';
+  dotted(...counts.map(({ key, short }) => outlet[key] > 0 && `${short}\u00A0${outlet[key]}`)) ||
+  'Nothing open';
 
 /** Six columns do not fit a phone, so there each outlet is a row with its counts beneath. */
 export function OutletTable({ outlets, onChoose }) {

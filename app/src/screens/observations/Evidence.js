@@ -4,9 +4,9 @@ import { formatRupees } from '#core/money.js';
 import { bookingTabOf } from '#core/observations.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow } from '../../components';
-import { useOutlets } from '../../hooks';
-import { withoutBlanks } from '../../utils';
-import { listed, recordTitle } from './wording';
+import { useTimeZone } from '../../hooks';
+import { dotted, withoutBlanks } from '../../utils';
+import { recordTitle } from './wording';
 
 function linksOf(observation, timeZone) {
   const { rule, dsrId, bookingId, bookingNo, model, variant, gatePassId, violationId, linked } = observation;
@@ -34,7 +34,7 @@ function linksOf(observation, timeZone) {
     ...linked.map(({ id, status, amount, createdAt }) => ({
       icon: 'link',
       title: createdAt < observation.createdAt ? 'Earlier observation' : 'Later observation',
-      subtitle: listed(
+      subtitle: dotted(
         labelOf(status),
         amount && formatRupees(amount),
         formatInstant(createdAt, timeZone, 'D MMM YYYY'),
@@ -47,7 +47,7 @@ function linksOf(observation, timeZone) {
 /** One tap to each record behind an observation. */
 export function Evidence({ observation }) {
   const navigation = useNavigation();
-  const timeZone = useOutlets().byId(observation.outletId)?.timeZone;
+  const timeZone = useTimeZone(observation.outletId);
   return linksOf(observation, timeZone).map(({ to: [screen, params], ...row }) => (
     <LinkRow key={params.id} {...row} onPress={() => navigation.push(screen, params)} />
   ));

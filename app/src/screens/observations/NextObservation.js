@@ -6,9 +6,10 @@ import { itemsOf, LinkRow } from '../../components';
 import { useCommentDraft } from '../../components/thread';
 import { palette, radius, space, tones } from '../../constants/tokens';
 import { useUser } from '../../hooks';
+import { dotted } from '../../utils';
 import { observationPath, useObservationPagesInfiniteQuery } from './api';
 import { useWorkList } from './useListFilters';
-import { listed, recordTitle, ruleTitle } from './wording';
+import { recordTitle, ruleTitle } from './wording';
 
 /** The open observation that follows this one in the user's list, skipping none. Undefined while loading. */
 function useNextInList(id) {
@@ -41,7 +42,7 @@ export function NextObservation({ observation: { id, status, thread } }) {
       {next ? (
         <LinkRow
           title={`Next: ${ruleTitle(next.rule)}`}
-          subtitle={listed(recordTitle(next), next.amount && formatRupees(next.amount))}
+          subtitle={dotted(recordTitle(next), next.amount && formatRupees(next.amount))}
           onPress={() => navigation.replace('ObservationDetail', { id: next.id })}
         />
       ) : (

@@ -3,7 +3,7 @@ import { newObservation } from '#core/schemas/observations.js';
 import { useState } from 'react';
 import { FormScreen, MoneyField, PillField, Section, TextField } from '../../components';
 import { useCorrection, useForm, useSubmit } from '../../hooks';
-import { newId, optionsOf, showToast } from '../../utils';
+import { newId, optionsOf, showSaved } from '../../utils';
 
 const BLANK = { description: '', priority: 'standard', amount: '', expected: '', actual: '' };
 
@@ -29,7 +29,7 @@ export function ObservationFormScreen({ navigation, route }) {
         body,
         correct: { screen: 'ObservationForm', params: record },
       });
-      showToast(sent ? 'Observation raised' : 'Saved on this device');
+      showSaved(sent, 'Observation raised');
       navigation.goBack();
     },
   });

@@ -78,7 +78,7 @@ export function ObservationListScreen({ navigation }) {
       pills={{ name: 'view', options: VIEWS.filter(({ value }) => canRecord || value !== 'waiting') }}
       filters={[
         { name: 'priority', label: 'Priority', options: optionsOf(PRIORITIES) },
-        { name: 'outletId', label: 'Outlet', options: outlets.options },
+        outlets.filter,
         { name: 'rule', label: 'Rule', options: RULES },
       ]}
     />

@@ -11,7 +11,7 @@ const PERIODS = ['7', '30', '90', '365'].map((days) => ({ value: days, label: `$
 export function ObservationSummaryScreen({ navigation }) {
   const [filters, setFilters] = useFilters({ days: '30' });
   const query = useObservationSummaryQuery(filters);
-  const { options } = useOutlets();
+  const outlets = useOutlets();
   const openList = (more) =>
     navigation.push(
       'ObservationList',
@@ -81,7 +81,7 @@ export function ObservationSummaryScreen({ navigation }) {
         values={filters}
         onChange={setFilters}
         pills={{ name: 'days', label: 'Resolved in the last', options: PERIODS }}
-        filters={[{ name: 'outletId', label: 'Outlet', options }]}
+        filters={[outlets.filter]}
       />
       <Screen query={query} width="list">
         <Loaded query={query}>{report}</Loaded>

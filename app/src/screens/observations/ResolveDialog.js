@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { FormDialog, MoneyField, Notice, PillField, TextField } from '../../components';
 import { useCommentDraft } from '../../components/thread';
 import { useUser } from '../../hooks';
-import { optionsOf } from '../../utils';
+import { dotted, optionsOf } from '../../utils';
 import { observationPath, useResolveObservationMutation } from './api';
-import { listed, recordTitle, ruleTitle } from './wording';
+import { recordTitle, ruleTitle } from './wording';
 
 const MEANINGS = {
   breach: 'The rule was broken, and the money is not coming back.',
@@ -19,7 +19,7 @@ const MEANINGS = {
 function summaryOf(observation) {
   const { rule, amount, corrected } = observation;
   const stake = corrected ? 'corrected' : amount > 0 && `${formatRupees(amount)} at stake`;
-  return listed(ruleTitle(rule), recordTitle(observation), stake);
+  return dotted(ruleTitle(rule), recordTitle(observation), stake);
 }
 
 /** Starts from whatever the TL had begun to type in the thread. */

@@ -1,18 +1,17 @@
 import { formatDay } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { countOf } from '#core/text.js';
+import { dotted } from '../../utils';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-export const listed = (...parts) => parts.filter(Boolean).join(' · ');
-
 export const ruleTitle = (rule) => (rule === 'manual' ? 'Manual observation' : labelOf(rule));
 
 /** The record that an observation is about, in a few words. */
 export function recordTitle({ bookingNo, customerName, reportDate }) {
-  if (bookingNo) return listed(bookingNo, customerName);
+  if (bookingNo) return dotted(bookingNo, customerName);
   return reportDate ? `DSR of ${formatDay(reportDate)}` : 'Gate pass';
 }
 

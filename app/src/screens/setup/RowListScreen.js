@@ -25,7 +25,7 @@ export function RowListScreen({ list, navigation }) {
       pills={{ name: 'status', options: STATUSES }}
       filters={[
         list === SCHEMES && { name: 'kind', label: 'Kind', options: optionsOf(DISCOUNT_KINDS) },
-        list !== PRICES && { name: 'outletId', label: 'Outlet', options: outlets.options },
+        list !== PRICES && outlets.filter,
       ]}
     />
   );

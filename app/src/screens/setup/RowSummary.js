@@ -2,6 +2,7 @@ import { formatRupees } from '#core/money.js';
 import { StyleSheet, View } from 'react-native';
 import { IconRow, Row, Stack, StatusPill, Text } from '../../components';
 import { useOutlets } from '../../hooks';
+import { dotted } from '../../utils';
 import { daysOf } from './lists';
 
 const STATUS_LOOKS = {
@@ -23,7 +24,7 @@ export function RowSummary({ list, row, pill }) {
           <Text variant="strong">{title}</Text>
           {subtitle.length > 0 && (
             <Text variant="small" tone="muted">
-              {subtitle.filter(Boolean).join(' · ')}
+              {dotted(...subtitle)}
             </Text>
           )}
         </View>

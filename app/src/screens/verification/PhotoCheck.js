@@ -1,9 +1,7 @@
 import { labelOf } from '#core/labels.js';
 import { WORST_ACCURACY_M } from '#core/verification.js';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, IconRow, Notice, Photo, Row, Screen } from '../../components';
-import { palette } from '../../constants/tokens';
+import { Button, IconRow, Notice, Row, TakenPhoto } from '../../components';
 import { showError, showToast } from '../../utils';
 import { findPlace } from './location';
 import { placeText } from './wording';
@@ -58,13 +56,5 @@ export function PhotoCheck({ shot, onUse, onRetake }) {
       </Row>
     </>
   );
-  return (
-    <Screen scroll={false} width="form" footer={footer}>
-      <Photo file={shot.file} label={`${labelOf(shot.step)} photo`} fit="contain" style={styles.photo} />
-    </Screen>
-  );
+  return <TakenPhoto file={shot.file} label={`${labelOf(shot.step)} photo`} footer={footer} />;
 }
-
-const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: 0, backgroundColor: palette.black },
-});

@@ -2,12 +2,12 @@ import { formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { complianceLabel } from '#core/verification.js';
 import { Card, Grid, IconButton, IconRow, PendingBadge, Row, Stack, Text, Thumbnail } from '../../components';
-import { useOutlets } from '../../hooks';
+import { useTimeZone } from '../../hooks';
 import { placeText } from './wording';
 
 function TaggedPhoto({ photo, booking, onRetake }) {
   const { step, imageKey, item, takenAt, label = complianceLabel(step, booking.bookingNo) } = photo;
-  const timeZone = useOutlets().byId(booking.outletId)?.timeZone;
+  const timeZone = useTimeZone(booking.outletId);
   return (
     <Card>
       <Row gap="ms">

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Notice, Screen, Stack, Text } from '../../components';
-import { showToast } from '../../utils';
+import { showSaved } from '../../utils';
 import { TaggedPhotos } from './TaggedPhotos';
 
 export function VerificationSummary({ booking, verification: { photos, handIn }, onRetake }) {
@@ -12,7 +12,7 @@ export function VerificationSummary({ booking, verification: { photos, handIn },
     setAttempt({ busy: true });
     try {
       const { sent } = await handIn();
-      showToast(sent ? 'Verification submitted' : 'Saved on this device');
+      showSaved(sent, 'Verification submitted');
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       setAttempt({ failure: error });

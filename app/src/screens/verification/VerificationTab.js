@@ -2,7 +2,7 @@ import { formatInstant } from '#core/days.js';
 import { verificationSteps } from '#core/verification.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Loading, Notice, PendingBadge, Section, Stack, StatusPill, Text } from '../../components';
-import { useCan, useOutlets } from '../../hooks';
+import { useCan, useTimeZone } from '../../hooks';
 import { TaggedPhotos } from './TaggedPhotos';
 import { useVerification } from './useVerification';
 
@@ -20,7 +20,7 @@ function standing({ status, photos, submittedAt, unsent }, booking, timeZone) {
 export function VerificationTab({ booking }) {
   const navigation = useNavigation();
   const verification = useVerification(booking);
-  const timeZone = useOutlets().byId(booking.outletId)?.timeZone;
+  const timeZone = useTimeZone(booking.outletId);
   const { loading, photos, unsent } = verification;
   const status = booking.verified ? 'submitted' : verification.status;
   const canVerify = useCan('record') && status !== 'submitted' && booking.status !== 'cancelled';

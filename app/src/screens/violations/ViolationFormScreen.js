@@ -5,7 +5,7 @@ import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { Card, ChoiceField, FormScreen, PillField, TextField } from '../../components';
 import { useChosenOutlet, useCorrection, useForm, useOutlets, useSubmit } from '../../hooks';
-import { newId, optionsOf, showToast } from '../../utils';
+import { newId, optionsOf, showSaved } from '../../utils';
 import { useViolationBookingsQuery } from './api';
 
 const toBody = ({ ownOutletId, otherOutletId, bookingLabel, ...values }) => ({
@@ -76,7 +76,7 @@ export function ViolationFormScreen({ navigation }) {
         meta: values,
         correct: { screen: 'ViolationForm' },
       });
-      showToast(sent ? 'Violation raised' : 'Saved on this device');
+      showSaved(sent, 'Violation raised');
       if (sent) navigation.replace('ViolationDetail', { id });
       else navigation.goBack();
     },

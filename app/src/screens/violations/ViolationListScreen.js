@@ -2,13 +2,13 @@ import { labelOf } from '#core/labels.js';
 import { VIOLATION_STATUSES, VIOLATION_TYPES } from '#core/violations.js';
 import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
 import { lastCommentRow, timeOf, UnreadPill } from '../../components/thread';
-import { useCan, useFilters, useOutlets, usePending } from '../../hooks';
-import { optionsOf } from '../../utils';
+import { useCan, useFilters, useOutlets, usePending, useTimeZone } from '../../hooks';
+import { allOr, optionsOf } from '../../utils';
 import { useViolationPagesInfiniteQuery } from './api';
 
 function ViolationCard({ violation, onPress }) {
   const { type, status, outletNames, description, bookingNo, customerName, raisedByName, unread } = violation;
-  const timeZone = useOutlets().byId(violation.raisedFromId)?.timeZone;
+  const timeZone = useTimeZone(violation.raisedFromId);
   return (
     <RecordCard
       title={labelOf(type)}
@@ -36,11 +36,8 @@ export function ViolationListScreen({ navigation }) {
     <ListFilters
       values={filters}
       onChange={setFilters}
-      pills={{ name: 'status', options: [{ value: '', label: 'All' }, ...optionsOf(VIOLATION_STATUSES)] }}
-      filters={[
-        { name: 'type', label: 'Type', options: optionsOf(VIOLATION_TYPES) },
-        { name: 'outletId', label: 'Outlet', options: outlets.options },
-      ]}
+      pills={{ name: 'status', options: allOr(VIOLATION_STATUSES) }}
+      filters={[{ name: 'type', label: 'Type', options: optionsOf(VIOLATION_TYPES) }, outlets.filter]}
     />
   );
   return (

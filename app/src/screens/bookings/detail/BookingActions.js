@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, LinkRow, ReasonDialog, Row, Sheet } from '../../../components';
 import { palette, space } from '../../../constants/tokens';
 import { useCan, useSubmit } from '../../../hooks';
-import { showToast } from '../../../utils';
+import { showSaved } from '../../../utils';
 import { bookingPath } from '../api';
 
 /** What can be done with the booking as it stands, the likeliest first. */
@@ -41,7 +41,7 @@ export function BookingActions({ booking, atFoot }) {
   async function cancel(reason) {
     const write = { kind: 'cancellation', url: `${bookingPath(id)}/cancel`, body: { reason } };
     const { sent } = await submit({ ...write, label: `Cancellation: ${bookingNo}`, dependsOn: id });
-    showToast(sent ? 'Booking cancelled' : 'Saved on this device');
+    showSaved(sent, 'Booking cancelled');
   }
 
   return (

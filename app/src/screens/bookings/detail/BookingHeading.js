@@ -2,10 +2,11 @@ import { isVerificationMissing } from '#core/sale.js';
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Row, StatusPill, Text } from '../../../components';
-import { palette, sizes, space } from '../../../constants/tokens';
+import { dimmed, palette, sizes, space } from '../../../constants/tokens';
 import { useOutlets } from '../../../hooks';
+import { dotted } from '../../../utils';
 import { OpenObservations, VerificationMissing } from '../BookingCard';
-import { carOf, dotted } from '../wording';
+import { carOf } from '../wording';
 
 export function BookingHeading({ booking, actions }) {
   const navigation = useNavigation();
@@ -17,7 +18,7 @@ export function BookingHeading({ booking, actions }) {
       key={screen}
       role="button"
       onPress={() => navigation.navigate('BookingDetail', { id: booking.id, screen })}
-      style={({ pressed }) => [styles.flag, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.flag, pressed && dimmed]}
     >
       {pill}
     </Pressable>
@@ -57,5 +58,4 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   flags: { rowGap: 0 },
   flag: { minHeight: sizes.touch, justifyContent: 'center' },
-  pressed: { opacity: 0.7 },
 });

@@ -12,7 +12,8 @@ import {
   Text,
   TwoColumns,
 } from '../../../components';
-import { dotted, faultOf } from '../wording';
+import { dotted } from '../../../utils';
+import { faultOf } from '../wording';
 import { EffectiveDiscount, OtherChecks } from './EffectiveDiscount';
 import { Verdict } from './Verdict';
 

@@ -5,7 +5,7 @@ import { countOf } from '#core/text.js';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text } from '../../../components';
 import { palette, sizes, space } from '../../../constants/tokens';
-import { useOutlets, useWide } from '../../../hooks';
+import { useTimeZone, useWide } from '../../../hooks';
 
 const SHORT_DAY = 'D MMM';
 
@@ -55,7 +55,7 @@ function Step({ name, step, next }) {
 
 /** The sale from booking, through payments and delivery, to the gate. */
 export function MoneyTrail({ booking }) {
-  const timeZone = useOutlets().byId(booking.outletId)?.timeZone;
+  const timeZone = useTimeZone(booking.outletId);
   const steps = Object.entries(stepsOf(booking, timeZone)).map(([name, step]) => ({ name, step }));
   const { tradeInAmount } = dues(booking);
   return (

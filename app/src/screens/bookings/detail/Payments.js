@@ -16,8 +16,7 @@ import {
   Text,
 } from '../../../components';
 import { useCan, useSubmit } from '../../../hooks';
-import { showToast } from '../../../utils';
-import { dotted } from '../wording';
+import { dotted, showSaved } from '../../../utils';
 
 function Payment({ payment, unsent, onVoid }) {
   const { amount, refund, mode, paidOn, payerName, thirdParty, voidedAt, voidReason } = payment;
@@ -68,7 +67,7 @@ export function Payments({ booking }) {
       url: `/payments/${mistaken.id}/void`,
       body: { reason },
     });
-    showToast(sent ? 'Payment voided' : 'Saved on this device');
+    showSaved(sent, 'Payment voided');
   }
   const add = () => navigation.navigate('PaymentForm', { id: booking.id });
 

@@ -12,9 +12,8 @@ import {
   StatusPill,
 } from '../../../components';
 import { useOutlets } from '../../../hooks';
-import { optionsOf } from '../../../utils';
+import { dotted, optionsOf } from '../../../utils';
 import { useBookingRevisionsInfiniteQuery, useBookingTimelineInfiniteQuery } from '../api';
-import { dotted } from '../wording';
 import { accountOf, factsOf, titleOf } from './history';
 
 const ICONS = {

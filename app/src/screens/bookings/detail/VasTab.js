@@ -4,7 +4,7 @@ import { dues } from '#core/rules/dues.js';
 import { deliveredVas, freeVasAmount } from '#core/rules/vas.js';
 import { isDelivered } from '#core/sale.js';
 import { Blank, FigureCard, Grid, RecordCard, StatusPill } from '../../../components';
-import { dotted } from '../wording';
+import { dotted } from '../../../utils';
 
 const LOOKS = {
   billed: { tone: 'success', label: 'Billed' },

@@ -3,7 +3,7 @@ import { formatDay, formatInstant } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
 import { atStage, LINE_LISTS } from '#core/sale.js';
-import { dotted } from '../wording';
+import { dotted } from '../../../utils';
 
 const TITLES = {
   'booking created': 'Booking entered',

@@ -2,10 +2,11 @@ import { today } from '#core/days.js';
 import { isDelivered, withDelivery } from '#core/sale.js';
 import { delivery, deliveryProblems, futureDays } from '#core/schemas/sales.js';
 import { DateField, Section } from '../../../components';
-import { useCorrection, useForm, useOutlets } from '../../../hooks';
+import { useCorrection, useForm, useTimeZone } from '../../../hooks';
+import { dotted } from '../../../utils';
 import { bookingPath } from '../api';
 import { usePolicy } from '../usePolicy';
-import { carOf, dotted } from '../wording';
+import { carOf } from '../wording';
 import { VehicleNumberFields } from './CarFields';
 import { DeliveredExchange } from './ExchangeSection';
 import { onBooking } from './onBooking';
@@ -17,7 +18,7 @@ function DeliveryForm({ booking }) {
   const save = useSave();
   const refused = useCorrection();
   const policy = usePolicy(booking.outletId);
-  const lastDay = today(useOutlets().byId(booking.outletId)?.timeZone);
+  const lastDay = today(useTimeZone(booking.outletId));
   const latest = deliveryValues(booking, lastDay);
 
   const form = useForm({

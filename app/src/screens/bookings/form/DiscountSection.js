@@ -4,8 +4,7 @@ import { approversOn } from '#core/rules/setUp.js';
 import { DISCOUNT_KINDS, total } from '#core/sale.js';
 import { useMemo } from 'react';
 import { ChoiceInput, Input, MoneyInput, Notice, Row, Section, Text } from '../../../components';
-import { optionsOf } from '../../../utils';
-import { dotted } from '../wording';
+import { dotted, optionsOf } from '../../../utils';
 import { lineCheck } from './lineCheck';
 import { AddLine, LineFrame, LineList } from './LineList';
 

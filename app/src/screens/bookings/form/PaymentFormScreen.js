@@ -17,10 +17,9 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
-import { useCorrection, useForm, useOutlets } from '../../../hooks';
-import { newId, optionsOf } from '../../../utils';
+import { useCorrection, useForm, useTimeZone } from '../../../hooks';
+import { dotted, newId, optionsOf } from '../../../utils';
 import { bookingPath } from '../api';
-import { dotted } from '../wording';
 import { onBooking } from './onBooking';
 import { useSave } from './useSave';
 
@@ -33,7 +32,7 @@ function PaymentForm({ booking }) {
   const { customerName, bookingNo } = booking;
   const save = useSave();
   const refused = useCorrection();
-  const lastDay = today(useOutlets().byId(booking.outletId)?.timeZone);
+  const lastDay = today(useTimeZone(booking.outletId));
   const [id] = useState(() => refused?.recordId ?? newId());
   const { paid, balance } = dues(booking);
   const owed = booking.status === 'cancelled' ? -paid : balance;

@@ -3,8 +3,8 @@ import { rupees } from '#core/money.js';
 import { dues } from '#core/rules/dues.js';
 import { countOf } from '#core/text.js';
 import { Notice, Row, Section, StatusPill, Text } from '../../../components';
+import { dotted } from '../../../utils';
 import { DueBreakdown } from '../DueBreakdown';
-import { dotted } from '../wording';
 
 function Findings({ findings }) {
   if (!findings) {

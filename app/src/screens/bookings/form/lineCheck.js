@@ -1,7 +1,8 @@
 import { labelOf } from '#core/labels.js';
 import { rupees } from '#core/money.js';
 import { matchKey } from '#core/text.js';
-import { dotted, faultOf } from '../wording';
+import { dotted } from '../../../utils';
+import { faultOf } from '../wording';
 
 function allowanceText({ allowedAmount, excessAmount }) {
   if (allowedAmount === null) return 'Not checked: no scheme of this kind is set up';

@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useSubmit } from '../../../hooks';
 import { refreshEverything } from '../../../store';
-import { showToast } from '../../../utils';
+import { showSaved, showToast } from '../../../utils';
 
 /** Sends or queues a form's write, says what came of it, and shows the booking. */
 export function useSave() {
@@ -29,7 +29,7 @@ export function useSave() {
 
     const open = sent ? reply.observations.length : 0;
     if (open > 0) showToast(`${noun} saved, with ${countOf(open, 'open observation')}`, 'warning');
-    else showToast(sent ? `${noun} saved` : 'Saved on this device');
+    else showSaved(sent, `${noun} saved`);
     navigation.popTo('BookingDetail', { id });
   };
 }

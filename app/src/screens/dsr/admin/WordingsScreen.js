@@ -49,7 +49,7 @@ function WordingCard({ wording: { text, field, endedAt }, outlet, onEnd }) {
 export function WordingsScreen() {
   const [filters, setFilters] = useFilters();
   const query = useDsrWordingsQuery({ outletId: filters.outletId });
-  const { options, byId } = useOutlets();
+  const { options, filter, byId } = useOutlets();
   const [add] = useAddDsrWordingMutation();
   const [end] = useEndDsrWordingMutation();
   const [adding, setAdding] = useState(false);
@@ -69,7 +69,7 @@ export function WordingsScreen() {
             values={filters}
             onChange={setFilters}
             pills={{ name: 'ended', options: STANDINGS }}
-            filters={[{ name: 'outletId', label: 'Outlet', options }]}
+            filters={[filter]}
           />
         }
         header={

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Button, Notice, Photo, ProgressBar, Row, Screen, Stack, Text } from '../../../components';
-import { palette } from '../../../constants/tokens';
+import { Button, Notice, ProgressBar, Row, Stack, TakenPhoto, Text } from '../../../components';
 import { photoProblems } from '../wording';
 import { usePhotoWarnings } from './usePhotoWarnings';
 
@@ -47,13 +45,5 @@ export function PhotoPreview({ photo, progress, error, onRetake, onUse }) {
       </Row>
     </>
   );
-  return (
-    <Screen scroll={false} width="form" footer={footer}>
-      <Photo file={photo} label="The photo you took" fit="contain" style={styles.photo} />
-    </Screen>
-  );
+  return <TakenPhoto file={photo} label="The photo you took" footer={footer} />;
 }
-
-const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: 0, backgroundColor: palette.black },
-});

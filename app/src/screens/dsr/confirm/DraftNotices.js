@@ -1,6 +1,6 @@
 import { formatDay, today } from '#core/days.js';
 import { Notice } from '../../../components';
-import { useOutlets } from '../../../hooks';
+import { useTimeZone } from '../../../hooks';
 import { showError } from '../../../utils';
 import { ActionStrip } from '../ActionStrip';
 import { useChangeDsrDateMutation, useReadDsrMutation } from '../api';
@@ -22,7 +22,7 @@ function NotRead({ dsr }) {
 function Refiling({ dsr, onShow }) {
   const { reportDate } = dsr.reading;
   const [changeDate, { isLoading }] = useChangeDsrDateMutation();
-  const hasCome = reportDate <= today(useOutlets().byId(dsr.outletId)?.timeZone);
+  const hasCome = reportDate <= today(useTimeZone(dsr.outletId));
   const onPress = () => changeDate({ id: dsr.id, reportDate }).unwrap().catch(showError);
   return (
     <OtherDate

@@ -13,7 +13,7 @@ import {
   Text,
   useFormField,
 } from '../../../components';
-import { palette, radius, sizes, space, tones } from '../../../constants/tokens';
+import { dimmed, palette, radius, sizes, space, tones } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
 
@@ -38,7 +38,7 @@ function ConfirmBox({ field, value, onChange }) {
       aria-checked={value}
       aria-label={`${labelOf(field)} matches the sheet`}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.confirm, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.confirm, pressed && dimmed]}
     >
       <Icon
         name={value ? 'check-box' : 'check-box-outline-blank'}
@@ -102,5 +102,4 @@ const styles = StyleSheet.create({
     marginVertical: -space.xs,
   },
   beneath: { marginTop: space.xs },
-  pressed: { opacity: 0.6 },
 });

@@ -3,7 +3,7 @@ import { byField, DSR_FIELDS, submissionProblems } from '#core/dsr.js';
 import { dsrSubmission } from '#core/schemas/dsr.js';
 import { useNavigation } from '@react-navigation/native';
 import { useCorrection, useForm, useSubmit } from '../../../hooks';
-import { showToast } from '../../../utils';
+import { showSaved } from '../../../utils';
 import { QUEUED } from '../api';
 
 export function useConfirmForm({ id, reading, readingId, imageKey, reportDate }) {
@@ -44,7 +44,7 @@ export function useConfirmForm({ id, reading, readingId, imageKey, reportDate })
         body,
         correct: { screen: 'DsrDetail', params: { id } },
       });
-      showToast(sent ? 'DSR submitted for review' : 'Saved on this device');
+      showSaved(sent, 'DSR submitted for review');
       if (navigation.isFocused()) navigation.popTo('DsrList', { status: '' });
     },
   });

@@ -2,7 +2,7 @@ import { formatDay } from '#core/days.js';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { statusLooks } from '../../../constants/statuses';
-import { radius, sizes, space, tones } from '../../../constants/tokens';
+import { dimmed, radius, sizes, space, tones } from '../../../constants/tokens';
 
 export const DAY_LOOKS = {
   approved: { ...statusLooks.approved, label: 'Approved' },
@@ -26,7 +26,7 @@ export function DayCell({ outletName, cell: { day, status }, onPress }) {
       aria-label={`${outletName}, ${formatDay(day, 'ddd D MMM')}: ${label}`}
       disabled={!onPress}
       onPress={onPress}
-      style={({ pressed }) => [styles.cell, { backgroundColor }, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.cell, { backgroundColor }, pressed && dimmed]}
     >
       <Text variant="caption" tone={ink}>
         {formatDay(day, 'ddd')}
@@ -41,5 +41,4 @@ export function DayCell({ outletName, cell: { day, status }, onPress }) {
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.sm },
-  pressed: { opacity: 0.6 },
 });

@@ -1,7 +1,5 @@
 import { DSR_FIELDS } from '#core/dsr.js';
-import { StyleSheet, View } from 'react-native';
-import { Button, PendingBadge, RecordCard, Row, StatusPill, Text } from '../../../components';
-import { widths } from '../../../constants/tokens';
+import { Button, FigureRow, PendingBadge, RecordCard, Row, StatusPill } from '../../../components';
 import { OutcomePills } from '../OutcomePills';
 import { dayTitle, figure } from '../wording';
 
@@ -11,22 +9,16 @@ const SHORT_LABELS = {
   deliveries: 'Deliveries',
   ndcCount: 'NDC',
 };
+const CASH_SHARE = 0.3;
 
 function Figures({ dsr: { extracted, differences } }) {
-  return (
-    <Row wrap style={styles.figures}>
-      {DSR_FIELDS.map((field) => (
-        <View key={field} style={field === 'cashTally' ? styles.amount : styles.count}>
-          <Text variant="caption" tone="muted">
-            {SHORT_LABELS[field]}
-          </Text>
-          <Text variant="label" tone={differences.includes(field) ? 'danger' : 'text'}>
-            {figure(field, extracted[field])}
-          </Text>
-        </View>
-      ))}
-    </Row>
-  );
+  const figures = DSR_FIELDS.map((field) => ({
+    label: SHORT_LABELS[field],
+    value: figure(field, extracted[field]),
+    tone: differences.includes(field) ? 'danger' : 'text',
+    share: field === 'cashTally' && CASH_SHARE,
+  }));
+  return <FigureRow figures={figures} />;
 }
 
 /** `queued` is this DSR's submission or new photo, while it waits on this device. */
@@ -70,10 +62,3 @@ export function DsrCard({ dsr, queued, canRecord, onOpen, onRetake }) {
     </RecordCard>
   );
 }
-
-// Fixed shares keep the figures in columns from card to card.
-const styles = StyleSheet.create({
-  figures: { maxWidth: widths.dialog },
-  count: { flexGrow: 1 },
-  amount: { minWidth: '36%' },
-});

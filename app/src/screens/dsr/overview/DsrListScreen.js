@@ -1,14 +1,11 @@
 import { ListFilters, PagedList } from '../../../components';
 import { useCan, useFilters, useOutlets, usePending } from '../../../hooks';
-import { optionsOf, withoutBlanks } from '../../../utils';
+import { allOr, withoutBlanks } from '../../../utils';
 import { isQueuedFor, QUEUED, useDsrPagesInfiniteQuery } from '../api';
 import { DsrCard } from './DsrCard';
 import { Shortcuts } from './Shortcuts';
 
-const STATUSES = [
-  { value: '', label: 'All' },
-  ...optionsOf(['pending_review', 'draft', 'rejected', 'approved']),
-];
+const STATUSES = allOr(['pending_review', 'draft', 'rejected', 'approved']);
 
 function emptyState({ status, from, to, outletId }, canRecord) {
   if (status === 'pending_review') {
@@ -46,7 +43,7 @@ export function DsrListScreen({ navigation }) {
           onChange={setFilters}
           pills={{ name: 'status', label: 'Status', options: STATUSES }}
           filters={[
-            { name: 'outletId', label: 'Outlet', options: outlets.options },
+            outlets.filter,
             { name: 'from', label: 'From', type: 'date' },
             { name: 'to', label: 'To', type: 'date' },
           ]}

@@ -2,6 +2,7 @@ import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow, Row, Section, Stack, Text, Thumbnail } from '../../../components';
+import { dotted } from '../../../utils';
 import { dayAndTime, figure } from '../wording';
 
 /** The day's other DSRs, and the photos that this one had before it was retaken. */
@@ -33,9 +34,7 @@ export function DsrVersions({ dsr: { otherVersions, earlierReadings }, timeZone 
               <Stack gap="xs" grow>
                 <Text variant="label">{when(createdAt)}</Text>
                 <Text variant="small" tone="muted">
-                  {DSR_FIELDS.map((field) => `${labelOf(field)} ${figure(field, reading[field])}`).join(
-                    ' · ',
-                  )}
+                  {dotted(...DSR_FIELDS.map((field) => `${labelOf(field)} ${figure(field, reading[field])}`))}
                 </Text>
               </Stack>
             </Row>

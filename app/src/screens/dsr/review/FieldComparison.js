@@ -2,7 +2,7 @@ import { isConfident } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, IconRow, Row, Stack, Text } from '../../../components';
-import { palette, radius, sizes, space, tones, widths } from '../../../constants/tokens';
+import { dimmed, palette, radius, sizes, space, tones, widths } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
 
@@ -75,7 +75,7 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
           role="button"
           aria-label={`System ${figure(field, system)}. Show the records of ${labelOf(field)}`}
           onPress={() => onOpenRecords(field)}
-          style={({ pressed }) => [styles.value, differs && styles.highlighted, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.value, differs && styles.highlighted, pressed && dimmed]}
         >
           <Value caption="System" variant={variant} text={figure(field, system)} tone={tone}>
             <Icon name="chevron-right" size={sizes.iconSmall} tone="brand" />
@@ -108,5 +108,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   highlighted: { backgroundColor: tones.danger.tint },
-  pressed: { opacity: 0.6 },
 });

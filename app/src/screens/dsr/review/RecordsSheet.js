@@ -3,6 +3,7 @@ import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { Divider, KeyValue, LinkRow, Sheet, Stack, StatusPill, Text } from '../../../components';
+import { dotted } from '../../../utils';
 import { figure } from '../wording';
 
 const CHANGES = {
@@ -13,9 +14,7 @@ const CHANGES = {
 
 function RecordRow({ record, change, onPress }) {
   const { customerName, bookingNo, model, amount, refund, cancelled } = record;
-  const subtitle = [bookingNo, model, refund && 'Refund', cancelled && 'Cancelled']
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = dotted(bookingNo, model, refund && 'Refund', cancelled && 'Cancelled');
   const right = amount !== undefined && (
     <Text variant="label">{formatRupees(refund ? -amount : amount)}</Text>
   );

@@ -2,7 +2,7 @@ import { DSR_FIELDS } from '#core/dsr.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Button, Notice, Stack } from '../../../components';
-import { useCan, useOutlets } from '../../../hooks';
+import { useCan, useTimeZone } from '../../../hooks';
 import { RecordObservations } from '../../observations/RecordObservations';
 import { BesideSheet } from '../sheet/BesideSheet';
 import { Decisions } from './Decisions';
@@ -16,7 +16,7 @@ import { ReviewNotices } from './ReviewNotices';
 export function ReviewDsr({ dsr, query }) {
   const { outletId, reportDate, status, submittedAt } = dsr;
   const navigation = useNavigation();
-  const timeZone = useOutlets().byId(outletId)?.timeZone;
+  const timeZone = useTimeZone(outletId);
   const [recordsOf, setRecordsOf] = useState(null);
   const deciding = useCan('decide') && status === 'pending_review';
   const retaking = useCan('record') && status === 'rejected' && !dsr.replacedById;

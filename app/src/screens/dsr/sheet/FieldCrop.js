@@ -3,7 +3,7 @@ import { labelOf } from '#core/labels.js';
 import { Image } from 'expo-image';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from '../../../components';
-import { palette, radius } from '../../../constants/tokens';
+import { dimmed, palette, radius } from '../../../constants/tokens';
 import { usePicture } from './usePicture';
 
 /** The piece of paper that a value was read from. Pressing it finds the place on the whole sheet. */
@@ -15,11 +15,7 @@ export function FieldCrop({ dsr, field, height, onPress }) {
       role="button"
       aria-label={`See the sheet at ${labelOf(field)}`}
       onPress={() => onPress(field)}
-      style={({ pressed }) => [
-        styles.crop,
-        { height, width: height * CROP_SHAPE },
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [styles.crop, { height, width: height * CROP_SHAPE }, pressed && dimmed]}
     >
       {found && !failed ? (
         <Image
@@ -48,5 +44,4 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.page,
   },
-  pressed: { opacity: 0.7 },
 });
