@@ -18,8 +18,8 @@ export const storageFull = () =>
       'This could not be saved on the device. Its storage may be full: free some space and save again.',
   });
 
-/** Trying again unchanged may work. */
-export const isTemporary = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;
+/** Trying again unchanged may work: the server did not refuse it, or never saw it. */
+export const isTemporary = ({ status }) => !status || status === 408 || status === 429 || status >= 500;
 
 /** A failure as plain data, for the store and the disk. */
 export const describeFailure = ({ status, code, message, fields }) => ({ status, code, message, fields });

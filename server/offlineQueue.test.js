@@ -51,8 +51,8 @@ test('a delivery whose reply is lost is sent three more times, and is saved once
   assert.deepEqual(await rulesRaised(booking), ['price_variance']);
 });
 
-for (const failure of [NO_ANSWER, { status: 503, message: 'Busy' }]) {
-  test(`status ${failure.status} is retried three times, then waits for Retry and keeps its place`, async () => {
+for (const failure of [NO_ANSWER, { status: 503, message: 'Busy' }, new TypeError('Failed to fetch')]) {
+  test(`"${failure.message}" is retried three times, then waits for Retry and keeps its place`, async () => {
     const observation = await newObservation();
     const phone = createPhone();
     let tries = 0;

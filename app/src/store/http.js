@@ -31,7 +31,7 @@ export async function callServer({
   silenceMs = file ? FILE_SILENCE_MS : SILENCE_MS,
   ...rest
 }) {
-  const data = file ? await fileForm(file) : body;
+  const data = file ? await fileForm(file).catch(() => Promise.reject(unreachable())) : body;
   // The limit is on silence, so a large file on a weak signal may take as long as it keeps moving.
   const silence = new AbortController();
   let timer;
