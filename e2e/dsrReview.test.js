@@ -27,7 +27,8 @@ test('a TL clears the queue oldest first, with the warnings and records at hand'
   await text(page, 'No observation will be raised').waitFor();
   await button(page, 'Approve DSR').click();
 
-  await button(page, 'DMS bookings: was 0, now 1').click();
+  await text(page, 'DMS bookings: was 0, now 1').waitFor();
+  await button(page, 'Show').click();
   await text(page, 'Bookings dated this day').waitFor();
   await text(page, late.bookingNo).waitFor();
   await text(page, 'Added since submission').waitFor();

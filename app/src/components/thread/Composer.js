@@ -23,6 +23,19 @@ export function Composer({ path, about, action }) {
     send();
   }
 
+  const attachers = (
+    <Row style={styles.attachers}>
+      <IconButton
+        icon="photo-camera"
+        label="Attach a photo"
+        disabled={isFull}
+        onPress={() => setCameraOpen(true)}
+      />
+      <IconButton icon="attach-file" label="Attach a PDF" disabled={isFull} onPress={attachPdf} />
+    </Row>
+  );
+  const inOneLine = !text && !action;
+
   return (
     <Stack gap="sm">
       {files.length > 0 && (
@@ -33,6 +46,7 @@ export function Composer({ path, about, action }) {
         </ScrollView>
       )}
       <Row align="flex-end">
+        {inOneLine && attachers}
         <TextInput
           multiline
           aria-label="Comment"
@@ -47,23 +61,19 @@ export function Composer({ path, about, action }) {
         <IconButton icon="send" label="Send comment" tone="onDark" style={styles.send} onPress={send} />
       </Row>
       <FieldError error={problem} />
-      <Row gap="xs">
-        <IconButton
-          icon="photo-camera"
-          label="Attach a photo"
-          disabled={isFull}
-          onPress={() => setCameraOpen(true)}
-        />
-        <IconButton icon="attach-file" label="Attach a PDF" disabled={isFull} onPress={attachPdf} />
-        <Text
-          variant={tooLong ? 'tag' : 'caption'}
-          tone={tooLong ? 'danger' : 'muted'}
-          style={styles.counter}
-        >
-          {length}/{limits.textLength}
-        </Text>
-        {action}
-      </Row>
+      {!inOneLine && (
+        <Row gap="xs">
+          {attachers}{' '}
+          <Text
+            variant={tooLong ? 'tag' : 'caption'}
+            tone={tooLong ? 'danger' : 'muted'}
+            style={styles.counter}
+          >
+            {length}/{limits.textLength}
+          </Text>
+          {action}
+        </Row>
+      )}
       <CameraDialog
         visible={cameraOpen}
         title="Attach a photo"
@@ -96,5 +106,6 @@ const styles = StyleSheet.create({
   },
   invalid: { borderColor: palette.brand },
   send: { backgroundColor: palette.charcoal },
+  attachers: { gap: 0 },
   counter: { flex: 1 },
 });

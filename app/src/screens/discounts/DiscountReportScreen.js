@@ -16,7 +16,8 @@ const NOTHING_GIVEN = {
 };
 
 export function DiscountReportScreen({ navigation }) {
-  const [{ period, ...chosen }, setFilters] = useFilters({ period: 'month' });
+  // This month would be all but empty on its first days, when the last one is being looked into.
+  const [{ period, ...chosen }, setFilters] = useFilters({ period: 'recent' });
   const filters = { ...periodOn(chosen.to ?? today(), chosen.from ? 'month' : period), ...chosen };
   const query = useDiscountReportQuery(filters);
   const outlets = useOutlets();

@@ -4,6 +4,7 @@ import { addMonths, firstDayOf, lastDayOf, monthOf } from '#core/months.js';
 const APRIL = 4;
 
 export const PERIODS = [
+  { value: 'recent', label: '30 days' },
   { value: 'month', label: 'This month' },
   { value: 'last_month', label: 'Last month' },
   { value: 'quarter', label: 'This quarter' },
@@ -12,6 +13,7 @@ export const PERIODS = [
 
 /** A named period's days, as of `day`. India's financial year starts in April. */
 export function periodOn(day, period) {
+  if (period === 'recent') return { from: addDays(day, -29), to: day };
   const sinceApril = (Number(day.slice(5, 7)) - APRIL + 12) % 12;
   const monthsBack = { last_month: 1, quarter: sinceApril % 3, year: sinceApril }[period] ?? 0;
   const first = addMonths(monthOf(day), -monthsBack);

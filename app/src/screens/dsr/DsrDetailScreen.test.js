@@ -77,13 +77,13 @@ test('a refused approval says why and stays on the DSR', async () => {
 
 test('deciding needs a connection', async () => {
   const { setOnline } = await show(waiting, tl);
-  await screen.findByText('1 difference');
+  await screen.findByText('Deliveries 1 over');
   await setOnline(false);
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
 test('a PC sees the comparison but cannot decide', async () => {
   await show(waiting, pc);
-  await screen.findByText('1 difference');
+  await screen.findByText('Deliveries 1 over');
   expect(screen.queryByRole('button', { name: /Approve|Reject/ })).toBeNull();
 });

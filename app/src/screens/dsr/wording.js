@@ -20,3 +20,9 @@ const PHOTO_PROBLEMS = {
 
 /** `{ title, advice }` for each warning that a better photo would cure. */
 export const photoProblems = (warnings) => warnings.map((code) => PHOTO_PROBLEMS[code]).filter(Boolean);
+
+/** How far a submitted figure is from the system's, such as `₹10,000 over`. */
+export function gapIn({ extracted, system }, field) {
+  const gap = extracted[field] - system[field];
+  return `${figure(field, Math.abs(gap))} ${gap > 0 ? 'over' : 'short'}`;
+}

@@ -1,9 +1,10 @@
 import { labelOf } from '#core/labels.js';
 import { formatRupees } from '#core/money.js';
 import { OUTCOMES } from '#core/observations.js';
-import { Section, Table, Text } from '../../components';
+import { Divider, LinkRow, Section, Stack, StatusPill, Table, Text } from '../../components';
 import { space, widths } from '../../constants/tokens';
 import { useWide } from '../../hooks';
+import { dotted } from '../../utils';
 import { spanOf } from './wording';
 
 export const timeToResolve = ({ averageSecondsToResolve: seconds }) =>
@@ -23,13 +24,10 @@ const overdueCell = ({ overdue }) => (
   </Text>
 );
 
-const NARROW_COLUMNS = [
+const COLUMNS = [
   figure('open', 'Open', undefined, 0.8),
   figure('overdue', 'Overdue', overdueCell, 1.15),
   figure('time', 'Time to resolve', timeToResolve, 1.35),
-];
-const WIDE_COLUMNS = [
-  ...NARROW_COLUMNS,
   figure('stake', 'At stake', (row) => formatRupees(row.openAmount), 1.4),
   figure('resolved', 'Resolved', undefined, 1.1),
   ...OUTCOMES.map((outcome) => figure(outcome, labelOf(outcome), (row) => row.outcomes[outcome], 1.1)),
@@ -37,26 +35,34 @@ const WIDE_COLUMNS = [
 
 const WIDE_TABLE = widths.list - 3 * space.lg;
 
-/** On a phone the outcomes go under the name, since there is no room for their columns. */
-export function Breakdown({ title, rows, nameOf, onOpen }) {
-  const wide = useWide();
-  const name = (row) => (
+/** A phone has no room for the columns, so there each row says the same in words. */
+function InWords({ row, name, onPress }) {
+  const open =
+    row.open > 0 ? dotted(`${row.open} open`, `${formatRupees(row.openAmount)} at stake`) : 'None open';
+  const resolved =
+    row.resolved > 0 ? `\nResolved in ${timeToResolve(row)} on average: ${outcomeLine(row)}` : '';
+  return (
     <>
-      <Text variant="label">{nameOf(row)}</Text>
-      {!wide && row.resolved > 0 && (
-        <Text variant="caption" tone="muted">
-          {outcomeLine(row)}
-        </Text>
-      )}
+      <Divider />
+      <Stack gap="xs">
+        <LinkRow title={name} subtitle={open + resolved} onPress={onPress} />
+        {row.overdue > 0 && <StatusPill tone="danger" icon="alarm" label={`${row.overdue} overdue`} />}
+      </Stack>
     </>
   );
-  const columns = [
-    { key: 'name', title, flex: 2.5, render: name },
-    ...(wide ? WIDE_COLUMNS : NARROW_COLUMNS),
-  ];
+}
+
+export function Breakdown({ title, rows, nameOf, onOpen }) {
+  const name = { key: 'name', title, flex: 2, render: (row) => <Text variant="label">{nameOf(row)}</Text> };
   return (
     <Section title={`By ${title.toLowerCase()}`}>
-      <Table columns={columns} rows={rows} minWidth={wide ? WIDE_TABLE : undefined} onRowPress={onOpen} />
+      {useWide() ? (
+        <Table columns={[name, ...COLUMNS]} rows={rows} minWidth={WIDE_TABLE} onRowPress={onOpen} />
+      ) : (
+        rows.map((row, place) => (
+          <InWords key={place} row={row} name={nameOf(row)} onPress={() => onOpen(row)} />
+        ))
+      )}
     </Section>
   );
 }

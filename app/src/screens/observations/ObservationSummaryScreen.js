@@ -1,12 +1,11 @@
 import { formatRupees } from '#core/money.js';
 import { Blank, FigureCard, Grid, ListFilters, Loaded, Screen } from '../../components';
+import { RECENT_DAYS } from '../../constants/periods';
 import { useFilters, useOutlets } from '../../hooks';
 import { withoutBlanks } from '../../utils';
 import { useObservationSummaryQuery } from './api';
 import { Breakdown, timeToResolve } from './Breakdown';
 import { ruleTitle } from './wording';
-
-const PERIODS = ['7', '30', '90', '365'].map((days) => ({ value: days, label: `${days} days` }));
 
 export function ObservationSummaryScreen({ navigation }) {
   const [filters, setFilters] = useFilters({ days: '30' });
@@ -80,7 +79,7 @@ export function ObservationSummaryScreen({ navigation }) {
       <ListFilters
         values={filters}
         onChange={setFilters}
-        pills={{ name: 'days', label: 'Resolved in the last', options: PERIODS }}
+        pills={{ name: 'days', label: 'Resolved in the last', options: RECENT_DAYS }}
         filters={[outlets.filter]}
       />
       <Screen query={query} width="list">

@@ -15,7 +15,7 @@ export const SCHEMES = {
   title: 'Schemes',
   icon: 'local-offer',
   screens: { list: 'SchemeList', form: 'SchemeForm', import: 'SchemeImport' },
-  search: 'Search model or variant',
+  search: 'Model or variant',
   purpose: 'A scheme caps one kind of discount. A kind that never had one is not checked.',
   columns:
     'Kind, Max amount and Valid from are needed. Valid to, Model, Variant, Outlet and Needs proof may be empty.',
@@ -44,7 +44,7 @@ export const APPROVERS = {
   title: 'Approvers',
   icon: 'how-to-reg',
   screens: { list: 'ApproverList', form: 'ApproverForm' },
-  search: 'Search name or title',
+  search: 'Name or title',
   purpose:
     'Approvers are the dealer staff who may sign off a discount. At an outlet with none, any name passes.',
   schema: newApprover,
@@ -67,7 +67,7 @@ export const PRICES = {
   title: 'Price list',
   icon: 'currency-rupee',
   screens: { list: 'PriceList', form: 'PriceForm', import: 'PriceImport' },
-  search: 'Search model or variant',
+  search: 'Model or variant',
   purpose: 'With a price list, a car booked below its list price shows as a hidden discount.',
   columns: 'Each row needs a Model, Variant, Ex-showroom and Valid from.',
   schema: newPrice,

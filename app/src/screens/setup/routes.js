@@ -15,7 +15,7 @@ function routesOf(list, order) {
   });
   return [
     route(RowListScreen, { name: screens.list, title, path: name, drawer: { icon, order } }),
-    route(RowFormScreen, { name: screens.form, title: `New ${noun}`, path: `${name}/new` }),
+    route(RowFormScreen, { name: screens.form, title: `Add ${noun}`, path: `${name}/new` }),
     screens.import &&
       route(ImportScreen, { name: screens.import, title: `Import ${name}`, path: `${name}/import` }),
   ].filter(Boolean);
@@ -23,7 +23,7 @@ function routesOf(list, order) {
 
 export const routes = [
   ...routesOf(SCHEMES, 70),
-  { name: 'NextMonth', title: 'Start a month', path: 'schemes/next-month', component: NextMonthScreen },
+  { name: 'NextMonth', title: 'Start next month', path: 'schemes/next-month', component: NextMonthScreen },
   ...routesOf(APPROVERS, 71),
   ...routesOf(PRICES, 72),
   {

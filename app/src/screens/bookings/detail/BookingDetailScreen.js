@@ -36,6 +36,7 @@ const PAGES = {
   Verification: VerificationTab,
   Observations: ObservationsTab,
 };
+const TWO_COLUMNS = ['Pricing', 'Discounts'];
 
 /** The server's figures or, for what it has not seen yet, those of the same rules run here. */
 function useAudit(booking) {
@@ -56,7 +57,7 @@ function BookingTabs({ booking, query, tab }) {
       {Object.entries(PAGES).map(([name, Page]) => (
         <Tabs.Screen key={name} name={name} options={{ tabBarLabel: labelOf(name) }}>
           {() => (
-            <Screen query={query}>
+            <Screen query={query} width={TWO_COLUMNS.includes(name) ? 'page' : 'list'}>
               <UnsentWrites items={booking.unsent} />
               <Page booking={booking} audit={audit} />
             </Screen>
@@ -86,7 +87,7 @@ export function BookingDetailScreen({ route, navigation }) {
 
   const page = (booking) => (
     <View style={styles.page}>
-      <BookingHeading booking={booking} actions={wide && <BookingActions booking={booking} />} />
+      <BookingHeading booking={booking} />
       <BookingTabs booking={booking} query={query} tab={tab} />
       {!wide && <BookingActions atFoot booking={booking} />}
     </View>

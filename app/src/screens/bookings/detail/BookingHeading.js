@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Row, StatusPill, Text } from '../../../components';
 import { dimmed, palette, sizes, space } from '../../../constants/tokens';
-import { useOutlets } from '../../../hooks';
+import { useOutlets, useWide } from '../../../hooks';
 import { dotted } from '../../../utils';
 import { OpenObservations, VerificationMissing } from '../BookingCard';
 import { carOf } from '../wording';
+import { BookingActions } from './BookingActions';
 
-export function BookingHeading({ booking, actions }) {
+export function BookingHeading({ booking }) {
+  const wide = useWide();
   const navigation = useNavigation();
   const outletName = useOutlets().nameOf(booking.outletId);
   const open = booking.observations?.length ?? booking.openObservations;
@@ -39,12 +41,13 @@ export function BookingHeading({ booking, actions }) {
             {dotted(carOf(booking), outletName)}
           </Text>
         </View>
+        {wide && flags}
         <View>
           <StatusPill code={booking.status} />
         </View>
-        {actions}
+        {wide && <BookingActions booking={booking} />}
       </Row>
-      {flags.length > 0 && (
+      {!wide && flags.length > 0 && (
         <Row wrap style={styles.flags}>
           {flags}
         </Row>
@@ -56,6 +59,6 @@ export function BookingHeading({ booking, actions }) {
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.md, paddingTop: space.ms, backgroundColor: palette.card },
   names: { flex: 1 },
-  flags: { rowGap: 0 },
+  flags: { rowGap: 0, marginTop: -space.xs },
   flag: { minHeight: sizes.touch, justifyContent: 'center' },
 });

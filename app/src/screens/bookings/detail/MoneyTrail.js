@@ -60,7 +60,7 @@ export function MoneyTrail({ booking }) {
   const { tradeInAmount } = dues(booking);
   return (
     <Card>
-      <Row wrap role="list" aria-label="Money trail" gap="xs" align="flex-start">
+      <Row wrap role="list" aria-label="Money trail" gap="xs" align="flex-start" style={styles.steps}>
         {steps.map((each, place) => (
           <Step key={each.name} {...each} next={steps[place + 1]} />
         ))}
@@ -75,6 +75,7 @@ export function MoneyTrail({ booking }) {
 }
 
 const styles = StyleSheet.create({
+  steps: { rowGap: space.md },
   step: { flexGrow: 1 },
   track: { marginBottom: space.xs },
   link: { flex: 1, borderTopWidth: 2, borderColor: palette.border },

@@ -51,10 +51,10 @@ export function SaleCheck({ sale, stage, findings }) {
 export function RunningTotal({ sale, stage, findings }) {
   const { due, priceAmount } = dues(sale, stage);
   const verdict = findings?.length
-    ? { tone: 'warning', label: countOf(findings.length, 'observation') }
+    ? { tone: 'warning', label: `Raises ${countOf(findings.length, 'observation')}` }
     : { tone: 'success', label: 'No breach' };
   return (
-    <Row spread>
+    <Row spread wrap>
       <Text variant="strong">Due {rupees(due)}</Text>
       {findings && priceAmount > 0 && <StatusPill {...verdict} />}
     </Row>

@@ -1,11 +1,21 @@
 import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { countOf } from '#core/text.js';
-import { Blank, FigureCard, Grid, Loaded, Pills, Screen, Section, Table, Text } from '../../../components';
+import {
+  Blank,
+  FigureCard,
+  Grid,
+  ListFilters,
+  Loaded,
+  Screen,
+  Section,
+  Table,
+  Text,
+} from '../../../components';
+import { RECENT_DAYS } from '../../../constants/periods';
 import { useFilters } from '../../../hooks';
 import { useDsrAccuracyQuery } from '../api';
 
-const PERIODS = ['30', '90', '365'].map((days) => ({ value: days, label: `${days} days` }));
 const WORRYING_SHARE = 0.1;
 
 const changedShare = ({ changed, read }) => (read ? `${Math.round((100 * changed) / read)}%` : '—');
@@ -16,13 +26,13 @@ const troubleOf = ({ sheets, fields }) =>
   Object.values(fields).reduce((sum, { changed, read }) => sum + changed + sheets - read, 0) / sheets;
 
 const COLUMNS = [
-  { key: 'field', title: 'Field', flex: 1.3, render: ({ field }) => labelOf(field) },
+  { key: 'field', title: 'Field', flex: 1.9, render: ({ field }) => labelOf(field) },
   {
     key: 'changed',
     title: 'Changed',
     align: 'right',
     flex: 1.3,
-    render: (row) => (row.read ? `${row.changed} · ${changedShare(row)}` : '—'),
+    render: (row) => (row.changed ? `${row.changed} (${changedShare(row)})` : 0),
   },
   { key: 'overruled', title: 'Was not yellow', align: 'right' },
   { key: 'unread', title: 'Not read', align: 'right', flex: 0.8 },
@@ -85,18 +95,21 @@ function Accuracy({ overall, items }) {
 }
 
 export function ReadingAccuracyScreen() {
-  const [{ days }, setFilters] = useFilters({ days: '30' });
-  const query = useDsrAccuracyQuery({ days });
+  const [filters, setFilters] = useFilters({ days: '30' });
+  const query = useDsrAccuracyQuery(filters);
   return (
-    <Screen query={query}>
-      <Text tone="charcoal">How often PCs change what was read from the DSR photo. Lower is better.</Text>
-      <Pills
-        label="Period"
-        options={PERIODS}
-        value={days}
-        onChange={(period) => setFilters({ days: period })}
+    <>
+      <ListFilters
+        values={filters}
+        onChange={setFilters}
+        pills={{ name: 'days', label: 'Period', options: RECENT_DAYS }}
       />
-      <Loaded query={query}>{(accuracy) => <Accuracy {...accuracy} />}</Loaded>
-    </Screen>
+      <Screen query={query} width="list">
+        <Text variant="small" tone="muted">
+          How often PCs change what was read from the DSR photo. Lower is better.
+        </Text>
+        <Loaded query={query}>{(accuracy) => <Accuracy {...accuracy} />}</Loaded>
+      </Screen>
+    </>
   );
 }

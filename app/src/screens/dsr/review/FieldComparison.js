@@ -4,16 +4,10 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, IconRow, Row, Stack, Text } from '../../../components';
 import { dimmed, palette, radius, sizes, space, tones, widths } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
-import { figure } from '../wording';
+import { figure, gapIn } from '../wording';
 
 // Three figures longer than this fit across a phone only in smaller type.
 const ROOMY_FIGURE = '₹10,00,000'.length;
-
-function Verdict({ field, submitted, system }) {
-  if (submitted === system) return <IconRow icon="check-circle" tone="success" text="Matches" />;
-  const gap = figure(field, Math.abs(submitted - system));
-  return <IconRow icon="error" tone="danger" text={`${gap} ${submitted > system ? 'over' : 'short'}`} />;
-}
 
 function Value({ caption, text, variant, tone, children }) {
   return (
@@ -60,7 +54,11 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
       <Row spread>
         <Stack gap="xs" grow>
           <Text variant="strong">{labelOf(field)}</Text>
-          <Verdict field={field} submitted={submitted} system={system} />
+          {differs ? (
+            <IconRow icon="error" tone="danger" text={gapIn(dsr, field)} />
+          ) : (
+            <IconRow icon="check-circle" tone="success" text="Matches" />
+          )}
         </Stack>
         <FieldCrop dsr={dsr} field={field} height={sizes.input} onPress={onShow} />
       </Row>

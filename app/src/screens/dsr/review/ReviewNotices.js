@@ -1,8 +1,9 @@
 import { formatDay } from '#core/days.js';
 import { DSR_FIELDS } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
+import { countOf } from '#core/text.js';
 import { useNavigation } from '@react-navigation/native';
-import { LinkRow, Notice } from '../../../components';
+import { Notice } from '../../../components';
 import { ActionStrip } from '../ActionStrip';
 import { OtherDate } from '../sheet/OtherDate';
 import { dayAndTime, figure, photoProblems } from '../wording';
@@ -22,21 +23,22 @@ function Decision({ dsr, timeZone }) {
 function ChangedRecords({ dsr, onOpenRecords }) {
   const changesTo = (field) => dsr.changesSinceSubmission.filter((record) => record.field === field);
   const fields = DSR_FIELDS.filter((field) => changesTo(field).length > 0);
-  if (fields.length === 0) return null;
 
-  function describe(field) {
+  return fields.map((field) => {
     const [before, after] = [dsr.systemAtSubmission, dsr.system].map((values) =>
       figure(field, values[field]),
     );
-    return `${labelOf(field)}: ${before === after ? `still ${after}` : `was ${before}, now ${after}`}`;
-  }
-  return (
-    <Notice tone="warning" icon="update" title="Records changed after submission">
-      {fields.map((field) => (
-        <LinkRow key={field} title={describe(field)} onPress={() => onOpenRecords(field)} />
-      ))}
-    </Notice>
-  );
+    const moved = before !== after;
+    return (
+      <ActionStrip
+        key={field}
+        tone={moved ? 'warning' : 'neutral'}
+        icon="update"
+        message={`${countOf(changesTo(field).length, 'record')} changed after submission. ${labelOf(field)}: ${moved ? `was ${before}, now ${after}` : `still ${after}`}.`}
+        action={{ label: 'Show', onPress: () => onOpenRecords(field) }}
+      />
+    );
+  });
 }
 
 /** The decision, and whatever should give a reviewer pause. */
