@@ -1,3 +1,4 @@
+import { HELD_OUT_LAYOUTS, HELD_OUT_WORDINGS } from './held-out.js';
 import { FORMS } from './layouts/forms.js';
 import { GRIDS } from './layouts/grids.js';
 import { LISTS } from './layouts/lists.js';
@@ -18,5 +19,13 @@ export const SETS = {
       'gaegu | nothing-you-could-do | just-me-again-down-here | waiting-for-the-sunrise | sriracha | dekko',
     ),
     mnist: [50000, 54999],
+  },
+  'held-out': {
+    layouts: HELD_OUT_LAYOUTS,
+    wordings: HELD_OUT_WORDINGS,
+    fonts: choices('source-sans-3 | libre-baskerville | barlow-semi-condensed | courier-prime'),
+    hands: choices(`gochi-hand | reenie-beanie | nanum-pen-script | mansalva | sue-ellen-francisco |
+      covered-by-your-grace | schoolbell | la-belle-aurore`),
+    mnist: [55000, 59999],
   },
 };

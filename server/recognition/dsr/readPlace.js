@@ -2,14 +2,8 @@ import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY } from '../imag
 import { joinEntries } from '../layout/entries.js';
 import { isUnitWord, namesSubject } from '../layout/meaning.js';
 import { maxBy, sum } from '../statistics.js';
-import { readEntry as readInk } from '../values/readEntry.js';
+import { readEntry } from '../values/readEntry.js';
 import { isInFrame } from './frame.js';
-
-async function readEntry(...request) {
-  const reading = await readInk(...request);
-  const [best] = reading.choices;
-  return { legible: best ? Math.max(best.own, best.general) : 0, ...reading };
-}
 
 const MAX_ENTRIES = 4;
 const LEGIBLE = 0.3;
@@ -28,8 +22,8 @@ function hasStrayInk({ loose }, { box, marks }) {
 }
 
 /** Words that lie across the entry or in its slot are a stamp's, and may have taken part of the figure. */
-const isOverprinted = ({ labels }, place, { box }) =>
-  labels.some(
+const isOverprinted = ({ labels, overprints }, place, { box }) =>
+  [...labels, ...overprints].some(
     (label) =>
       !isUnitWord(label.sense) &&
       !namesSubject(label.sense) &&

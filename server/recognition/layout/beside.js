@@ -8,6 +8,12 @@ import { bestHeading, headingFit, isQualifier, isUnitWord } from './meaning.js';
 import { labelsRightOf, rowAt } from './rows.js';
 import { paperEnd, stretchesOf } from './stretches.js';
 
+/** Far from the figure, beyond all the print, a sliver of ink is the paper's edge or the desk. */
+function withoutDesk({ labels, unit }, slot) {
+  const edge = Math.max(...labels.map(({ box }) => box[2]), slot.entries[0]?.box[2] + 6 * unit);
+  return { ...slot, entries: slot.entries.filter(({ box }) => box[0] < edge + unit) };
+}
+
 function slotsIn(sheet, label, stretch) {
   const { unit } = sheet;
   const { first, open, walled } = stretch;
@@ -23,7 +29,7 @@ function slotsIn(sheet, label, stretch) {
       label,
       first && cuts.length === 0 ? Math.min(from + 4 * unit, (from + to) / 2) : (from + to) / 2,
     );
-    const slot = slotAt(sheet, [from, row.top, to, row.bottom]);
+    const slot = withoutDesk(sheet, slotAt(sheet, [from, row.top, to, row.bottom]));
     return {
       ...slot,
       entries: stretch.comb && isFilled(slot) ? [joinEntries(slot.entries)] : slot.entries,
@@ -78,7 +84,10 @@ export function placeBeside(sheet, label, field) {
   if (slots.length === 0) return null;
 
   const fit = ({ headings }) => sum(headings.map(({ sense }) => headingFit(sense, field)));
-  const best = maxBy(slots, (slot) => fit(slot) + (isFilled(slot) ? 0.9 : 0));
+  // Without headings to go by, an amount is the longest figure in its row and a count is the first.
+  const length = ({ entries }) =>
+    field === 'cashTally' ? sum(entries.map(({ box }) => widthOf(box))) / sheet.grey.width / 10 : 0;
+  const best = maxBy(slots, (slot) => fit(slot) + (isFilled(slot) ? 0.9 : 0) + length(slot));
   const rivals = slots.filter((slot) => slot !== best && isFilled(slot) && fit(slot) > fit(best) - 0.9);
   const isTotal = best.headings.some(({ sense }) => sense.has('total'));
   return {

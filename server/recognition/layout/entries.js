@@ -37,9 +37,16 @@ function groupByGaps(marks, unit) {
 function onMainLine(group) {
   const inLineWith = ({ box }) => group.filter((mark) => overlapY(mark.box, box) > 0.4 * heightOf(mark.box));
   const main = maxBy(group, (mark) => inkIn(inLineWith(mark)) + heightOf(mark.box)).box;
-  return group.filter(
-    ({ box }) => Math.min(box[3], main[3]) - Math.max(box[1], main[1]) > -0.25 * heightOf(main),
-  );
+  const isBy = (box, other) => overlapY(box, other) > -0.25 * heightOf(main);
+  // A line may climb, so a mark also counts when it is level with its nearest neighbour on the line.
+  const line = [];
+  for (const mark of group.toSorted((a, b) => overlapX(b.box, main) - overlapX(a.box, main))) {
+    const follows = ({ box }) =>
+      overlapX(box, mark.box) > -heightOf(main) &&
+      overlapY(box, mark.box) > 0.6 * Math.max(heightOf(box), heightOf(mark.box));
+    if (isBy(mark.box, main) || line.some(follows)) line.push(mark);
+  }
+  return line;
 }
 
 /** Adds the dots, commas and broken-off strokes that belong with the figures. */
@@ -56,7 +63,11 @@ function withSmallMarks(figures, { loose, unit }, slot) {
     box[3] + 0.2 * height,
   ];
   const small = loose.filter(
-    (mark) => holdsCentreOf(line, mark.box) && isSmall(mark) && !figures.includes(mark),
+    (mark) =>
+      holdsCentreOf(line, mark.box) &&
+      isSmall(mark) &&
+      widthOf(mark.box) < 3 * height &&
+      !figures.includes(mark),
   );
   // Zeros shrink as the pen hurries, so each that is more than a speck carries the figure further.
   let end = box[2];
@@ -129,7 +140,10 @@ function withOverrun(figures, { loose, unit }, slot) {
     (next = outside.find((mark) => !all.includes(mark) && overlapX(mark.box, boxOf(all)) > -0.4 * height));
   )
     all.push(next);
-  return widthOf(boxOf(all)) < 1.8 * widthOf(own) ? all : figures;
+  const goesOn = outside.some(
+    (mark) => !all.includes(mark) && isFigure(mark, unit) && overlapX(mark.box, boxOf(all)) > -height,
+  );
+  return !goesOn && widthOf(boxOf(all)) < 1.8 * widthOf(own) ? all : figures;
 }
 
 /** What is written in a slot of the sheet: its separate entries from left to right, each `{ marks, box }`. */

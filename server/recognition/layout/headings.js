@@ -8,7 +8,7 @@ import { isQualifier, isUnitWord } from './meaning.js';
 /** "Nos." heads a column only in a row of headings; beside a figure it is that figure's unit. */
 function headsColumn(sheet, label) {
   const { box, sense } = label;
-  if (!isQualifier(sense) && !sense.has('aside')) return false;
+  if (!isQualifier(sense) && sense.words[0]?.concept !== 'aside') return false;
   const line = lineOf(sheet, label);
   if (line.some((other) => other.box[0] <= box[0] && other.text.endsWith(':') && !other.sense.has('total')))
     return false;
@@ -16,7 +16,7 @@ function headsColumn(sheet, label) {
     line.filter((other) => isQualifier(other.sense) || other.sense.has('heading', 'aside')).length > 1;
   return (
     isAmongHeadings ||
-    entriesIn(sheet, grow(box, (isUnitWord(sense) ? 16 : 6) * sheet.unit, 0.3 * sheet.unit)).length === 0
+    entriesIn(sheet, grow(box, (isUnitWord(sense) ? 16 : 6) * sheet.unit, 0.8 * sheet.unit)).length === 0
   );
 }
 
@@ -38,6 +38,7 @@ export function headingsOver(sheet, label, { from, to }) {
 
 /** A heading that spans several columns, such as "Today" over "Nos." and "Amount". */
 export function groupHeading(sheet, heading) {
+  if (!isQualifier(heading.sense)) return null;
   const above = sheet.labels.filter(
     ({ box, sense }) =>
       box[3] <= heading.box[1] && box[3] > heading.box[1] - 3 * sheet.unit && isQualifier(sense),

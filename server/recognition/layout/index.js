@@ -1,5 +1,6 @@
 import { midY, overlapX } from '../image/boxes.js';
 import { placeBeside } from './beside.js';
+import { lineOf } from './columns.js';
 import { isFilled } from './entries.js';
 import { CLEAR, fieldOf, isBareTotal, namesSubject } from './meaning.js';
 import { placeOf } from './place.js';
@@ -23,9 +24,14 @@ function totalCandidate(sheet, label, wordings) {
       if (isBareTotal(above.sense) && isRow()) break;
       continue;
     }
-    if (!countsNotes && above.box[0] > row.box[0] - sheet.unit) continue;
+    const headsColumn = above.box[0] > label.box[2] && lineOf(sheet, above).length > 1;
+    if (!countsNotes && headsColumn) continue;
     const named = countsNotes ? DENOMINATIONS : fieldOf(above.sense, wordings);
-    if (!countsNotes && (!named || isRow() || placeInSection(sheet, above, named.field))) break;
+    if (
+      !countsNotes &&
+      (!named || label.sense.has('receipt') || isRow() || placeInSection(sheet, above, named.field))
+    )
+      break;
     return [
       {
         label,

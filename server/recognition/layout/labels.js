@@ -10,6 +10,8 @@ const letterHeight = ({ marks }) =>
     0.85,
   );
 
+const baseline = ({ marks }) => median(marks.map(({ box }) => box[3]));
+
 /** Whether `lower` carries on the wording of `upper`. */
 function isWrapped(page, upper, lower, lines) {
   const { unit } = page;
@@ -27,6 +29,9 @@ function isWrapped(page, upper, lower, lines) {
     !lower.text.startsWith('(')
   )
     return false;
+  const next = lines.find(({ box }) => midY(box) > lower.box[3] && overlapX(box, lower.box) > 0);
+  if (next && baseline(lower) - baseline(upper.lastLine) > 1.2 * (baseline(next) - baseline(lower)))
+    return false;
   const aligned = [0, 2].some((side) => Math.abs(upper.box[side] - lower.box[side]) < 2.5 * unit);
   return gap < 0.95 * unit && (aligned || Math.abs(midX(upper.box) - midX(lower.box)) < unit);
 }
@@ -36,13 +41,14 @@ function joinWrapped(page, lines) {
   for (const line of lines) {
     const upper = labels.findLast((label) => isWrapped(page, label, line, lines));
     if (!upper) {
-      labels.push({ ...line });
+      labels.push({ ...line, lastLine: line });
       continue;
     }
     // Smaller print under a label is a hint for the writer, and no part of its meaning.
     const isHint =
       letterHeight(line) < 0.72 * letterHeight(upper) && line.text.length > 12 && !line.text.startsWith('(');
     if (!isHint) upper.text = `${upper.text} ${line.text}`;
+    upper.lastLine = line;
     upper.sense = understand(upper.text);
     upper.box = union([upper.box, line.box]);
     upper.marks = [...upper.marks, ...line.marks];
@@ -51,6 +57,7 @@ function joinWrapped(page, lines) {
 }
 
 const followsRemarks = (label, labels) =>
+  /^remarks.{8}/i.test(label.text) ||
   labels.some(
     ({ text, box }) =>
       /^(remark|comment|note).*:/i.test(text) && box[2] < label.box[2] && overlapY(box, label.box) > 0,

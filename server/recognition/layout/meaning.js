@@ -12,12 +12,14 @@ const SUBJECTS = [
   'otherMode',
 ];
 
+const DATE_FORMAT = /(day\W*month\W*year|dd\W*mm\W*y+)\W*$/i;
+
 /** A label at least this strong names its field beyond doubt; a weaker one is used for want of better, and flagged. */
 export const CLEAR = 0.7;
 
 /** What a label says: `has(...concepts)`, and how many of its `letters` are `unknown`. */
 export function understand(text) {
-  const { words, unknown, letters } = splitWords(text);
+  const { words, unknown, letters } = splitWords(text.replace(DATE_FORMAT, ''));
   const except = words.findIndex(({ concept, typos }) => concept === 'except' && typos === 0);
   const concepts = new Set(words.slice(0, except > 0 ? except : undefined).map(({ concept }) => concept));
   return {
@@ -38,7 +40,7 @@ export const isBareTotal = (sense) =>
 
 /** A label that says nothing of what is counted, and so takes that from a heading. */
 export const isBare = (sense) =>
-  !sense.has('booking', 'cash', 'delivery', 'ndc', 'otherSubject', 'denomination', 'aside');
+  !namesSubject(sense) && !sense.has('aside') && sense.unknown <= 3 && !/collection/.test(sense.letters);
 
 /** "Nos.", "Rs.", "units" */
 export const isUnitWord = ({ unknown, words }) =>

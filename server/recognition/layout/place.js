@@ -26,7 +26,7 @@ const hasOwnLabel = ({ labels }, { entries: [{ box }] }) =>
 
 function besideOrBeneath(sheet, label, field, beside) {
   const beneath = placeBeneath(sheet, label, field);
-  if (!beneath) return beside;
+  if (!beneath || (field === 'reportDate' && beneath.headed)) return beside;
   if (beneath.headed && !holdsFigure(beside, sheet.unit)) return beneath;
   if (field !== 'reportDate' && peersReadDown(sheet, label) && (isFilled(beneath) || !isFilled(beside))) {
     return holdsFigure(beside, sheet.unit) && !beside.inLabelCell

@@ -2,7 +2,7 @@ import { heightOf, midY, overlapX } from '../image/boxes.js';
 import { placeBeside } from './beside.js';
 import { isFilled } from './entries.js';
 import { cellAround } from './grid.js';
-import { bestHeading, isBare, namesOtherFigure, namesSubject } from './meaning.js';
+import { bestHeading, isBare, namesOtherFigure } from './meaning.js';
 
 const ROW_GAP = 5;
 
@@ -34,7 +34,7 @@ export function placeInSection(sheet, title, field) {
   if (!rows.some((row) => isFilled(placeBeside(sheet, row, field)))) return null;
   const best = bestHeading(rows, field);
   const place = best && placeBeside(sheet, best.label, field);
-  return place && { ...place, doubt: place.doubt ?? (best.tied ? 'several rows' : null) };
+  return place && { ...place, doubt: place.doubt ?? (best.tied || rows.length < 2 ? 'several rows' : null) };
 }
 
 /** Whether a label stands under a title for other figures, such as "Month to date" or "Pending". */
@@ -46,7 +46,7 @@ export function inOtherSection(sheet, { label, place }) {
       above.box[0] < place.box[0] &&
       overlapX(above.box, [label.box[0] - 4 * sheet.unit, 0, place.box[2], 0]) > 0 &&
       above.sense.has('today', 'otherPeriod', 'nearMiss') &&
-      !namesSubject(above.sense) &&
+      isBare(above.sense) &&
       sheet.labels.every(
         (other) =>
           other === above ||

@@ -1,6 +1,8 @@
-import { grow, heightOf, holdsCentreOf, midX, midY, widthOf } from '../image/boxes.js';
-import { floorsAlong } from './grid.js';
+import { grow, heightOf, holdsCentreOf, midX, midY, overlapX, widthOf } from '../image/boxes.js';
+import { median } from '../statistics.js';
+import { floorsAlong, ruleBetween } from './grid.js';
 import { findLabels } from './labels.js';
+import { isQualifier, namesSubject } from './meaning.js';
 
 const THIN = 5;
 
@@ -18,25 +20,56 @@ const carriesOn = (rules, along, across, reach) =>
 
 /** Whether a mark is what erasing left of a rule, or a stretch of the paper's edge. */
 function isRemnant({ horizontal, vertical, unit }, { box }) {
-  if (heightOf(box) > 6 * unit) return true;
+  if (heightOf(box) > 6 * unit || (widthOf(box) > 8 * unit && heightOf(box) < 0.8 * unit)) return true;
   const isFlat = heightOf(box) <= THIN && widthOf(box) > 1.5 * heightOf(box);
   if (isFlat) return carriesOn(horizontal, midX(box), midY(box), 4 * unit);
   return widthOf(box) <= THIN && carriesOn(vertical, midY(box), midX(box), 2 * unit);
 }
 
+/** A "(₹)" that has wrapped under its label is too short to be read as words. */
+const isWrappedSign = (page, { box }) =>
+  heightOf(box) < 1.45 * page.unit &&
+  page.labels.some(
+    (label) =>
+      Math.abs(box[1] - label.box[3]) < 0.55 * page.unit &&
+      overlapX(label.box, box) > 0 &&
+      label.sense.has('cash') &&
+      !ruleBetween(page, midX(box), midY(label.box), midY(box)),
+  );
+
+const darknessOf = ({ marks }) => median(marks.map(({ peak }) => peak));
+
+/** A rubber stamp's words are paler than the form's print, and mean nothing to it. */
+function isOverprintAmong(labels) {
+  const print = median(labels.filter(({ sense }) => namesSubject(sense)).map(darknessOf));
+  return (label) =>
+    darknessOf(label) < 0.68 * print &&
+    !namesSubject(label.sense) &&
+    !isQualifier(label.sense) &&
+    !label.sense.has('report', 'title', 'date');
+}
+
 /** The page with its `labels`, and the `loose` marks that belong neither to them nor to the ruling. */
 export function toSheet(found, phrases) {
-  const page = { ...found, ...findLabels(found, phrases) };
+  const { unit, labels } = findLabels(found, phrases);
+  const overprints = labels.filter(isOverprintAmong(labels));
+  const page = { ...found, unit, overprints, labels: labels.filter((label) => !overprints.includes(label)) };
   const walls = page.marks.filter((mark) => isStrayWall(page, mark));
   const vertical = [
     ...page.vertical,
     ...walls.map(({ box }) => ({ from: box[1], to: box[3], at: () => midX(box) })),
   ];
-  const printed = new Set([...walls, ...page.labels.flatMap(({ marks }) => marks)]);
+  const stamped = overprints.flatMap((words) =>
+    words.marks.filter(({ peak }) => peak < 1.25 * darknessOf(words)),
+  );
+  const printed = new Set([...walls, ...stamped, ...page.labels.flatMap(({ marks }) => marks)]);
   const areas = page.labels.map(({ box }) => grow(box, 2, 0.15 * page.unit));
   const loose = page.marks.filter(
     (mark) =>
-      !printed.has(mark) && !areas.some((area) => holdsCentreOf(area, mark.box)) && !isRemnant(page, mark),
+      !printed.has(mark) &&
+      !areas.some((area) => holdsCentreOf(area, mark.box)) &&
+      !isRemnant(page, mark) &&
+      !isWrappedSign(page, mark),
   );
   return { ...page, vertical, loose };
 }

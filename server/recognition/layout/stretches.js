@@ -27,7 +27,8 @@ function endsTable(sheet, x, y) {
   const resumes = (side) =>
     floorsAlong(sheet, x + 4 * sheet.unit).some(({ at }) => Math.abs(before[side]?.at - at) < 5);
   const nextIsNear = wallsAlong(sheet, y).some(({ at }) => at > x + 6 && at < x + 4 * sheet.unit);
-  return !['top', 'bottom'].some((side) => goesOn(side) || (resumes(side) && !nextIsNear));
+  const sides = ['top', 'bottom'];
+  return !sides.some(goesOn) && (nextIsNear || !sides.every(resumes));
 }
 
 /** The stretches of a label's row between its upright rules, with a comb of one-digit boxes as a single stretch. */

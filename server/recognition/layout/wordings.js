@@ -1,4 +1,4 @@
-import { midX, union } from '../image/boxes.js';
+import { heightOf, midX, union } from '../image/boxes.js';
 import { maxBy } from '../statistics.js';
 import { namesSubject, understand } from './meaning.js';
 
@@ -7,7 +7,10 @@ const SERIAL = /^\s*\(?(\d{1,2}|[a-z]|[ivx]{1,4})[.)]\s*$/i;
 const WRITTEN_VALUE =
   /^\W*(rs|inr|re)?\W*(n[il1|/]{1,2}[lec]?|[\d\W]*\d[\d\Wolisbqz]*(nos?|only|units?|cars?)?)\W*$/i;
 const WRITTEN_DATE = new RegExp(`\\d?\\d\\W*(st|nd|rd|th)?\\W*${MONTH}[a-z]*\\W*\\d`, 'i');
-const PIECE_OF_DATE = new RegExp(`^\\W*(\\w?\\w\\W|\\d)*\\W*${MONTH}(\\W+\\w{0,4}|\\d\\w{0,3})?\\W*$`, 'i');
+const PIECE_OF_DATE = new RegExp(
+  `^\\W*(\\w?\\w\\W|\\d)*\\W*${MONTH}(\\W+\\w{0,4}|\\W*\\d[\\w\\W]{0,6})?\\W*$`,
+  'i',
+);
 const RUPEE_SIGN = /^\W*r[se5]\W*($|\d)/i;
 const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$/i;
 
@@ -36,7 +39,7 @@ function labelSpan(text) {
   const lastWord = understand(text).words.findLast((word) => word.end <= end);
   const rest = text.slice(lastWord?.end, end);
   if (!(lastWord?.end > 2) || rest.replace(/[^a-z]/gi, '').length > 2) return [start, end];
-  return [start, lastWord.end + rest.match(/^s?[.\s]*(\([^)]*\)?|\))?/)[0].trimEnd().length];
+  return [start, lastWord.end + rest.match(/^s?[.\s]*(\([^)]*\)?|₹?\))?/)[0].trimEnd().length];
 }
 
 const isHeading = (text) => {
@@ -51,12 +54,10 @@ const isHeading = (text) => {
 /** Headings of unruled columns can stand as close as words. They part at a gap that is much the widest. */
 function parted({ text, xs, marks }, [start, end], unit) {
   const own = marks.filter(({ box }) => box[2] > xs[start] && box[0] < xs[end - 1]);
-  const gaps = own
-    .slice(1)
-    .map(({ box }, i) => ({
-      x: box[0],
-      width: box[0] - Math.max(...own.slice(0, i + 1).map((mark) => mark.box[2])),
-    }));
+  const gaps = own.slice(1).map(({ box }, i) => ({
+    x: box[0],
+    width: box[0] - Math.max(...own.slice(0, i + 1).map((mark) => mark.box[2])),
+  }));
   const widest = maxBy(gaps, ({ width }) => width);
   const rest = Math.max(0, ...gaps.filter((gap) => gap !== widest).map(({ width }) => width));
   if (!(widest?.width > 0.75 * unit && widest.width > 1.6 * rest && rest > 0.2 * unit)) return [[start, end]];
@@ -81,6 +82,16 @@ function wordingAt(phrase, [start, end], unit) {
   const last = phrase.partial ? Infinity : phrase.xs[end - 1] + 1.1 * unit;
   const marks = phrase.marks.filter(({ box }) => midX(box) > left && box[0] < Math.min(right, last));
   if (marks.length === 0 || !(phrase.partial || isWording(text, sense, phrase.confidence))) return [];
+  // A label never ends in the middle of a word.
+  for (const mark of phrase.marks.slice(phrase.marks.indexOf(marks.at(-1)) + 1)) {
+    if (
+      /[:.=-]$/.test(text) ||
+      mark.box[0] - marks.at(-1).box[2] > 0.22 * unit ||
+      heightOf(mark.box) > 1.3 * unit
+    )
+      break;
+    marks.push(mark);
+  }
   const [x0, y0, x1, y1] = union(marks.map(({ box }) => box));
   return [{ text, sense, marks, box: [x0, Math.max(y0, phrase.box[1]), x1, Math.min(y1, phrase.box[3])] }];
 }
@@ -88,7 +99,7 @@ function wordingAt(phrase, [start, end], unit) {
 /** The printed wordings in a phrase, which may hold several with their values: "Bookings: 3 Deliveries: 5". */
 export function wordingsIn(read, unit) {
   // The recogniser has no rupee sign, and gives a digit for the one in "(₹)".
-  const phrase = { ...read, text: read.text.replace(/(?<=[a-z. ]\((in ?)?)[^s)](?=\)|$)/gi, '₹') };
+  const phrase = { ...read, text: read.text.replace(/(?<=[a-z. ]\((in ?)?)[^rs)](?=\)|$)/gi, '₹') };
   return [...phrase.text.matchAll(/.+?(?::-?|[._]{3,}|$)/g)]
     .filter(([piece]) => !WRITTEN_VALUE.test(piece) && !PIECE_OF_DATE.test(piece))
     .map(({ 0: piece, index }) => labelSpan(piece.replace(/[._]{3,}$/, '')).map((place) => place + index))

@@ -6,7 +6,11 @@ const WORDS = Object.entries(WORDS_BY_CONCEPT).flatMap(([concept, words]) =>
 const WORDS_BY_LENGTH = Array.from({ length: 20 }, (_, length) =>
   WORDS.filter(({ word }) => word.length === length),
 );
-const EXACT = new Map(WORDS.map((entry) => [entry.word, entry]));
+// Many typefaces draw l and I alike.
+const shapeOf = (word) => word.replaceAll('l', 'i');
+const EXACT = new Map(
+  WORDS.map((entry) => [entry.word.length > 3 ? shapeOf(entry.word) : entry.word, entry]),
+);
 const LOOKALIKES = { 0: 'o', 1: 'l', 5: 's' };
 
 const COST = { word: 0.9, typo: 1.3, unknownLetter: 1 };
@@ -36,7 +40,8 @@ export function lettersOf(text) {
 }
 
 function closestWord(piece) {
-  if (EXACT.has(piece)) return { ...EXACT.get(piece), typos: 0 };
+  const exact = EXACT.get(piece.length > 3 ? shapeOf(piece) : piece);
+  if (exact) return { ...exact, typos: 0 };
   if (piece.length < 4) return null;
   let best = null;
   for (const length of [piece.length, piece.length + 1, piece.length - 1]) {

@@ -1,4 +1,4 @@
-import { heightOf, midX } from '../image/boxes.js';
+import { heightOf, midX, widthOf } from '../image/boxes.js';
 import { boxOfPixels, findComponents } from '../image/components.js';
 
 const FAINTEST_INK = 34;
@@ -12,6 +12,14 @@ function toMark(pixels, { data, width }) {
   };
 }
 
+const splitAt = ({ pixels }, y, writing) =>
+  [true, false].map((above) =>
+    toMark(
+      pixels.filter((i) => i / writing.width < y === above),
+      writing,
+    ),
+  );
+
 /** Figures in neighbouring rows often touch across the rule between them; one figure that straddles it stays whole. */
 function splitAtRules(mark, { writing, horizontal, unit }) {
   const { box } = mark;
@@ -22,10 +30,24 @@ function splitAtRules(mark, { writing, horizontal, unit }) {
       line.from < x && line.to > x && line.at(x) > box[1] + 1.2 * unit && line.at(x) < box[3] - 1.2 * unit,
   );
   if (!rule) return [mark];
-  const isAbove = (i) => i / writing.width < rule.at(x);
-  return [mark.pixels.filter(isAbove), mark.pixels.filter((i) => !isAbove(i))].flatMap((pixels) =>
-    splitAtRules(toMark(pixels, writing), { writing, horizontal, unit }),
+  return splitAt(mark, rule.at(x), writing).flatMap((part) =>
+    splitAtRules(part, { writing, horizontal, unit }),
   );
+}
+
+/** In a soft photo, a descender joins two lines of print. Such a mark has a waist between two dense bands. */
+function splitAtWaist(mark, { writing, unit }) {
+  const { box, pixels } = mark;
+  const height = heightOf(box);
+  if (height < 1.8 * unit || height > 4.5 * unit || widthOf(box) < 2.5 * unit) return [mark];
+  const rows = new Uint16Array(height);
+  for (const i of pixels) rows[((i / writing.width) | 0) - box[1]]++;
+  const margin = Math.round(0.75 * unit);
+  const waist = rows.indexOf(Math.min(...rows.slice(margin, -margin)), margin);
+  const isDense = (band) =>
+    band.filter((count) => count > Math.max(1.3 * unit, 4 * rows[waist])).length > 0.45 * unit;
+  if (!isDense(rows.slice(0, waist)) || !isDense(rows.slice(waist))) return [mark];
+  return splitAt(mark, box[1] + waist, writing).flatMap((part) => splitAtWaist(part, { writing, unit }));
 }
 
 /** Each connected piece of writing, as `{ pixels, box, peak }`. */
@@ -34,5 +56,6 @@ export function findMarks(page) {
   return findComponents(page.writing, FAINTEST_INK, 4)
     .map((mark) => ({ ...mark, peak: mark.pixels.reduce((peak, i) => Math.max(peak, data[i]), 0) }))
     .filter(({ peak }) => peak >= MIN_PEAK)
-    .flatMap((mark) => splitAtRules(mark, page));
+    .flatMap((mark) => splitAtRules(mark, page))
+    .flatMap((mark) => splitAtWaist(mark, page));
 }

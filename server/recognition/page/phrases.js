@@ -1,12 +1,13 @@
 import { grow, heightOf, widthOf } from '../image/boxes.js';
 import { frameOf } from '../image/plane.js';
 import { recogniseText } from '../ocr/recognise.js';
+import { median } from '../statistics.js';
 import { findRuns } from './runs.js';
 
 // The recogniser needs two of its steps for each letter. Figures and titles matter little here, and get fewer.
 const VIEWS = {
   print: { height: 32, stretch: 1.45 },
-  large: { height: 32, stretch: 1.1 },
+  large: { height: 32, stretch: 1.2 },
   close: { height: 48, stretch: 1.15 },
 };
 const LETTER_WIDTH = 18;
@@ -47,9 +48,10 @@ export async function readPhrases(page) {
   for (const run of findRuns(page)
     .filter((run) => mayBeWords(run, page.unit))
     .slice(0, MAX_PHRASES)) {
-    const isLarge = heightOf(run.box) > LARGE * page.unit;
+    const isLarge = median(run.marks.map(({ box }) => heightOf(box))) > 1.45 * page.unit;
     let reading = await readRun(page, run, isLarge ? VIEWS.large : VIEWS.print);
-    if (!isLarge && needsCloserLook(reading)) reading = await readRun(page, run, VIEWS.close);
+    if (heightOf(run.box) < 2 * page.unit && needsCloserLook(reading))
+      reading = await readRun(page, run, VIEWS.close);
     phrases.push({ ...run, ...reading });
   }
   return phrases;

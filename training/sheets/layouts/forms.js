@@ -12,7 +12,7 @@ export function tiled(form, across, tallest, draw) {
       draw(entry, box(MARGIN + column * width, top + row * height, width, height), row),
     ),
   );
-  footer(form, top + rows.length * height);
+  footer(form, top + rows.length * height + 30);
 }
 
 function boxesBeside(form) {
