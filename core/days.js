@@ -5,7 +5,7 @@ export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
 export const DAY_MS = 86_400_000;
 
 const DAY = 'YYYY-MM-DD';
-const WRITTEN_DAYS = ['YYYY M D', 'D M YYYY', 'D M YY'].concat(
+const WRITTEN_DAYS = ['D M YYYY', 'D M YY'].concat(
   ['MMM', 'MMMM'].flatMap((month) => [`D ${month} YYYY`, `D ${month} YY`, `${month} D YYYY`]),
 );
 
@@ -66,7 +66,7 @@ export function parseDay(text) {
   // Strict parsing refuses a leading zero on a day or month. A two-digit year keeps its own.
   const isIso = /^\d{4}$/.test(words[0]);
   const bare = words.map((word, place) => (place < 2 || isIso ? word.replace(/^0(?=\d$)/, '') : word));
-  const parsed = moment.utc(bare.join(' '), WRITTEN_DAYS, true);
+  const parsed = moment.utc(bare.join(' '), isIso ? 'YYYY M D' : WRITTEN_DAYS, true);
   return parsed.isValid() && parsed.year() >= 1970 ? parsed.format(DAY) : null;
 }
 
