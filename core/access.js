@@ -16,7 +16,7 @@ const ALLOWED = {
   manage: ['admin'],
 };
 
-export const roles = EVERYONE;
+export const ROLES = EVERYONE;
 export const ACTIONS = Object.keys(ALLOWED);
 
 export const can = (user, action) => Boolean(user) && ALLOWED[action].includes(user.role);

@@ -1,5 +1,13 @@
 /** The seven photos of a physical verification, in the order they are taken. */
-export const verificationSteps = ['front', 'rear', 'left', 'right', 'odometer', 'vin_plate', 'chassis_stamp'];
+export const VERIFICATION_STEPS = [
+  'front',
+  'rear',
+  'left',
+  'right',
+  'odometer',
+  'vin_plate',
+  'chassis_stamp',
+];
 
 export const WORST_ACCURACY_M = 100;
 
@@ -7,4 +15,4 @@ export const complianceLabel = (step, bookingNo) => `VERIFIED-${step}-${bookingN
 
 /** The first step with no photo, or undefined once all seven are taken. */
 export const nextStep = (photos) =>
-  verificationSteps.find((step) => !photos.some((photo) => photo.step === step));
+  VERIFICATION_STEPS.find((step) => !photos.some((photo) => photo.step === step));

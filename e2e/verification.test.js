@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { book, deliver } from '../server/testing/sales.js';
 import { chooseAction, enterBooking, openTab } from './steps/sales.js';
 import { submitVerification, takeVerificationPhotos, YARD } from './steps/verification.js';
@@ -44,7 +44,7 @@ test('acceptance 8: each of the seven photos stores lat, lng, takenAt and its la
   assert.equal(status, 'submitted');
   assert.deepEqual(
     photos.map(({ lat, lng, accuracyM, label }) => [lat, lng, accuracyM, label]),
-    verificationSteps.map((step) => [...Object.values(YARD), `VERIFIED-${step}-${booking.bookingNo}`]),
+    VERIFICATION_STEPS.map((step) => [...Object.values(YARD), `VERIFIED-${step}-${booking.bookingNo}`]),
   );
   const times = [began, ...photos.map(({ takenAt }) => takenAt), new Date().toISOString()];
   assert.deepEqual(times, times.toSorted());

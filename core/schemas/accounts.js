@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { roles } from '../access.js';
+import { ROLES } from '../access.js';
 import { characterCount } from '../text.js';
 import { anyText, flag, id, listQuery, oneOf, text } from './fields.js';
 
@@ -24,7 +24,7 @@ const userFields = z.object({
   name: text(),
   email,
   password,
-  role: oneOf(roles),
+  role: oneOf(ROLES),
   outletIds: z.array(id).max(1000),
   active: z.boolean(),
 });
@@ -37,4 +37,4 @@ export const newUser = userFields.extend({
 
 export const userChange = userFields.partial();
 
-export const userQuery = listQuery({ outletId: id, role: oneOf(roles), active: flag });
+export const userQuery = listQuery({ outletId: id, role: oneOf(ROLES), active: flag });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { chassisNo, flag, id, instant, listQuery, mediaKey, oneOf, optional, text, vin } from './fields.js';
 
-const matchStatuses = ['matched', 'unmatched', 'conflict'];
+const MATCH_STATUSES = ['matched', 'unmatched', 'conflict'];
 
 /** Only this many pages of a PDF are read. */
 export const PAGES_READ = 10;
@@ -19,6 +19,6 @@ export const gatePassConfirmation = z.object({
 export const gatePassQuery = listQuery({
   outletId: id,
   bookingId: id,
-  matchStatus: oneOf(matchStatuses),
+  matchStatus: oneOf(MATCH_STATUSES),
   confirmed: flag,
 });

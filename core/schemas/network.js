@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_TIME_ZONE, isTimeZone } from '../days.js';
-import { count, id, money, text } from './fields.js';
+import { count, id, listQuery, money, text } from './fields.js';
 
 const timeZone = text().refine(isTimeZone, 'Enter a time zone, such as Asia/Kolkata');
 const outletFields = z.object({ name: text(), code: text(40), timeZone });
@@ -28,3 +28,5 @@ export const thresholdsChange = z
     standardDueDays: count(1, 365),
   })
   .partial();
+
+export const timelineQuery = listQuery({ entity: text(), entityId: id, outletId: id });

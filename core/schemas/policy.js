@@ -4,7 +4,7 @@ import { limits } from '../limits.js';
 import { DISCOUNT_KINDS } from '../sale.js';
 import { anyText, day, flag, id, listQuery, money, oneOf, optional, reason, text } from './fields.js';
 
-export const SET_UP_STATUSES = ['in_force', 'upcoming', 'ended', 'superseded', 'withdrawn'];
+const SET_UP_STATUSES = ['in_force', 'upcoming', 'ended', 'superseded', 'withdrawn'];
 
 const endsAfterItStarts = [
   ({ validFrom, validTo }) => !validFrom || !validTo || validFrom <= validTo,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { verificationSteps, WORST_ACCURACY_M } from '../verification.js';
+import { VERIFICATION_STEPS, WORST_ACCURACY_M } from '../verification.js';
 import { id, instant, listQuery, mediaKey, oneOf } from './fields.js';
 
 const degrees = (most) => {
@@ -11,7 +11,7 @@ export const newVerification = z.object({ id: id.optional(), bookingId: id });
 
 export const verificationPhoto = z.object({
   id: id.optional(),
-  step: oneOf(verificationSteps),
+  step: oneOf(VERIFICATION_STEPS),
   imageKey: mediaKey,
   lat: degrees(90),
   lng: degrees(180),

@@ -1,11 +1,11 @@
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { button, text } from '../support/index.js';
 
 /** A `geolocation` for `open` that is accurate enough. */
 export const YARD = { latitude: 18.52043, longitude: 73.85674, accuracy: 12 };
 
 /** In the open wizard, takes and keeps the photos of steps `from` to `to`, counted from 1. */
-export async function takeVerificationPhotos(page, { from = 1, to = verificationSteps.length } = {}) {
+export async function takeVerificationPhotos(page, { from = 1, to = VERIFICATION_STEPS.length } = {}) {
   for (let step = from; step <= to; step += 1) {
     await text(page, `Step ${step} of 7`).waitFor();
     await button(page, 'Take photo').click();
@@ -13,7 +13,7 @@ export async function takeVerificationPhotos(page, { from = 1, to = verification
   }
   await text(
     page,
-    to < verificationSteps.length ? `Step ${to + 1} of 7` : 'Check the seven photos',
+    to < VERIFICATION_STEPS.length ? `Step ${to + 1} of 7` : 'Check the seven photos',
   ).waitFor();
 }
 

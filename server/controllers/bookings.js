@@ -8,7 +8,7 @@ import { currentThresholds } from '../models/network.js';
 import { ownOutlet } from '../models/outlets.js';
 import { showBooking } from './bookingViews.js';
 import { rematchGatePasses } from './gatePassMatching.js';
-import { requireNotFuture } from './outlets.js';
+import { requireNotFuture } from './outletChecks.js';
 import { auditSale, withdrawFromAudit } from './saleAudit.js';
 
 /** Checks what a booking says of itself: its outlet, date and number. */

@@ -7,7 +7,7 @@ import { ownOutlet } from '../models/outlets.js';
 import { isRead, keepReading, readPhoto } from './dsrReadings.js';
 import { getDsr, showDsr } from './dsrViews.js';
 import { attachMedia, ownUpload } from './media.js';
-import { requireNotFuture } from './outlets.js';
+import { requireNotFuture } from './outletChecks.js';
 
 const asPhoto = (imageKey) => ({ key: imageKey, kind: 'photo', field: 'imageKey' });
 

@@ -2,7 +2,8 @@ import { addDays, dayOf } from '#core/days.js';
 import { byField } from '#core/dsr.js';
 import { sumBy } from '#core/sums.js';
 import { dsrStatuses, outcomeCounts } from '../models/dsrs.js';
-import { ownOutlet, ownOutlets } from '../models/outlets.js';
+import { ownOutlets } from '../models/outlets.js';
+import { chosenOutlets } from './outletChecks.js';
 
 const NOT_HANDED_IN = ['missing', 'draft', 'rejected'];
 
@@ -28,7 +29,7 @@ function gridRow({ now }, outlet, days, latest) {
 
 /** Each outlet's DSR, or the lack of one, on each of `days` days up to `to`. */
 export async function showDsrGrid(context, { outletId, days: length, to }) {
-  const outlets = outletId ? [await ownOutlet(context, outletId)] : await ownOutlets(context);
+  const outlets = await chosenOutlets(context, outletId);
   const last = to ?? latestToday(context, outlets);
   const days = Array.from({ length }, (_, index) => addDays(last, index + 1 - length));
 

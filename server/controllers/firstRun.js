@@ -1,5 +1,5 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
-import { errors } from '../errors/accounts.js';
+import { errors } from '../errors/index.js';
 import { theNetwork } from '../models/network.js';
 import { findUser, users } from '../models/users.js';
 import { changeNetwork } from './network.js';

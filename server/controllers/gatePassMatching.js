@@ -1,4 +1,5 @@
-import { gateOutWithoutDelivery, matchGatePass } from '#core/gatePassMatch.js';
+import { gateOutWithoutDelivery } from '#core/rules/gateOutWithoutDelivery.js';
+import { matchGatePass } from '#core/rules/gatePassMatch.js';
 import { bookings } from '../models/bookings.js';
 import { gatePasses, liveBookingsOf, passesOf } from '../models/gatePasses.js';
 import { recordFindings } from './findings.js';
@@ -38,7 +39,7 @@ const actingAt = (context, outletId) => ({ ...context, user: { role: 'pc', outle
 /** After a sale is saved: unmatched passes for its car are matched again, and a late delivery is noted. */
 export async function rematchGatePasses(context, booking) {
   if (booking.status === 'gated_out') {
-    const pass = await gatePasses.first(gatePasses.visible(context, { bookingId: booking.id }));
+    const [pass] = await gatePasses.find(context, { bookingId: booking.id });
     if (pass) await checkDelivery(context, pass, booking);
   }
   if (!booking.vin && !booking.chassisNo) return;

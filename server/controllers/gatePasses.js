@@ -1,20 +1,20 @@
 import { dayOf } from '#core/days.js';
 import { matchKey } from '#core/text.js';
-import { errors } from '../errors/gatePasses.js';
+import { errors } from '../errors/index.js';
 import { bookingsOfPasses, gatePasses, gatePassPage } from '../models/gatePasses.js';
 import { ownOutlet } from '../models/outlets.js';
 import { openObservations } from './findings.js';
 import { settleGatePass } from './gatePassMatching.js';
 import { attachMedia, ownUpload } from './media.js';
-import { requireNotFuture } from './outlets.js';
+import { requireNotFuture } from './outletChecks.js';
 
 const FIELDS = ['vin', 'chassisNo', 'gateOutAt', 'customerName'];
 
 const valuesOf = (source) => Object.fromEntries(FIELDS.map((field) => [field, source[field] ?? null]));
 const differ = (one, other) => FIELDS.some((field) => matchKey(one[field]) !== matchKey(other[field]));
 const pdfAt = (key) => ({ key, kind: 'PDF', field: 'fileKey' });
-const sameFile = (context, outletId, { sha256 }) =>
-  gatePasses.first(gatePasses.visible(context, { outletId, sha256 }));
+const sameFile = async (context, outletId, { sha256 }) =>
+  (await gatePasses.find(context, { outletId, sha256 }))[0];
 
 async function present(context, passes) {
   const bookings = await bookingsOfPasses(context, passes);

@@ -1,7 +1,7 @@
 import { dayOf, instantAt } from '#core/days.js';
 import { sumBy } from '#core/sums.js';
 import { distinctViolations, eachCount, homeCounts } from '../models/homeCounts.js';
-import { ownOutlet, ownOutlets } from '../models/outlets.js';
+import { chosenOutlets } from './outletChecks.js';
 
 const dayStartIn = ({ now }, zone) => instantAt(dayOf(now, zone), '00:00', zone);
 
@@ -20,7 +20,7 @@ async function totalOf(context, items, zone) {
 }
 
 export async function showHome(context, { outletId }) {
-  const outlets = outletId ? [await ownOutlet(context, outletId)] : await ownOutlets(context);
+  const outlets = await chosenOutlets(context, outletId);
 
   const countsByZone = new Map();
   for (const zone of new Set(outlets.map(({ timeZone }) => timeZone))) {

@@ -1,7 +1,5 @@
-import { dayOf } from '#core/days.js';
 import { matchKey } from '#core/text.js';
-import { errors } from '../errors/accounts.js';
-import { errors as common } from '../errors/common.js';
+import { errors } from '../errors/index.js';
 import { theNetwork } from '../models/network.js';
 import { everyOutlet, outlets } from '../models/outlets.js';
 
@@ -24,11 +22,4 @@ export async function changeOutlet(context, { outletId, ...changes }) {
   const outlet = await outlets.get(context, outletId);
   if (changes.code) await requireFreeCode(context, changes.code, outletId);
   return outlets.update(context, outlet, changes);
-}
-
-/** Refuses any of `days` (field: day) that has not yet come at the outlet. */
-export function requireNotFuture({ now }, outlet, days) {
-  const today = dayOf(now, outlet.timeZone);
-  const future = Object.keys(days).find((field) => days[field] > today);
-  if (future) throw common.futureDay(future);
 }

@@ -4,7 +4,7 @@ import { bookings } from '../models/bookings.js';
 import { ownOutlet } from '../models/outlets.js';
 import { paymentPage, payments } from '../models/payments.js';
 import { openObservations, recordFindings } from './findings.js';
-import { requireNotFuture } from './outlets.js';
+import { requireNotFuture } from './outletChecks.js';
 import { auditSale } from './saleAudit.js';
 
 /** Checks the payer, and the balance after an NDC. Answers with the booking's open observations. */

@@ -23,11 +23,13 @@ function byModel(rows) {
  * commit and takes one short transaction a booking, so that a large import holds up nobody's save.
  */
 export async function recheckCovered(context, list, reply) {
-  const groups = byModel(reply.items ?? [reply, reply.supersedes].filter(Boolean));
-  if (groups.size === 0 || reply.preview) return;
+  const rows = reply.items ?? [reply, reply.supersedes].filter(Boolean);
+  if (rows.length === 0 || reply.preview) return;
+  const groups = byModel(rows);
+  const [since] = rows.map(({ validFrom }) => validFrom ?? '').sort();
   const rules = list.name === 'prices' ? ['hidden_discount'] : DISCOUNT_LINE_RULES;
 
-  for await (const booking of bookingsObserved(context, rules)) {
+  for await (const booking of bookingsObserved(context, rules, since)) {
     await otherCallsTurn();
     if (!['', booking.modelKey].some((key) => groups.get(key)?.some((row) => covers(row, booking)))) continue;
     await inTransaction(context, async (writing) =>

@@ -1,9 +1,10 @@
 /** Adding, ending, superseding and withdrawing a row of one of the set-up lists. */
 import { addDays } from '#core/days.js';
 import { errors } from '../errors/index.js';
-import { everyOutlet, ownOutlet } from '../models/outlets.js';
+import { ownOutlet } from '../models/outlets.js';
 import { auditPolicy } from '../models/policy.js';
 import { setUpLists } from '../models/setUpLists.js';
+import { requireKnownOutlets } from './outletChecks.js';
 
 /** Makes a controller of a use case that any of the lists can be given to. */
 export const forList = (name, useCase) => (context, input) => useCase(context, setUpLists[name], input);
@@ -17,10 +18,7 @@ export const listRows = (context, list, query) => list.list(context, query);
 export const showRow = (context, list, { rowId }) => list.show(context, rowId);
 
 export async function addRow(context, list, values) {
-  const known = new Set((await everyOutlet(context)).map(({ id }) => id));
-  for (const field of ['outletId', 'outletIds']) {
-    if ([values[field] ?? []].flat().some((id) => !known.has(id))) throw errors.unknownOutlet(field);
-  }
+  await requireKnownOutlets(context, { outletId: values.outletId, outletIds: values.outletIds });
   const { id } = await list.insert(context, { id: values.id, ...list.withKeys(values) });
   return list.show(context, id);
 }

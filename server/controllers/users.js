@@ -1,13 +1,12 @@
-import { errors } from '../errors/accounts.js';
-import { everyOutlet } from '../models/outlets.js';
+import { errors } from '../errors/index.js';
 import { setFailures } from '../models/signInFailures.js';
 import { activeAdmins, findUser, publicUser, users } from '../models/users.js';
+import { requireKnownOutlets } from './outletChecks.js';
 
 async function requireValid(context, { email, outletIds }, ownId) {
   const holder = email && (await findUser(context, { email }));
   if (holder && holder.id !== ownId) throw errors.emailTaken();
-  const known = new Set((await everyOutlet(context)).map((outlet) => outlet.id));
-  if (outletIds?.some((id) => !known.has(id))) throw errors.unknownOutlet();
+  await requireKnownOutlets(context, { outletIds });
 }
 
 /** The slow step before a write that sets a password. */

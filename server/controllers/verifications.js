@@ -1,11 +1,11 @@
 import { dayOf } from '#core/days.js';
-import { complianceLabel, nextStep, verificationSteps } from '#core/verification.js';
-import { errors } from '../errors/verifications.js';
+import { complianceLabel, nextStep, VERIFICATION_STEPS } from '#core/verification.js';
+import { errors } from '../errors/index.js';
 import { bookings } from '../models/bookings.js';
 import { ownOutlet } from '../models/outlets.js';
 import { photosOf, verificationPhotos, verifications } from '../models/verifications.js';
 import { attachMedia } from './media.js';
-import { requireNotFuture } from './outlets.js';
+import { requireNotFuture } from './outletChecks.js';
 
 /** Each verification with the latest photo of each step. Retaken photos stay in the Timeline. */
 async function withPhotos(context, records) {
@@ -17,7 +17,7 @@ async function withPhotos(context, records) {
     photos.findLast((photo) => photo.verificationId === id && photo.step === step) ?? [];
   return records.map((record) => ({
     ...record,
-    photos: verificationSteps.flatMap((step) => latest(record.id, step)),
+    photos: VERIFICATION_STEPS.flatMap((step) => latest(record.id, step)),
   }));
 }
 
@@ -41,8 +41,7 @@ export async function showVerification(context, { verificationId }) {
 /** Resumes the one under way. A phone that began offline sends its own `id`, which its photos then name. */
 export async function startVerification(context, { id, bookingId }) {
   const { outletId } = await unverifiedBooking(context, bookingId);
-  const underWay =
-    !id && (await verifications.first(verifications.visible(context, { bookingId }).orderBy('seq', 'desc')));
+  const underWay = !id && (await verifications.find(context, { bookingId })).at(-1);
   const values = { id, outletId, bookingId, status: 'in_progress', startedBy: context.user.id };
   const verification = underWay || (await verifications.insert(context, values, { action: 'started' }));
   return showVerification(context, { verificationId: verification.id });

@@ -1,6 +1,6 @@
 import { labelOf } from '#core/labels.js';
 import { limits, megabytes } from '#core/limits.js';
-import { atField, catalogue } from './refusal.js';
+import { atField } from './refusal.js';
 
 function describeFields(fields) {
   const [path, problem] = Object.entries(fields)[0];
@@ -8,10 +8,11 @@ function describeFields(fields) {
   return { message: name ? `${labelOf(name)}: ${problem}` : problem, fields };
 }
 
-export const errors = catalogue({
+export default {
   invalid: [400, describeFields],
   malformed: [400, (cause) => `The request could not be read: ${cause}`],
-  futureDay: [400, (field) => atField(field, `${labelOf(field)} cannot be in the future`)],
+  futureDay: [400, atField],
+  unknownOutlet: [400, (field) => atField(field, 'Choose outlets from the list')],
   fileMissing: [400, () => atField('file', 'Send one file, in a multipart part named "file"')],
   wrongMedia: [400, (field, kind) => atField(field, `Attach a ${kind} here`)],
   signedOut: [401, 'Sign in to continue'],
@@ -26,6 +27,7 @@ export const errors = catalogue({
   unsupportedFile: [415, 'This file is not a JPEG, PNG or WebP photo, or a PDF'],
   damagedPhoto: [415, 'This photo is damaged and cannot be opened. Take it again'],
   internal: [500, 'Something went wrong on the server. Try again'],
+  readerBusy: [503, 'Too many files are waiting to be read. Try again in a moment'],
   diskFull: [503, "The server's disk is full, so nothing was saved. Tell your administrator, then try again"],
   databaseAway: [503, 'The server cannot reach its database. Try again shortly'],
-});
+};

@@ -1,6 +1,6 @@
 import { formatDay } from '#core/days.js';
 import { labelOf } from '#core/labels.js';
-import { atField, catalogue } from './refusal.js';
+import { atField } from './refusal.js';
 
 const STANDING = {
   draft: 'still a draft',
@@ -9,7 +9,7 @@ const STANDING = {
   rejected: 'already rejected',
 };
 
-export const errors = catalogue({
+export default {
   dsrExists: [
     409,
     ({ id, reportDate, status }) => ({
@@ -30,5 +30,4 @@ export const errors = catalogue({
   ],
   tooManyWordings: [409, (most) => `An outlet can have at most ${most} wordings. End one first`],
   wordingEnded: [409, 'This wording has already been ended'],
-  readerBusy: [503, 'Too many photos are waiting to be read. Try again in a moment'],
-});
+};

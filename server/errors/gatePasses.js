@@ -1,7 +1,6 @@
-import { atField, catalogue } from './refusal.js';
+import { atField } from './refusal.js';
 
-export const errors = catalogue({
+export default {
   vehicleMissing: [400, () => atField('vin', 'Enter the VIN or the chassis number')],
   alreadyConfirmed: [409, 'This gate pass is already confirmed with other values'],
-  readerBusy: [503, 'The server is busy reading other files. Try again shortly'],
-});
+};

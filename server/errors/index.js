@@ -1,20 +1,23 @@
-import { errors as accounts } from './accounts.js';
-import { errors as common } from './common.js';
-import { errors as dsrs } from './dsrs.js';
-import { errors as gatePasses } from './gatePasses.js';
-import { errors as observations } from './observations.js';
-import { errors as policy } from './policy.js';
-import { errors as sales } from './sales.js';
-import { errors as verifications } from './verifications.js';
+import accounts from './accounts.js';
+import common from './common.js';
+import dsrs from './dsrs.js';
+import gatePasses from './gatePasses.js';
+import observations from './observations.js';
+import policy from './policy.js';
+import { catalogue } from './refusal.js';
+import sales from './sales.js';
+import verifications from './verifications.js';
+import violations from './violations.js';
 
-/** Every refusal that the server makes. */
-export const errors = {
-  ...common,
+/** Every refusal that the server makes. A name is also its code, so no two areas share one. */
+export const errors = catalogue({
   ...accounts,
-  ...gatePasses,
-  ...verifications,
+  ...common,
   ...dsrs,
+  ...gatePasses,
   ...observations,
   ...policy,
   ...sales,
-};
+  ...verifications,
+  ...violations,
+});

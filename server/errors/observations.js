@@ -1,12 +1,4 @@
-import { labelOf } from '#core/labels.js';
-import { atField, catalogue } from './refusal.js';
-
-const inWords = (status) => labelOf(status).toLowerCase();
-
-export const errors = catalogue({
-  bookingElsewhere: [400, () => atField('bookingId', 'Choose a booking of one of the outlets named')],
-  notRaisingOutlet: [403, 'Only a Team Leader of the outlet that raised this violation can move it'],
-  noOwnOutlet: [404, () => atField('outletIds', 'Name one of your own outlets in the violation')],
+export default {
   alreadyResolved: [
     409,
     (resolvedBy, name) => ({ message: `${name} has already resolved this observation`, resolvedBy }),
@@ -20,9 +12,4 @@ export const errors = catalogue({
       observationId,
     }),
   ],
-  notADiscount: [409, 'Only a discount observation can become a violation'],
-  wrongMove: [
-    409,
-    (from, to) => `This violation is ${inWords(from)}, so it cannot be moved to ${inWords(to)}`,
-  ],
-});
+};

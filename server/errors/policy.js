@@ -1,7 +1,7 @@
 import { formatDay } from '#core/days.js';
 import { limits } from '#core/limits.js';
 import { countOf } from '#core/text.js';
-import { atField, catalogue } from './refusal.js';
+import { atField } from './refusal.js';
 
 const PROBLEMS_LISTED = 50;
 const MOST_ROWS = limits.importRows.toLocaleString('en-IN');
@@ -15,8 +15,7 @@ function describeProblems(problems) {
   };
 }
 
-export const errors = catalogue({
-  unknownOutlet: [400, (field) => atField(field, 'Choose outlets from the list')],
+export default {
   endsBeforeStart: [400, (field, day) => atField(field, `The last day cannot be before ${formatDay(day)}`)],
   badRows: [400, describeProblems],
   columnsMissing: [
@@ -32,4 +31,4 @@ export const errors = catalogue({
     415,
     'This is not a CSV or XLSX file that can be read. Save it as an Excel Workbook (.xlsx) with no password',
   ],
-});
+};

@@ -1,6 +1,6 @@
-import { atField, catalogue } from './refusal.js';
+import { atField } from './refusal.js';
 
-export const errors = catalogue({
+export default {
   bookingNoTaken: [
     409,
     (number) => atField('bookingNo', `This outlet already has a booking numbered ${number}`),
@@ -12,7 +12,7 @@ export const errors = catalogue({
       revision,
     }),
   ],
-  bookingCancelled: [409, 'This booking is cancelled, so it cannot be changed'],
+  bookingCancelled: [409, 'This booking is cancelled, so it cannot be changed or verified'],
   alreadyDelivered: [409, 'This car has been delivered or has left the gate, so it cannot be cancelled'],
   cannotMove: [
     409,
@@ -24,4 +24,4 @@ export const errors = catalogue({
   ],
   bookedAfterDelivery: [400, () => atField('bookingDate', 'The booking cannot be after its delivery date')],
   alreadyVoided: [409, 'This payment is already voided'],
-});
+};

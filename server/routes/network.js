@@ -1,4 +1,4 @@
-import { id, listQuery, text } from '#core/schemas/fields.js';
+import { listQuery } from '#core/schemas/fields.js';
 import * as schemas from '#core/schemas/network.js';
 import {
   changeNetwork,
@@ -10,8 +10,6 @@ import {
 import { changeOutlet, createOutlet, listOutlets, showOutlet } from '../controllers/outlets.js';
 import { listTimeline } from '../controllers/timeline.js';
 import { route } from './route.js';
-
-const timelineQuery = listQuery({ entity: text(), entityId: id, outletId: id });
 
 export default [
   route('GET /health', { summary: 'Check the server and its database', may: 'public' }, checkHealth),
@@ -41,7 +39,7 @@ export default [
   ),
   route(
     'GET /timeline',
-    { summary: 'List who changed what', may: 'read', query: timelineQuery },
+    { summary: 'List who changed what', may: 'read', query: schemas.timelineQuery },
     listTimeline,
   ),
 ];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { fixture, startTestServer } from '../testing/index.js';
 import { book, deliver } from '../testing/sales.js';
 
@@ -22,7 +22,7 @@ async function begin(t) {
 test('seven photos in order, each placed, timed and labelled, verify a booking', async (t) => {
   const { pc, tl, booking, path, photo } = await begin(t);
   assert.equal(booking.verificationMissing, true);
-  for (const step of verificationSteps) await pc.post(`${path}/photos`, photo(step));
+  for (const step of VERIFICATION_STEPS) await pc.post(`${path}/photos`, photo(step));
   const { status, photos } = await pc.post(`${path}/submit`);
 
   assert.equal(status, 'submitted');
@@ -36,7 +36,7 @@ test('seven photos in order, each placed, timed and labelled, verify a booking',
       takenAt,
       label,
     })),
-    verificationSteps.map((step) => ({ ...photo(step), label: `VERIFIED-${step}-${booking.bookingNo}` })),
+    VERIFICATION_STEPS.map((step) => ({ ...photo(step), label: `VERIFIED-${step}-${booking.bookingNo}` })),
   );
   assert.equal((await tl.get(`/bookings/${booking.id}`)).verificationMissing, false);
   await tl.get(`/media/${photos[0].imageKey}`);

@@ -1,7 +1,7 @@
 /** Factories for observations and violations. Amounts are rupees, as the calls take them. */
 import { book, correct, discount } from './sales.js';
 
-export const DAY_MS = 86_400_000;
+export { DAY_MS } from '#core/days.js';
 
 const buffer = (amount, approvedBy) => ({ discountLines: [discount('buffer', amount, approvedBy)] });
 const withPath = (collection, record) => ({ ...record, path: `/${collection}/${record.id}` });

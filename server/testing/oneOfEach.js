@@ -1,5 +1,5 @@
 import { today } from '#core/days.js';
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { carPhoto, gatePassPdf } from '../demo/paperwork.js';
 import { submitDsr } from './dsrs.js';
 import { addApprover, addPrice, addScheme } from './policy.js';
@@ -9,7 +9,7 @@ const VIN = 'MZZSM81CLT0000001';
 
 async function verify(pc, bookingId) {
   const { id } = await pc.post('/verifications', { bookingId });
-  for (const step of verificationSteps) {
+  for (const step of VERIFICATION_STEPS) {
     const { imageKey } = await pc.upload(carPhoto(step));
     const place = { lat: 18.5, lng: 73.8, accuracyM: 10, takenAt: new Date().toISOString() };
     await pc.post(`/verifications/${id}/photos`, { step, imageKey, ...place });

@@ -1,4 +1,4 @@
-import { roles } from '#core/access.js';
+import { ROLES } from '#core/access.js';
 import { newUser, userChange } from '#core/schemas/accounts.js';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -62,7 +62,7 @@ function UserForm({ user: { id, name = '', email = '', role = 'pc', outletIds = 
         <PillField
           name="role"
           label="Role"
-          options={optionsOf(roles)}
+          options={optionsOf(ROLES)}
           hint={duties[values.role]}
           onChange={changeRole}
         />

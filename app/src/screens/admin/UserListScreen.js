@@ -1,4 +1,4 @@
-import { roles } from '#core/access.js';
+import { ROLES } from '#core/access.js';
 import { labelOf } from '#core/labels.js';
 import { matchKey } from '#core/text.js';
 import { ListFilters, PagedList, RecordCard, StatusPill } from '../../components';
@@ -22,7 +22,7 @@ export function UserListScreen({ navigation }) {
       search="Name or e-mail"
       values={filters}
       onChange={setFilters}
-      pills={{ name: 'role', options: allOr(roles) }}
+      pills={{ name: 'role', options: allOr(ROLES) }}
       filters={[outlets.filter]}
     />
   );

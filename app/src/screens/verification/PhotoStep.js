@@ -1,5 +1,5 @@
 import { labelOf } from '#core/labels.js';
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, LiveCamera, ProgressBar, Row, Stack, Text } from '../../components';
@@ -13,8 +13,8 @@ const LONGEST_SIDE = 1600;
 export function PhotoStep({ step, onPhoto, onCancel }) {
   const [shot, setShot] = useState(null);
   const clear = () => setShot(null);
-  const number = verificationSteps.indexOf(step) + 1;
-  const position = `Step ${number} of ${verificationSteps.length}`;
+  const number = VERIFICATION_STEPS.indexOf(step) + 1;
+  const position = `Step ${number} of ${VERIFICATION_STEPS.length}`;
   return (
     <>
       <Stack gap="sm" style={styles.prompt}>
@@ -24,7 +24,7 @@ export function PhotoStep({ step, onPhoto, onCancel }) {
             {position}
           </Text>
         </Row>
-        <ProgressBar label={position} fraction={number / verificationSteps.length} />
+        <ProgressBar label={position} fraction={number / VERIFICATION_STEPS.length} />
         <Text variant="small" tone="charcoal">
           {prompts[step]}
         </Text>

@@ -1,5 +1,5 @@
 import { formatInstant } from '#core/days.js';
-import { verificationSteps } from '#core/verification.js';
+import { VERIFICATION_STEPS } from '#core/verification.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Loading, Notice, PendingBadge, Section, Stack, StatusPill, Text } from '../../components';
 import { useCan, useTimeZone } from '../../hooks';
@@ -12,7 +12,7 @@ function standing({ status, photos, submittedAt, unsent }, booking, timeZone) {
     return unsent.length > 0 ? 'Saved on this device, and waiting to be sent.' : 'Submitted.';
   if (booking.verified) return 'Submitted. Connect to see its photos.';
   if (booking.status === 'cancelled') return 'A cancelled booking needs no verification.';
-  if (status) return `${photos.length} of ${verificationSteps.length} photos taken.`;
+  if (status) return `${photos.length} of ${VERIFICATION_STEPS.length} photos taken.`;
   return 'Seven photos of the car are required: front, rear, left, right, odometer, VIN plate and chassis stamp.';
 }
 

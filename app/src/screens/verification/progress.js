@@ -1,4 +1,4 @@
-import { nextStep, verificationSteps } from '#core/verification.js';
+import { nextStep, VERIFICATION_STEPS } from '#core/verification.js';
 
 const isRefused = (item) => item?.state === 'parked' || item?.state === 'set_aside';
 
@@ -22,7 +22,7 @@ export function progressOf({ records, noted, outbox }) {
     .filter(({ item }) => !isRefused(item));
   const stored = records.find((record) => record.id === id)?.photos ?? [];
   const oldestFirst = [...takenHere, ...stored].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
-  const photos = verificationSteps.flatMap(
+  const photos = VERIFICATION_STEPS.flatMap(
     (step) => oldestFirst.findLast((photo) => photo.step === step) ?? [],
   );
 

@@ -1,12 +1,10 @@
+import { findingOf } from './finding.js';
+
 const ONE_BOOKING = 'One booking for this vehicle, not yet gated out';
 
-function conflict(key, reason, booking) {
-  const finding = { rule: 'gate_pass_conflict', expected: ONE_BOOKING, actual: reason, amount: null };
-  return {
-    matchStatus: 'conflict',
-    booking,
-    findings: [{ ...finding, reasons: [reason], reasonKeys: [key] }],
-  };
+function conflict(key, text, booking) {
+  const figures = { expected: ONE_BOOKING, actual: text, amount: null, reasons: [{ key, text }] };
+  return { matchStatus: 'conflict', booking, findings: findingOf('gate_pass_conflict', figures) };
 }
 
 const numbersOf = (bookings) => bookings.map((booking) => booking.bookingNo).join(' and ');
@@ -45,19 +43,4 @@ export function matchGatePass({ outletId, vin, chassisNo }, bookings, earlierPas
     return conflict('linked_vin', `VIN ${vin} has already gone out against a different booking.`, booking);
   }
   return { matchStatus: booking ? 'matched' : 'unmatched', booking, findings: [] };
-}
-
-/** A car may leave the gate only after its delivery is recorded. */
-export function gateOutWithoutDelivery({ bookingNo, deliveryDate }) {
-  if (deliveryDate) return [];
-  return [
-    {
-      rule: 'gate_out_without_delivery',
-      expected: 'A delivery before gate-out',
-      actual: 'No delivery recorded',
-      amount: null,
-      reasons: [`The car of booking ${bookingNo} left the gate with no delivery recorded.`],
-      reasonKeys: ['no_delivery'],
-    },
-  ];
 }
