@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { seesEveryOutlet } from '#core/access.js';
 import { searchTextOf } from '#core/sale.js';
 import { matchKey } from '#core/text.js';
+import { isPostgres } from '../database/dialect.js';
 import { among, prepared } from '../database/prepared.js';
 import { searched } from './bookingSearch.js';
 import { pageOf } from './paging.js';
@@ -52,7 +53,8 @@ export async function bookingPage(
 
   const ownOutletIds = seesEveryOutlet(user) ? [] : user.outletIds;
   const { query, keys } = searched(db, filtered, q, filters.outletId ? [filters.outletId] : ownOutletIds);
-  const { items, next } = await pageOf(query, { keys, direction: 'desc', after, limit });
+  const whole = isPostgres(db) && db.selectFrom('bookings').select(columns);
+  const { items, next } = await pageOf(query, { keys, direction: 'desc', after, limit, whole });
   return { items: items.map(({ rowid, ...row }) => bookings.decode(row)), next };
 }
 

@@ -1,4 +1,5 @@
 /** Home's counts, read from the running totals that the database's triggers keep. */
+import { sql } from 'kysely';
 import { among, prepared } from '../database/prepared.js';
 
 const OF_ONE_OUTLET = [
@@ -29,10 +30,11 @@ const totalsAndFresh = (db, dayStart) =>
     .where('count', '>', 0)
     .groupBy(['name', 'outlets']);
 
+// `coalesce` keeps the outlets out of the index scan, which PostgreSQL would repeat for each of them.
 const outletTallies = prepared((db, { names, outletIds, dayStart }) =>
   totalsAndFresh(db, dayStart)
     .where(among(db, 'name', names))
-    .where(among(db, 'outlets', outletIds)),
+    .where(sql`coalesce(${among(db, 'outlets', outletIds)}, false)`),
 );
 
 const violationTallies = prepared((db, { dayStart }) =>

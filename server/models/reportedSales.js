@@ -8,7 +8,8 @@ import { figuresOfLines, linesAfterAudit } from '../reporting/lines.js';
 import { pageOf } from './paging.js';
 import { inOutletsOf } from './table.js';
 
-const SALES_PER_TURN = 100;
+// A turn must be over in a millisecond or two, since every other call waits for it.
+const SALES_PER_TURN = 25;
 
 const keptLines = prepared((db, { bookingId }) =>
   db.selectFrom('reportedSales').select('lines').where('bookingId', '=', bookingId),
@@ -105,7 +106,7 @@ export async function reportedPage(context, filters, { after, limit }) {
   return { items: found, next };
 }
 
-/** Yields all such sales, a hundred at a time. */
+/** Yields all such sales, a turn's worth at a time. */
 export async function* reportedPages(context, filters) {
   let after;
   do {

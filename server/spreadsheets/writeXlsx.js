@@ -1,5 +1,6 @@
 /** Writes a workbook as a stream. The XLSX libraries that we know hold a whole sheet in memory. */
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { Zip, ZipPassThrough } from 'fflate';
 import { DAY_MS } from '#core/days.js';
 
 const OFFICE = 'http://schemas.openxmlformats.org';
@@ -91,6 +92,16 @@ function partsOf(sheets) {
   ];
 }
 
+/** Node's deflate is several times as quick as fflate's. Pieces that end on a flush join into one stream. */
+class DeflatedPart extends ZipPassThrough {
+  compression = 8;
+
+  process(bytes, isLast) {
+    const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    this.ondata(null, deflateRawSync(bytes, { level: 1, finishFlush }), isLast);
+  }
+}
+
 /**
  * Yields the bytes of a workbook. A sheet is `{ name, columns, pages }`, with up to 26 columns
  * `{ key, title, type }`. Sheets are filled from last to first, so the first can sum up the others.
@@ -102,7 +113,7 @@ export async function* xlsxBytes(sheets) {
     ready.push(bytes);
   });
   for (const [path, pieces] of partsOf(sheets)) {
-    const part = new ZipDeflate(path, { level: 1 });
+    const part = new DeflatedPart(path);
     zip.add(part);
     for await (const xml of pieces) {
       part.push(Buffer.from(xml));

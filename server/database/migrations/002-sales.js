@@ -5,6 +5,8 @@ import { createIndex, createTable, reference, runStatements } from '../schema.js
 const POSTGRES_SEARCH = [
   'create extension if not exists pg_trgm',
   'create index bookings_search on bookings using gin ("searchText" gin_trgm_ops) with (gin_pending_list_limit = 256)',
+  // A common text is found sooner by reading newest first, and this spares reading the bookings themselves.
+  'create index bookings_search_in_order on bookings (seq) include ("outletId", status, "searchText")',
   `create function short_grams(whole text) returns text[] language sql immutable strict parallel safe cost 500 as
      $$ select array(select substr(whole, place, size)
                      from generate_series(1, length(whole)) place, generate_series(1, 2) size) $$`,
