@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '#core/days.js';
 import { among, prepared } from '../database/prepared.js';
 import { networkWide, table } from './table.js';
 
-const UNREAD_MS = 30 * 86_400_000;
+const UNREAD_MS = 30 * DAY_MS;
 
 /** Comments and events. They have no scope of their own: ask for them by a parent that the user may see. */
 export const threadEntries = table('threadEntries', { scope: networkWide, json: ['attachments', 'data'] });
