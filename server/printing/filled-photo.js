@@ -42,7 +42,8 @@ function write(context, chance, text, { x, y, width, height }) {
   context.fillText(text, 0, 0, length);
   const { a, b, c, d, e, f } = context.getTransform();
   context.restore();
-  const inPhoto = (u, v) => [(a * u + c * v + e) / WIDTH, (b * u + d * v + f) / HEIGHT];
+  const { canvas } = context;
+  const inPhoto = (u, v) => [(a * u + c * v + e) / canvas.width, (b * u + d * v + f) / canvas.height];
   return [...inPhoto(-6, -size * 0.9), ...inPhoto(length + 6, size * 0.3)];
 }
 
@@ -50,10 +51,11 @@ function write(context, chance, text, { x, y, width, height }) {
  * The standard sheet filled in, signed and lying on a desk: sample data's stand-in for a photo.
  * `cashTally` is in rupees, and a null figure leaves its box empty. Answers `{ jpeg, boxes }`.
  */
-export async function filledSheetPhoto({ outletName, reportDate, seed = '', ...figures }) {
+export async function filledSheetPhoto({ outletName, reportDate, seed = '', scale = 1, ...figures }) {
   const chance = createChance(`${outletName} ${reportDate} ${seed}`);
-  const canvas = createCanvas(WIDTH, HEIGHT);
+  const canvas = createCanvas(WIDTH * scale, HEIGHT * scale);
   const context = canvas.getContext('2d');
+  context.scale(scale, scale);
   layPaper(context, chance);
   drawStandardSheet(context, { outletName });
 

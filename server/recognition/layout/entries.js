@@ -12,7 +12,9 @@ import {
 import { maxBy, sum } from '../statistics.js';
 
 // A mark this much paler than the slot's darkest is a fold, a shadow's edge or the rim of a pasted slip.
-const FAINT = 0.42;
+const FAINT = { amidFigures: 0.33, alone: 0.55 };
+
+const DARK = 90;
 
 const boxOf = (marks) => union(marks.map(({ box }) => box));
 const inkIn = (marks) => sum(marks.map(({ pixels }) => pixels.length));
@@ -149,17 +151,14 @@ function withOverrun(figures, { loose, unit }, slot) {
 /** What is written in a slot of the sheet: its separate entries from left to right, each `{ marks, box }`. */
 export function entriesIn(sheet, slot) {
   const inside = sheet.loose.filter(({ box }) => holdsCentreOf(slot, box));
-  const faint =
-    FAINT *
-    Math.max(
-      ...inside
-        .filter((mark) => isFigure(mark, sheet.unit) || isDash(mark, sheet.unit))
-        .map(({ peak }) => peak),
-    );
-  const figures = inside.filter((mark) => isFigure(mark, sheet.unit) && mark.peak > faint);
-  const groups = groupByGaps(figures, sheet.unit).map((group) =>
-    withSmallMarks(withOverrun(onMainLine(group), sheet, slot), sheet, slot),
-  );
+  const candidates = inside.filter((mark) => isFigure(mark, sheet.unit));
+  const darkest = Math.max(...candidates.map(({ peak }) => peak));
+  const groups = groupByGaps(
+    candidates.filter(({ peak }) => peak > FAINT.amidFigures * darkest),
+    sheet.unit,
+  )
+    .filter((group) => group.some(({ peak }) => peak > FAINT.alone * darkest || peak > DARK))
+    .map((group) => withSmallMarks(withOverrun(onMainLine(group), sheet, slot), sheet, slot));
   return (groups.length > 0 ? groups : dashIn(inside, sheet, slot)).map((marks) => ({
     marks,
     box: boxOf(marks),

@@ -34,7 +34,7 @@ function besideOrBeneath(sheet, label, field, beside) {
       : beneath;
   }
   if (!isFilled(beneath) || isFilled(beside) || hasOwnLabel(sheet, beneath)) return beside;
-  return beside ? { ...beneath, doubt: 'beside or beneath' } : beneath;
+  return beside ? { ...beneath, doubt: beneath.doubt ?? 'beside or beneath' } : beneath;
 }
 
 /** Where a label's value is written, or would be: `{ box, entries, addends, doubt }`, or null for a mere heading. */

@@ -19,7 +19,8 @@ const carriesOn = (rules, along, across, reach) =>
   );
 
 /** Whether a mark is what erasing left of a rule, or a stretch of the paper's edge. */
-function isRemnant({ horizontal, vertical, unit }, { box }) {
+function isRemnant({ horizontal, vertical, unit }, { box, pixels }) {
+  if (pixels.length < widthOf(box)) return true;
   if (heightOf(box) > 6 * unit || (widthOf(box) > 8 * unit && heightOf(box) < 0.8 * unit)) return true;
   const isFlat = heightOf(box) <= THIN && widthOf(box) > 1.5 * heightOf(box);
   if (isFlat) return carriesOn(horizontal, midX(box), midY(box), 4 * unit);

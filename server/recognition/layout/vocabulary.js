@@ -27,7 +27,7 @@ export const WORDS_BY_CONCEPT = {
   subtotal: 'subtotal',
   count: 'no nos number numbers num count counts cnt qty quantity units unit pcs pieces notes',
   amount: 'amount amt rs inr rupees',
-  figure: 'value values figure figures',
+  figure: 'value values figure figures data',
   vehicle: 'vehicle vehicles veh vehs car cars keys',
 
   // Anything that makes a label another figure than the one wanted.
@@ -67,5 +67,5 @@ export const WORDS_BY_CONCEPT = {
   filler: `of in on the for as per at by to and from with entries entry certificate certificates cert certs certi letter
     letters slips form forms customer customers showroom counter over out all final end eod during only clearance
     payment payments summary box drawer safe position status gross this business via through thru into is were was how many much
-    signed accounts acct dept close hard chest till cust clients docs documents sheet data whole dealer dealership`,
+    signed accounts acct dept close hard chest till cust clients docs documents sheet whole dealer dealership`,
 };

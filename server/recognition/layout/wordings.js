@@ -11,12 +11,13 @@ const PIECE_OF_DATE = new RegExp(
   `^\\W*(\\w?\\w\\W|\\d)*\\W*${MONTH}(\\W+\\w{0,4}|\\W*\\d[\\w\\W]{0,6})?\\W*$`,
   'i',
 );
+const DIGIT_LOOKALIKES = /^(rs)?[\d\Wolisbqzyg]{4,}$/i;
 const RUPEE_SIGN = /^\W*r[se5]\W*($|\d)/i;
 const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$/i;
 
 /** Whether text is words, as against a figure that the recogniser took for letters. */
 function isWording(text, sense, confidence) {
-  if (WRITTEN_VALUE.test(text) || RUPEE_SIGN.test(text)) return false;
+  if (WRITTEN_VALUE.test(text) || RUPEE_SIGN.test(text) || DIGIT_LOOKALIKES.test(text)) return false;
   const digits = text.replace(/^\W*\d\d?[.)]|\D/g, '').length;
   const known = sense.letters.length - sense.unknown;
   if (known >= 4 && known > digits) return true;

@@ -52,9 +52,14 @@ export function separateRules({ ink, paperAt, unit }, level) {
   const upright = traceLines(turned, { stripWidth: 10, maxGap: 4 }).filter(
     (line) => line.clear > 0.3 * lengthOf(line) && lengthOf(line) > 1.3 * unit,
   );
-  const vertical = upright.filter(
-    (line) => line.clear > 5 * unit || (joinedAtBothEnds(line, level) && isPlumb(line)),
-  );
+  // A box is ruled alike all round, whereas a pen stroke may well run from a fold to a dotted line.
+  const isBoxSide = (line) =>
+    isPlumb(line) &&
+    joinedAtBothEnds(
+      line,
+      level.filter((other) => !other.dotted && other.level > 0.55 * line.level),
+    );
+  const vertical = upright.filter((line) => line.clear > 5 * unit || isBoxSide(line));
   const horizontal = level.filter(
     (line) => (line.clear > 3.6 * unit && lengthOf(line) > 4.2 * unit) || joinedAtBothEnds(line, vertical),
   );
