@@ -13,7 +13,8 @@ const paise = (rupees) => Math.round(100 * rupees);
 async function outcomesOf(sheet, terms, kind) {
   let outcomes = new Map([[0, 1]]);
   for (const { place, sign } of terms) {
-    const { choices } = await readPlace(sheet, place, kind, { quick: true });
+    const { choices, doubts } = await readPlace(sheet, place, kind, { quick: true });
+    if (doubts.includes('several entries')) return new Map();
     const next = new Map();
     for (const [total, chance] of outcomes) {
       for (const { value, share } of choices.slice(0, 3)) {

@@ -63,7 +63,7 @@ function cellsDown(sheet, { from, to }, top, bottom) {
     });
 }
 
-function placeInRows(sheet, column, rows, field) {
+function placeInRows(sheet, column, rows, { field, top }) {
   const best = bestHeading(
     rows.filter(({ sense }) => !isUnitWord(sense) || rows.length <= 2),
     field,
@@ -73,17 +73,12 @@ function placeInRows(sheet, column, rows, field) {
     const band = rowAt(sheet, row, (column.from + column.to) / 2);
     return slotAt(sheet, [column.from, band.top, column.to, band.bottom]);
   };
-  const parts = best.label.sense.has('total')
-    ? rows
-        .slice(0, rows.indexOf(best.label))
-        .filter(({ sense }) => !isQualifier(sense) && !sense.has('subtotal'))
-    : [];
-  return {
-    ...slotOf(best.label),
-    headed: true,
-    addends: parts.map(slotOf),
-    doubt: best.tied ? 'several rows' : null,
-  };
+  const slot = { ...slotOf(best.label), headed: true, doubt: best.tied ? 'several rows' : null };
+  const earlier = rows.slice(0, rows.indexOf(best.label));
+  const addsThemAll =
+    best.label.sense.has('total') &&
+    !earlier.some(({ sense }) => isQualifier(sense) || sense.has('subtotal'));
+  return addsThemAll ? { ...slot, addends: cellsDown(sheet, column, top, slot.box[1]) } : slot;
 }
 
 /** The headings that divide a label's column, such as "Today" and "MTD". */
@@ -130,7 +125,10 @@ export function placeBeneath(sheet, label, field) {
     !isUnitWord(sense) &&
     !(column.end && sense.unknown > sense.letters.length / 2);
   const bottom = Math.min(sheet.labels.find(ends)?.box[1] ?? sheet.grey.height, column.end ?? Infinity);
-  const inRows = placeInRows(sheet, column, rowLabelsBeside(sheet, column, top, bottom - 0.3 * unit), field);
+  const inRows = placeInRows(sheet, column, rowLabelsBeside(sheet, column, top, bottom - 0.3 * unit), {
+    field,
+    top,
+  });
   if (inRows) return inRows;
 
   const cells = cellsDown(

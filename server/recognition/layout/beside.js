@@ -37,7 +37,7 @@ function slotsIn(sheet, label, stretch) {
       // Whether the form asks for a value here, so that an empty slot means a blank.
       asked: walled ? row.ruled || Boolean(heading) : open && (first || (row.ruled && Boolean(heading))),
       ruled: walled || (row.ruled && !row.underlined),
-      inLabelCell: first && !open,
+      inLabelCell: first && !open && !(heading && isQualifier(heading.sense)),
       outside: open && !first && !heading && !rowAt(sheet, label, from + unit).ruled,
     };
   });

@@ -13,7 +13,7 @@ const PIECE_OF_DATE = new RegExp(
 );
 const DIGIT_LOOKALIKES = /^(rs)?[\d\Wolisbqzyg]{4,}$/i;
 const RUPEE_SIGN = /^\W*r[se5]\W*($|\d)/i;
-const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$/i;
+const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$|(?<=[\s)])rs[\d\Woli]{5,}$/i;
 
 /** Whether text is words, as against a figure that the recogniser took for letters. */
 function isWording(text, sense, confidence) {

@@ -7,7 +7,7 @@ const MAX_SPECKS_IN_A_ROW = 2;
 const isLetter = ({ box }, unit) =>
   heightOf(box) >= 0.42 * unit && heightOf(box) < 4 * unit && widthOf(box) < 14 * unit;
 
-function canJoin(run, { box }, { unit, vertical }) {
+function canJoin(run, { box }, { unit, vertical, horizontal }) {
   const gap = box[0] - run.end;
   if (gap > WORD_GAP * Math.max(unit, Math.min(run.tallest, 1.25 * unit))) return false;
   if (overlapY(run.band, box) < 0.55 * Math.min(heightOf(run.band), heightOf(box))) return false;
@@ -16,6 +16,9 @@ function canJoin(run, { box }, { unit, vertical }) {
   if (gap > 0.45 * unit && tall > (tall === run.tallest ? 1.9 : 1.45) * short && tall > 1.4 * unit)
     return false;
   const y = midY(box);
+  const startsBlank = (rule) =>
+    rule.from > run.end - 4 && rule.from < box[2] && Math.abs(rule.at(rule.from) - run.band[3]) < 0.8 * unit;
+  if (gap > 0.7 * unit && horizontal.some(startsBlank)) return false;
   return !vertical.some(
     (rule) => rule.from < y && rule.to > y && rule.at(y) > run.end - 2 && rule.at(y) < box[0] + 2,
   );
