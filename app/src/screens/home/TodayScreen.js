@@ -1,31 +1,15 @@
-import { countOf } from '#core/text.js';
 import { useIsFocused } from '@react-navigation/native';
-import { Blank, Card, LinkRow, Loaded, Notice, Screen } from '../../components';
+import { Blank, Loaded, Notice, Screen } from '../../components';
 import { useCan, useChosenOutlet, usePending } from '../../hooks';
 import { useHomeCountsQuery } from '../../store/serverApi';
 import { withoutBlanks } from '../../utils';
-import { DraftsToConfirm } from '../dsr/DraftsToConfirm';
-import { GatePassesToConfirm } from '../gatepass/GatePassesToConfirm';
 import { DayHeading } from './DayHeading';
 import { OutletTable } from './OutletTable';
 import { OutletTiles } from './OutletTiles';
 import { RecordingShortcuts } from './RecordingShortcuts';
+import { Tasks } from './Tasks';
 
 const REFRESH_MS = 60_000;
-
-function WaitingOnMe({ count, onPress }) {
-  if (count === 0) return null;
-  return (
-    <Card edge="warning">
-      <LinkRow
-        icon="mark-chat-unread"
-        title="Waiting on you"
-        subtitle={countOf(count, 'observation')}
-        onPress={onPress}
-      />
-    </Card>
-  );
-}
 
 function NoOutlets({ onAdd }) {
   const advice = useCan('manage')
@@ -44,16 +28,13 @@ export function TodayScreen({ navigation }) {
   const canDecide = useCan('decide');
   const canRecord = useCan('record');
   const open = (screen, filters) => navigation.navigate(screen, withoutBlanks({ ...filters, outletId }));
+  const { items = [], total } = query.currentData ?? {};
+  const figures = items.find((item) => item.outletId === outletId || items.length === 1) ?? total;
 
-  function body({ items, total }) {
+  function body() {
     if (items.length === 0) return <NoOutlets onAdd={() => navigation.navigate('OutletList')} />;
-    const figures = items.find((item) => item.outletId === outletId || items.length === 1) ?? total;
     return (
       <>
-        <WaitingOnMe
-          count={figures.waitingOnMe}
-          onPress={() => open('ObservationList', { status: 'open', waitingOnMe: 'true' })}
-        />
         <OutletTiles figures={figures} onOpen={open} />
         {figures === total && <OutletTable outlets={items} onChoose={choose} />}
       </>
@@ -70,10 +51,14 @@ export function TodayScreen({ navigation }) {
           action={{ label: 'Open the Outbox', onPress: () => navigation.navigate('Outbox') }}
         />
       )}
-      {canRecord && <DraftsToConfirm />}
-      {canRecord && <GatePassesToConfirm />}
       {/* A PC comes to record something, and a TL to see what waits. */}
       {canRecord && !canDecide && <RecordingShortcuts />}
+      {canRecord && (
+        <Tasks
+          observationCount={figures?.waitingOnMe}
+          onObservations={() => open('ObservationList', { status: 'open', waitingOnMe: 'true' })}
+        />
+      )}
       <Loaded query={query}>{body}</Loaded>
       {canDecide && <RecordingShortcuts />}
     </Screen>

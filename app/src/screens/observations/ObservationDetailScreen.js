@@ -1,7 +1,9 @@
 import { isDiscountRule } from '#core/observations.js';
+import { useEffect } from 'react';
 import { Button, Loaded } from '../../components';
 import { ThreadScreen, useDecision } from '../../components/thread';
 import { useCan } from '../../hooks';
+import { dotted } from '../../utils';
 import { observationPath, useObservationQuery } from './api';
 import { ConvertDialog } from './ConvertDialog';
 import { Evidence } from './Evidence';
@@ -55,8 +57,14 @@ function Observation({ query, observation }) {
   );
 }
 
-export function ObservationDetailScreen({ route }) {
+export function ObservationDetailScreen({ route, navigation }) {
   const query = useObservationQuery(route.params.id);
+  const bookingNo = query.currentData?.bookingNo;
+  // On a phone the facts scroll away, and the header is all that says which sale the thread is about.
+  useEffect(
+    () => navigation.setOptions({ title: dotted('Observation', bookingNo) }),
+    [navigation, bookingNo],
+  );
   return (
     <Loaded query={query}>
       {(observation) => <Observation key={observation.id} query={query} observation={observation} />}

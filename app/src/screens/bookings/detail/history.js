@@ -21,6 +21,7 @@ const TITLES = {
 
 export function titleOf({ entity, action, after }) {
   if (after?.refund) return 'Refund recorded';
+  if (after?.step) return `${labelOf(after.step)} photo taken`;
   return TITLES[`${entity} ${action}`] ?? `${labelOf(entity)} ${labelOf(action).toLowerCase()}`;
 }
 
@@ -28,7 +29,7 @@ const showing = (format, ...names) => names.map((name) => [name, format]);
 
 /** The fields worth reading, in order. Ids, keys and bookkeeping are left out. */
 const FIELDS = [
-  ...showing(labelOf, 'type', 'status', 'outcome', 'step'),
+  ...showing(labelOf, 'type', 'status', 'outcome'),
   ...showing(
     String,
     'bookingNo',

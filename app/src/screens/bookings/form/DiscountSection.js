@@ -3,6 +3,7 @@ import { rupees } from '#core/money.js';
 import { approversOn } from '#core/rules/setUp.js';
 import { DISCOUNT_KINDS, total } from '#core/sale.js';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceInput, Input, MoneyInput, Notice, Row, Section, Text } from '../../../components';
 import { dotted, optionsOf } from '../../../utils';
 import { lineCheck } from './lineCheck';
@@ -18,7 +19,9 @@ function DiscountFields({ title, line, input, onLeaveOut, approvers, needsProof,
     <LineFrame title={title} onLeaveOut={onLeaveOut}>
       <Row gap="ms" align="flex-start">
         <MoneyInput grow label="Amount" autoFocus={line.amount === ''} {...input('amount')} />
-        <ChoiceInput grow allowTyped label="Approved by" options={approvers} {...input('approvedBy')} />
+        <View style={styles.approver}>
+          <ChoiceInput allowTyped label="Approved by" options={approvers} {...input('approvedBy')} />
+        </View>
       </Row>
       {takesProof && (
         <Input
@@ -61,3 +64,5 @@ export function DiscountSection({ sale, stage, policy, audit, findings }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ approver: { flex: 1.4 } });

@@ -1,6 +1,5 @@
 import { addDays, formatDay, today } from '#core/days.js';
 import { useNavigation } from '@react-navigation/native';
-import { Card, LinkRow } from '../../components';
 import { useDelivered, usePending, useUser } from '../../hooks';
 import { showToast } from '../../utils';
 import { isQueuedFor, QUEUED, useFirstDsrsQuery } from './api';
@@ -15,8 +14,8 @@ function request({ status, reportDate, outletName, rejectReason }) {
     : { icon: 'photo-camera', title: `Retake the DSR for ${day}`, subtitle: `Rejected: ${rejectReason}` };
 }
 
-/** Asks for the DSRs that wait on this user: a photo read once the signal came back, or a rejected day. */
-export function DraftsToConfirm() {
+/** Home's rows for the DSRs that wait on this user: a photo read once the signal came back, or a rejected day. */
+export function useDsrTasks() {
   const navigation = useNavigation();
   const user = useUser();
   const { data } = useFirstDsrsQuery({ unfinished: true, from: addDays(today(), -DAYS_ASKED) });
@@ -32,12 +31,8 @@ export function DraftsToConfirm() {
       showToast(`Photo sent. ${request(dsr).title}`, 'info', { onPress: open(dsr) });
   });
 
-  return data?.items
+  return (data?.items ?? [])
     .filter((dsr) => (user.role === 'pc' || dsr.createdBy === user.id) && !queue.some(isQueuedFor(dsr)))
     .slice(0, MOST_SHOWN)
-    .map((dsr) => (
-      <Card key={dsr.id} edge={dsr.status === 'draft' ? 'warning' : 'danger'}>
-        <LinkRow {...request(dsr)} onPress={open(dsr)} />
-      </Card>
-    ));
+    .map((dsr) => ({ id: dsr.id, ...request(dsr), onPress: open(dsr) }));
 }
