@@ -93,7 +93,9 @@ export function createPaster(form, set) {
   const { chance, context } = form;
   function write(text, place, align) {
     const writer = createWriter(form, chance.pick(['hand', 'hand', 'script']), set, { large: true });
+    context.globalAlpha = chance.pick([1, 1, 0.7, 0.5]);
     const taken = writer.write(text, place, align);
+    context.globalAlpha = 1;
     const slip = box(taken.x - 10, taken.y - 5, taken.width + 20, taken.height + 10);
     context.save();
     context.globalCompositeOperation = 'multiply';

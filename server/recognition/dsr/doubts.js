@@ -15,6 +15,7 @@ const FACTORS = {
   'between rows': 0.7,
   'cut off': 0.5,
   stamped: 0.86,
+  'pale ink': 0.86,
   'sum differs': 0.6,
   // Can the photo be trusted?
   blurred: 0.75,

@@ -1,5 +1,6 @@
 import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY } from '../image/boxes.js';
 import { joinEntries } from '../layout/entries.js';
+import { withFaintStrokes } from '../layout/faintInk.js';
 import { isUnitWord, namesSubject } from '../layout/meaning.js';
 import { maxBy, sum } from '../statistics.js';
 import { readEntry } from '../values/readEntry.js';
@@ -7,17 +8,18 @@ import { isInFrame } from './frame.js';
 
 const MAX_ENTRIES = 4;
 const LEGIBLE = 0.3;
+const PALE_INK = 75;
 
 const inkIn = ({ marks }) => sum(marks.map(({ pixels }) => pixels.length));
 
 /** Figure-sized ink that stands in line with the entry, as close as one more digit would. */
-function hasStrayInk({ loose }, { box, marks }) {
+function hasStrayInk({ loose }, { box }) {
   const height = heightOf(box);
   return loose.some(
     (mark) =>
       overlapX(mark.box, box) > -0.35 * height &&
       overlapY(mark.box, box) > 0.5 * height &&
-      !marks.includes(mark),
+      !holdsCentreOf(box, mark.box),
   );
 }
 
@@ -47,6 +49,7 @@ function doubtsAbout(sheet, place, entry) {
     fromEdge < 0.12 * heightOf(box) && 'between rows',
     !isInFrame(sheet, grow(box, 2.5 * sheet.unit, 0.5 * sheet.unit)) && 'cut off',
     isStamped(sheet, entry) && 'stamped',
+    entry.marks.every(({ peak }) => peak < PALE_INK) && 'pale ink',
   ].filter(Boolean);
 }
 
@@ -67,7 +70,7 @@ async function chooseAmong(sheet, readings, kind, options) {
 export async function readPlace(sheet, place, kind, options) {
   const readings = [];
   for (const entry of place.entries.slice(0, MAX_ENTRIES))
-    readings.push(await readEntry(sheet, entry, kind, options));
+    readings.push(await readEntry(sheet, withFaintStrokes(sheet, entry), kind, options));
   if (readings.length === 0) return { choices: [], box: place.box, doubts: [] };
 
   const { entry, choices, spoilt, empty, legible, doubts } = await chooseAmong(

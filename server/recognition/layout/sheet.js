@@ -1,31 +1,9 @@
-import { grow, heightOf, holdsCentreOf, midX, midY, overlapX, widthOf } from '../image/boxes.js';
+import { grow, heightOf, holdsCentreOf, midX, midY, overlapX } from '../image/boxes.js';
 import { median } from '../statistics.js';
-import { floorsAlong, ruleBetween } from './grid.js';
+import { ruleBetween } from './grid.js';
 import { findLabels } from './labels.js';
 import { isQualifier, namesSubject } from './meaning.js';
-
-const THIN = 5;
-
-/** A thin upright mark that runs from one rule to the next is a piece of ruling, missed where a fold lay along it. */
-function isStrayWall(page, { box }) {
-  if (heightOf(box) < 2.2 * page.unit || widthOf(box) > THIN + 1 + 0.03 * heightOf(box)) return false;
-  const floors = floorsAlong(page, midX(box));
-  return [box[1], box[3]].every((end) => floors.some(({ at }) => Math.abs(at - end) < 6));
-}
-
-const carriesOn = (rules, along, across, reach) =>
-  rules.some(
-    (rule) => along > rule.from - reach && along < rule.to + reach && Math.abs(rule.at(along) - across) < 3,
-  );
-
-/** Whether a mark is what erasing left of a rule, or a stretch of the paper's edge. */
-function isRemnant({ horizontal, vertical, unit }, { box, pixels }) {
-  if (pixels.length < widthOf(box)) return true;
-  if (heightOf(box) > 6 * unit || (widthOf(box) > 8 * unit && heightOf(box) < 0.8 * unit)) return true;
-  const isFlat = heightOf(box) <= THIN && widthOf(box) > 1.5 * heightOf(box);
-  if (isFlat) return carriesOn(horizontal, midX(box), midY(box), 4 * unit);
-  return widthOf(box) <= THIN && carriesOn(vertical, midY(box), midX(box), 2 * unit);
-}
+import { isRemnant, isStrayWall } from './remnants.js';
 
 /** A "(₹)" that has wrapped under its label is too short to be read as words. */
 const isWrappedSign = (page, { box }) =>

@@ -1,10 +1,10 @@
 import { heightOf, midX, widthOf } from '../image/boxes.js';
 import { boxOfPixels, findComponents } from '../image/components.js';
 
-const FAINTEST_INK = 34;
+export const FAINTEST_INK = 34;
 const MIN_PEAK = 52;
 
-function toMark(pixels, { data, width }) {
+export function toMark(pixels, { data, width }) {
   return {
     pixels,
     box: boxOfPixels(pixels, width),
