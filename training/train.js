@@ -16,12 +16,11 @@ import { createOptimiser, initialMomentum } from './network/optimiser.js';
 // The number of workers decides which samples are drawn, so it is part of the recipe and not a setting.
 const WORKERS = 2;
 const WARM_UP_STEPS = 40;
-const COOLING_SHARE = 0.4;
 const REPORT_EVERY = 100;
 
 const { values: options } = parseArgs({
   options: {
-    steps: { type: 'string', default: '12400' },
+    steps: { type: 'string', default: '9920' },
     seed: { type: 'string', default: '1' },
     without: { type: 'string', multiple: true },
     checkpoint: { type: 'string' },
@@ -31,8 +30,11 @@ const { values: options } = parseArgs({
 const { seed, without, checkpoint, out } = options;
 const steps = Number(options.steps);
 
-/** The share of the full learning rate: a short climb, a plateau, then a straight fall to nothing. */
-const paceAt = (step) => Math.min(step / WARM_UP_STEPS, 1, (steps + 1 - step) / (COOLING_SHARE * steps));
+/** The share of the full learning rate: a short climb, a plateau, a gentle fall, then a steep one to nothing. */
+function paceAt(step) {
+  const fall = (end, length) => (end * steps + 1 - step) / (length * steps);
+  return Math.min(step / WARM_UP_STEPS, 1, fall(1.25, 0.5), fall(1, 0.2));
+}
 
 function blend(into, arrays, share) {
   for (const [name, values] of Object.entries(arrays)) {

@@ -5,8 +5,8 @@ import { chanceOf, generalOpinion, ownOpinion } from './opinions.js';
 import { readWithGeneralModel, readWithNumberModel } from './recognisers.js';
 import { weigh } from './weigh.js';
 
-// When the number model is this sure in all its views, a second opinion changes nothing.
-const BEYOND_DOUBT = 0.99;
+// When the number model is this sure in all its views, a second opinion could not bring it into doubt.
+const BEYOND_DOUBT = 0.998;
 
 const totalOf = (opinion) => Math.min(1, sum([...opinion.values()]));
 

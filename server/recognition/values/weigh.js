@@ -4,16 +4,10 @@ import { sum } from '../statistics.js';
  * How far each recogniser is believed (`weight`), the chance it leaves to a value that it did not think of
  * (`floor`), and the belief in a value that neither thought of (`rest`). training/calibrate.js fits these.
  */
-export const TRUST = {
-  ownWeight: 1,
-  ownFloor: 0.00002,
-  generalWeight: 0.38,
-  generalFloor: 0.002,
-  rest: 0.17,
-};
+export const TRUST = { ownWeight: 0.97, ownFloor: 3e-7, generalWeight: 0.27, generalFloor: 1e-4, rest: 0.2 };
 
 // The fit is made on generated ink, and real pens will be stranger, so every value's odds are divided by this.
-const CAUTION = 4;
+const CAUTION = 10;
 const withCaution = (share) => share / (share + CAUTION * (1 - share));
 
 // Cash is mostly a round sum, so of two rival readings the one that ends in more zeros is likelier.
