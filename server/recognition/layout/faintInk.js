@@ -26,7 +26,7 @@ function marksIn({ writing }, area, level) {
 
 /** A pale pen leaves strokes, and even whole digits, too light to be marks. Looks again, by the entry's own darkness. */
 export function withFaintStrokes(sheet, entry) {
-  const darkness = median(entry.marks.map(({ peak }) => peak));
+  const darkness = median(entry.marks.flatMap(({ peak, pixels }) => pixels.map(() => peak)));
   const height = Math.max(heightOf(entry.box), sheet.unit);
   if (STROKE_EDGE * darkness >= FAINTEST_INK || heightOf(entry.box) < 0.55 * sheet.unit) return entry;
 

@@ -26,7 +26,7 @@ export const WORDS_BY_CONCEPT = {
   total: 'total totals tot ttl grand net overall',
   subtotal: 'subtotal',
   count: 'no nos number numbers num count counts cnt qty quantity units unit pcs pieces notes',
-  amount: 'amount amt rs inr rupees',
+  amount: 'amount amt rs inr rupees ps paise',
   figure: 'value values figure figures data',
   vehicle: 'vehicle vehicles veh vehs car cars keys',
 

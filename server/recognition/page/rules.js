@@ -4,6 +4,7 @@ import { eraseLines } from './eraseLines.js';
 import { traceLines } from './traceLines.js';
 
 const JOINT = 7;
+const WRITTEN = 45;
 const FAINT = 0.5;
 const STEP = 0.035;
 const LONG_LINE = 700;
@@ -23,6 +24,30 @@ const joinedAtBothEnds = (line, crossing) =>
   meets(line, line.from, crossing) && meets(line, line.to, crossing);
 
 const isPlumb = (line) => Math.abs(line.at(line.to) - line.at(line.from)) < 1.5 + 0.03 * lengthOf(line);
+
+/**
+ * The feet of a row of digits or letters trace like a broken line, but never show with bare paper above and below.
+ * Erasing them would turn each 2 into a 7.
+ */
+function isEdgeOfWriting(line, { data, width }, unit) {
+  const floor = Math.max(20, 0.6 * line.level);
+  const isWritten = (i) => {
+    for (let row = 5; row < 1.4 * unit; row += 2) {
+      for (let dx = -2; dx <= 2; dx += 2)
+        if (data[i + dx - row * width] > WRITTEN || data[i + dx + row * width] > WRITTEN) return true;
+    }
+    return false;
+  };
+  const enough = Math.max(14, Math.min(40, 0.07 * lengthOf(line)));
+  let [inked, bare] = [0, 0];
+  for (let x = line.from; x <= line.to && bare < enough; x++) {
+    const i = Math.round(line.at(x)) * width + x;
+    if (Math.max(data[i - width], data[i], data[i + width]) < floor) continue;
+    inked++;
+    if (!isWritten(i)) bare++;
+  }
+  return bare < enough && inked < 0.97 * lengthOf(line);
+}
 
 /** Whether the paper is brighter on one side of the line, as at a fold or the sheet's edge. */
 function isStep(line, paperAt) {
@@ -45,9 +70,10 @@ function isCrease(line, parallel, crossing, doubtful) {
 
 /**
  * Finds the form's ruling, and returns it with the ink that is left without it. `unit` is the height of its print.
- * `level` are its traced level lines. A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.
+ * `traced` are its level lines. A short line counts only as the side of a box, since a handwritten 1 or dash is a short line too.
  */
-export function separateRules({ ink, paperAt, unit }, level) {
+export function separateRules({ ink, paperAt, unit }, traced) {
+  const level = traced.filter((line) => line.level < 20 || !isEdgeOfWriting(line, ink, unit));
   const turned = transpose(ink);
   const upright = traceLines(turned, { stripWidth: 10, maxGap: 4 }).filter(
     (line) => line.clear > 0.3 * lengthOf(line) && lengthOf(line) > 1.3 * unit,
