@@ -65,6 +65,7 @@ export async function correctBooking(context, { bookingId, revision, reason, ...
   const booking = await changeableBooking(context, bookingId, revision);
   const sale = withCorrection(booking, changes);
   await requireSound(context, sale);
+  if (isDelivered(sale) && sale.exchange?.status === 'pending') throw errors.exchangeAfterDelivery();
   const isMoved = sale.outletId !== booking.outletId;
   if (isMoved && (booking.status !== 'booked' || (await hasDependents(context, bookingId)))) {
     throw errors.cannotMove();

@@ -23,5 +23,10 @@ export default {
       ),
   ],
   bookedAfterDelivery: [400, () => atField('bookingDate', 'The booking cannot be after its delivery date')],
+  exchangeAfterDelivery: [
+    409,
+    () =>
+      atField('exchange.oldVehicle', 'This car is delivered. Add the trade-in by correcting the delivery'),
+  ],
   alreadyVoided: [409, 'This payment is already voided'],
 };

@@ -156,3 +156,17 @@ test('a threshold that is loosened later does not pass for a correction', async 
   assert.deepEqual(marks(await correct(pc, renamed, { priceLines: priceLines(500) })), [true, false]);
   assert.deepEqual(marks(await deliver(pc, await book(pc, { exchange }), settled)), []);
 });
+
+test('a correction cannot leave a delivered car with an unsettled trade-in', async (t) => {
+  const { pc } = await startTestServer({ t });
+  const delivered = await deliver(pc, await book(pc));
+  const again = { reason: 'Trade-in left out', revision: delivered.revision };
+  const exchange = { oldVehicle: 'Hatch 2018', bookedValuation: 300_000 };
+  await pc.refused(409, 'PATCH', `/bookings/${delivered.id}`, { ...again, exchange });
+
+  const settled = await deliver(pc, delivered, {
+    ...again,
+    exchange: { status: 'confirmed', finalValuation: 270_000 },
+  });
+  assert.deepEqual(amountsByRule(await correct(pc, settled, { exchange })), { exchange_variance: 30_000 });
+});
