@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { createReader } from '../server/recognition/index.js';
 import { loaded, startDemo } from './steps/demo.js';
+import { comment } from './steps/threads.js';
 import { button, DESKTOP, field, fixture, PHONE } from './support/index.js';
 
 const FOLDER = fileURLToPath(new URL('../docs/screenshots/', import.meta.url));
@@ -77,7 +78,7 @@ try {
   await submitDraft(phone, draft);
 
   const leader = await open(tl, { deviceScaleFactor: SCALE, path: thread });
-  await button(leader, /^(\d+ new|Latest)$/).click();
+  await comment(leader, 'Good. Attach the receipt here once it is paid.');
   await save('overview', await inARow([...screens, await shoot(leader)]));
 
   await leader.setViewportSize(DESKTOP);

@@ -4,6 +4,7 @@ import { useWide } from '../hooks/useWide';
 import { Row, Stack } from './Layout';
 import { IconRow } from './Rows';
 import { Text } from './Text';
+import { Titles } from './Titles';
 
 export function Card({ onPress, edge, style, ...rest }) {
   const look = [
@@ -27,7 +28,7 @@ export function Section({ title, hint, action, children, ...rest }) {
     <Card {...rest}>
       <Stack gap="xs">
         <Row spread>
-          <Text variant="heading" style={styles.titles}>
+          <Text variant="heading" style={styles.heading}>
             {title}
           </Text>
           {action}
@@ -50,14 +51,7 @@ export function RecordCard({ title, subtitle, pill, rows = [], footer, children,
   return (
     <Card style={styles.record} {...rest}>
       <Row spread align="flex-start">
-        <View style={styles.titles}>
-          <Text variant="strong">{title}</Text>
-          {Boolean(subtitle) && (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <Titles title={title} subtitle={subtitle} />
         {pill}
       </Row>
       {facts.length > 0 && (
@@ -86,5 +80,5 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: palette.pressed },
   record: { gap: space.sm },
   inLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  titles: { flex: 1 },
+  heading: { flex: 1 },
 });

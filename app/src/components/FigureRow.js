@@ -7,8 +7,8 @@ import { Text } from './Text';
 export function FigureRow({ figures }) {
   return (
     <Row wrap align="flex-start" style={styles.row}>
-      {figures.filter(Boolean).map(({ label, value, tone, share }) => (
-        <View key={label} style={share ? { minWidth: `${share * 100}%` } : styles.figure}>
+      {figures.filter(Boolean).map(({ label, value, tone, share = 0 }) => (
+        <View key={label} style={[styles.figure, { minWidth: `${share * 100}%` }]}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>

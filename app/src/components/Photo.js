@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 
 /** An expo-image source for a stored photo. It stays the same object, or expo-image would fetch at every render. */
-export function useMediaSource(imageKey, width) {
+function useMediaSource(imageKey, width) {
   const store = useStore();
   return useMemo(() => {
     if (!imageKey) return undefined;

@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { palette, radius, sizes, space } from '../constants/tokens';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { Titles } from './Titles';
 
 export function IconRow({ icon, text, tone, lines }) {
   return (
@@ -39,14 +40,7 @@ export function LinkRow({ icon, title, subtitle, right, onPress }) {
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       {icon && <Icon name={icon} tone="brand" size={sizes.iconLarge} />}
-      <View style={styles.titles}>
-        <Text variant="strong">{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="small" tone="muted">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <Titles title={title} subtitle={subtitle} />
       {right}
       <Icon name="chevron-right" size={sizes.iconLarge} />
     </Pressable>
@@ -65,5 +59,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   pressed: { backgroundColor: palette.pressed },
-  titles: { flex: 1 },
 });

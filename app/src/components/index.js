@@ -9,13 +9,12 @@ export {
   ChoiceInput,
   MultiChoiceField,
   PickerField,
-  PickerInput,
   PillField,
   PillInput,
   SwitchField,
   SwitchInput,
 } from './fields/ChoiceFields';
-export { DateField, DateInput, DateTimeField, DateTimeInput } from './fields/DateFields';
+export { DateField, DateInput, DateTimeField } from './fields/DateFields';
 export { asField, FieldError, FieldFrame, FormProblems, Input, useFormField } from './fields/Field';
 export { Pill, Pills } from './fields/Pills';
 export {
@@ -32,11 +31,11 @@ export { FormScreen, LeaveGuard } from './FormScreen';
 export { Change, HistoryEntry } from './HistoryEntry';
 export { Icon } from './Icon';
 export { Divider, Row, Stack, TwoColumns } from './Layout';
-export { ListFilters, SearchBox } from './lists/ListFilters';
+export { ListFilters } from './lists/ListFilters';
 export { itemsOf, PagedList, PendingCard } from './lists/PagedList';
 export { LiveCamera } from './LiveCamera';
 export { Notice, ProgressBar } from './Notice';
-export { Photo, Thumbnail, useMediaSource } from './Photo';
+export { Photo, Thumbnail } from './Photo';
 export { IconRow, KeyValue, LinkRow } from './Rows';
 export { Screen } from './Screen';
 export { Sheet } from './Sheet';
@@ -45,3 +44,4 @@ export { PendingBadge, StatusPill } from './StatusPill';
 export { Table } from './Table';
 export { TakenPhoto } from './TakenPhoto';
 export { Text } from './Text';
+export { Titles } from './Titles';

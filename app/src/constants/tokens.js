@@ -47,6 +47,7 @@ export const sizes = {
   thumbnail: 72,
 };
 export const widths = { wide: 900, drawer: 340, sidebar: 264, dialog: 480, form: 720, list: 880, page: 1200 };
+export const chartSizes = { donut: { radius: 64, innerRadius: 44 }, height: 170, axis: 56, label: 28 };
 export const fonts = {
   regular: familyOf('Inter_400Regular'),
   medium: familyOf('Inter_600SemiBold'),

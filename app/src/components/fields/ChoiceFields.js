@@ -56,7 +56,7 @@ export function ChoiceInput({
 }
 
 /** The system's drop-down. On iOS that is a tall wheel, so a sheet stands in for it. */
-export function PickerInput(props) {
+function PickerInput(props) {
   if (Platform.OS === 'ios') return <ChoiceInput {...props} />;
   const { label, value, onChange, options, placeholder = 'Choose', optional, disabled } = props;
   const needsBlank = (optional || !value) && !options.some((option) => option.value === '');

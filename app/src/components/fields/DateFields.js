@@ -16,7 +16,7 @@ export function DateInput(props) {
 }
 
 /** The value is an ISO instant, shown and entered as the time in `timeZone`; it is '' until both parts are set. */
-export function DateTimeInput({ value, onChange, timeZone, min, max, ...rest }) {
+function DateTimeInput({ value, onChange, timeZone, min, max, ...rest }) {
   const [partial, setPartial] = useState({ day: '', time: '' });
   const parts = value
     ? { day: dayOf(value, timeZone), time: formatInstant(value, timeZone, 'HH:mm') }

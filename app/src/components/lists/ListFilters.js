@@ -17,7 +17,7 @@ const TYPING_PAUSE_MS = 300;
 const MOST_PILLS = 6;
 
 /** Calls `onSearch` once typing pauses. */
-export function SearchBox({ value = '', onSearch, placeholder = 'Search', grow }) {
+function SearchBox({ value = '', onSearch, placeholder = 'Search', grow }) {
   const [typed, setTyped] = useState(value);
   const timer = useRef(null);
   useEffect(() => () => clearTimeout(timer.current), []);
@@ -66,7 +66,7 @@ function Filter({ filter: { label, type, options }, value = '', onChange }) {
 }
 
 /** A phone has no room for the word: it goes to the search box or the pills. */
-function FilterButton({ tall, onPress }) {
+function FilterOpener({ tall, onPress }) {
   const action = { icon: 'filter-list', label: 'Filter', onPress };
   if (useWide()) return <Button compact={!tall} variant="outline" {...action} />;
   return <IconButton tone="brand" style={[styles.filter, tall && styles.tall]} {...action} />;
@@ -108,7 +108,7 @@ export function ListFilters({ values, onChange, search, pills, filters = [], chi
           ) : (
             (pillRow ?? <View />)
           )}
-          {offered.length > 0 && <FilterButton tall={Boolean(search)} onPress={() => setOpen(true)} />}
+          {offered.length > 0 && <FilterOpener tall={Boolean(search)} onPress={() => setOpen(true)} />}
         </Row>
         {Boolean(search) && pillRow}
         {applied.length > 0 && (

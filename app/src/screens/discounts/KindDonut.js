@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { Row, Section, Text } from '../../components';
-import { palette, sizes, space } from '../../constants/tokens';
+import { chartSizes, palette, sizes, space } from '../../constants/tokens';
 import { Dot } from './Dot';
 import { shareOf, shortRupees } from './figures';
 
@@ -12,7 +12,6 @@ const KIND_COLOURS = {
   buffer: palette.amber,
   hidden: palette.brand,
 };
-const DONUT = { radius: 64, innerRadius: 44 };
 
 export function KindDonut({ report: { byKind, totals }, onOpen }) {
   const kinds = byKind.filter(({ givenAmount }) => givenAmount > 0);
@@ -24,7 +23,7 @@ export function KindDonut({ report: { byKind, totals }, onOpen }) {
         <View aria-hidden inert>
           <PieChart
             donut
-            {...DONUT}
+            {...chartSizes.donut}
             data={slices}
             centerLabelComponent={() => <Text variant="label">{shortRupees(totals.givenAmount)}</Text>}
           />

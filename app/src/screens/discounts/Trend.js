@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Row, Section, Text } from '../../components';
-import { palette, typography } from '../../constants/tokens';
+import { chartSizes, palette, typography } from '../../constants/tokens';
 import { Dot } from './Dot';
 import { shortRupees } from './figures';
 import { formatPeriod, trendOf } from './periods';
 
-const BARS = { height: 170, noOfSections: 4, yAxisLabelWidth: 56 };
-const LABEL_WIDTH = 28;
+const BARS = { height: chartSizes.height, noOfSections: 4, yAxisLabelWidth: chartSizes.axis };
 
 /** The smallest round step of which the chart's sections hold `most`. */
 function stepFor(most) {
@@ -25,7 +24,7 @@ export function Trend({ report, onOpen }) {
   const slot = plot / spans.length;
   const step = stepFor(Math.max(...spans.flatMap((span) => [span.givenAmount, span.atStakeAmount])));
   const stacks = spans.map(({ label, givenAmount, atStakeAmount }, place) => ({
-    label: (spans.length - 1 - place) % Math.ceil(LABEL_WIDTH / slot) === 0 ? label : '',
+    label: (spans.length - 1 - place) % Math.ceil(chartSizes.label / slot) === 0 ? label : '',
     stacks: [
       { value: atStakeAmount, color: palette.amber },
       { value: Math.max(givenAmount - atStakeAmount, 0), color: palette.charcoal },

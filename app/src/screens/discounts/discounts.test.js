@@ -40,6 +40,10 @@ test('periods follow the Indian financial year', () => {
   expect(periodOn('2028-03-31', 'last_month')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
 });
 
+test('the opening period has 30 days, also on the first of a month', () => {
+  expect(periodOn('2027-03-01', 'recent')).toEqual({ from: '2027-01-31', to: '2027-03-01' });
+});
+
 test("a trend's last span ends with the period", () => {
   const { unit, spans } = trendOf(report);
   expect([unit, spans.length]).toEqual(['week', 5]);

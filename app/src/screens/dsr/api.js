@@ -3,7 +3,7 @@ import { oneRecord, onlineWrite, pagedList, serverApi, wholeList } from '../../s
 const action = (build, name) =>
   onlineWrite(build, ({ id, ...body }) => ({ url: `/dsrs/${id}/${name}`, body }));
 
-export const dsrApi = serverApi.injectEndpoints({
+const dsrApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     dsrPages: pagedList(build, '/dsrs'),
     firstDsrs: oneRecord(build, '/dsrs'),

@@ -1,6 +1,6 @@
 import { formatRupees } from '#core/money.js';
-import { StyleSheet, View } from 'react-native';
-import { IconRow, Row, Stack, StatusPill, Text } from '../../components';
+import { View } from 'react-native';
+import { IconRow, Row, Stack, StatusPill, Text, Titles } from '../../components';
 import { useOutlets } from '../../hooks';
 import { dotted } from '../../utils';
 import { daysOf } from './lists';
@@ -20,14 +20,7 @@ export function RowSummary({ list, row, pill }) {
   return (
     <Stack gap="sm">
       <Row gap="md" align="flex-start">
-        <View style={styles.titles}>
-          <Text variant="strong">{title}</Text>
-          {subtitle.length > 0 && (
-            <Text variant="small" tone="muted">
-              {dotted(...subtitle)}
-            </Text>
-          )}
-        </View>
+        <Titles title={title} subtitle={dotted(...subtitle)} />
         <View>
           <Text variant="strong" align="right">
             {formatRupees(amount)}
@@ -44,5 +37,3 @@ export function RowSummary({ list, row, pill }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ titles: { flex: 1 } });

@@ -3,7 +3,7 @@ import { labelOf } from '#core/labels.js';
 import { VIOLATION_TYPES } from '#core/violations.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
-import { Card, ChoiceField, FormScreen, PillField, TextField } from '../../components';
+import { Card, ChoiceField, FormScreen, PickerField, PillField, TextField } from '../../components';
 import { useChosenOutlet, useCorrection, useForm, useOutlets, useSubmit } from '../../hooks';
 import { newId, optionsOf, showSaved } from '../../utils';
 import { useViolationBookingsQuery } from './api';
@@ -86,7 +86,7 @@ export function ViolationFormScreen({ navigation }) {
     <FormScreen form={form} submitLabel="Raise violation">
       <Card>
         <PillField name="type" label="Type" options={optionsOf(VIOLATION_TYPES)} />
-        <ChoiceField
+        <PickerField
           name="ownOutletId"
           label="Your outlet"
           options={outlets.options}

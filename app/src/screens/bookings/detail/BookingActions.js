@@ -1,3 +1,4 @@
+import { dues } from '#core/rules/dues.js';
 import { isDelivered } from '#core/sale.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,7 +12,8 @@ import { bookingPath } from '../api';
 
 /** What can be done with the booking as it stands, the likeliest first. */
 function actionsFor(booking) {
-  const payment = { label: 'Add payment', icon: 'payments', screen: 'PaymentForm' };
+  const variant = dues(booking).balance === 0 ? 'outline' : 'primary';
+  const payment = { label: 'Add payment', icon: 'payments', screen: 'PaymentForm', variant };
   if (booking.status === 'cancelled') return [{ ...payment, label: 'Add refund' }];
   const delivered = isDelivered(booking);
   return [
@@ -49,7 +51,14 @@ export function BookingActions({ booking, atFoot }) {
       {others.length > 0 && (
         <Button compact variant="secondary" icon="more-horiz" label="More" onPress={() => setShown('more')} />
       )}
-      <Button compact grow={atFoot} icon={main.icon} label={main.label} onPress={() => start(main)} />
+      <Button
+        compact
+        grow={atFoot}
+        variant={main.variant}
+        icon={main.icon}
+        label={main.label}
+        onPress={() => start(main)}
+      />
       <Sheet visible={shown === 'more'} title={`Booking ${bookingNo}`} onClose={close}>
         {others.map((action) => (
           <LinkRow key={action.label} icon={action.icon} title={action.label} onPress={() => start(action)} />

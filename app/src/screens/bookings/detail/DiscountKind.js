@@ -7,6 +7,13 @@ import { dotted } from '../../../utils';
 import { faultOf } from '../wording';
 import { Verdict } from './Verdict';
 
+const column = (label, paise, tone) => ({
+  label,
+  value: paise === null ? '—' : rupees(paise),
+  tone,
+  share: 0.22,
+});
+
 /** What was given against what is allowed, with the excess in red. The figures beneath say the same. */
 function AllowanceBar({ allowedAmount, givenAmount }) {
   const parts = [
@@ -43,10 +50,10 @@ export function DiscountKind({ kind, status, basis, approvals, ...amounts }) {
   const { allowedAmount, bookedAmount, deliveredAmount, riseAmount, excessAmount } = amounts;
   const isCapped = allowedAmount !== null;
   const figures = [
-    { label: 'Allowed', value: isCapped ? rupees(allowedAmount) : '—' },
-    { label: 'Booked', value: rupees(bookedAmount) },
-    deliveredAmount !== null && { label: 'Delivered', value: rupees(deliveredAmount) },
-    isCapped && { label: 'Excess', value: rupees(excessAmount), tone: excessAmount > 0 ? 'danger' : 'text' },
+    column('Allowed', allowedAmount),
+    column('Booked', bookedAmount),
+    deliveredAmount !== null && column('Delivered', deliveredAmount),
+    isCapped && column('Excess', excessAmount, excessAmount > 0 ? 'danger' : 'text'),
   ];
   return (
     <Section

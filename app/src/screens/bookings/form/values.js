@@ -52,7 +52,7 @@ export function toBody({ hasExchange, exchange, ...values }) {
   return { ...values, ...lines, ...numbers, exchange: hasExchange ? shown : null };
 }
 
-export const paiseOf = (typed) => (typeof typed === 'number' ? toPaise(typed) : 0);
+const paiseOf = (typed) => (typeof typed === 'number' ? toPaise(typed) : 0);
 
 function exchangeSoFar({ oldVehicle, bookedValuation, status, finalValuation }) {
   if (!status) return { oldVehicle, bookedValuation: paiseOf(bookedValuation) };

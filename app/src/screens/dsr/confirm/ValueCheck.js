@@ -3,17 +3,17 @@ import { labelOf } from '#core/labels.js';
 import { useFormikContext } from 'formik';
 import { Pressable, StyleSheet, View } from 'react-native';
 import {
+  Card,
   FieldError,
   Icon,
   IconRow,
   MoneyInput,
   NumberInput,
   Row,
-  Stack,
   Text,
   useFormField,
 } from '../../../components';
-import { dimmed, palette, radius, sizes, space, tones } from '../../../constants/tokens';
+import { dimmed, sizes, space, tones } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure } from '../wording';
 
@@ -68,7 +68,7 @@ export function ValueCheck({ dsr, field, onShow, children }) {
     });
 
   return (
-    <Stack gap="xs" style={[styles.check, doubtful && !confirmation.value && styles.yellow]}>
+    <Card style={[styles.check, doubtful && !confirmation.value && styles.yellow]}>
       <Row spread>
         <Text variant="label">{labelOf(field)}</Text>
         <IconRow {...standing({ reading, field, value: entry.value, confirmed: confirmation.value })} />
@@ -80,18 +80,15 @@ export function ValueCheck({ dsr, field, onShow, children }) {
       {doubtful && wasRead(reading, field) && <ConfirmBox field={field} {...confirmation} />}
       <FieldError error={confirmation.error} />
       {children && <View style={styles.beneath}>{children}</View>}
-    </Stack>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   check: {
+    gap: space.xs,
     paddingHorizontal: space.ms,
     paddingVertical: space.sm,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
   },
   yellow: { borderColor: tones.warning.solid, backgroundColor: tones.warning.tint },
   confirm: {

@@ -3,20 +3,18 @@ import { Button, FigureRow, PendingBadge, RecordCard, Row, StatusPill } from '..
 import { OutcomePills } from '../OutcomePills';
 import { dayTitle, figure } from '../wording';
 
-const SHORT_LABELS = {
-  dmsBookings: 'Bookings',
-  cashTally: 'Cash',
-  deliveries: 'Deliveries',
-  ndcCount: 'NDC',
+const COLUMNS = {
+  dmsBookings: { label: 'Bookings' },
+  cashTally: { label: 'Cash', share: 0.3 },
+  deliveries: { label: 'Deliveries' },
+  ndcCount: { label: 'NDC' },
 };
-const CASH_SHARE = 0.3;
 
 function Figures({ dsr: { extracted, differences } }) {
   const figures = DSR_FIELDS.map((field) => ({
-    label: SHORT_LABELS[field],
+    ...COLUMNS[field],
     value: figure(field, extracted[field]),
     tone: differences.includes(field) ? 'danger' : 'text',
-    share: field === 'cashTally' && CASH_SHARE,
   }));
   return <FigureRow figures={figures} />;
 }

@@ -1,7 +1,7 @@
 import { isConfident } from '#core/dsr.js';
 import { labelOf } from '#core/labels.js';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, IconRow, Row, Stack, Text } from '../../../components';
+import { Card, Icon, IconRow, Row, Stack, Text } from '../../../components';
 import { dimmed, palette, radius, sizes, space, tones, widths } from '../../../constants/tokens';
 import { FieldCrop } from '../sheet/FieldCrop';
 import { figure, gapIn } from '../wording';
@@ -50,7 +50,7 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
   const remark = remarkOn(dsr, field);
 
   return (
-    <View role="group" aria-label={labelOf(field)} style={[styles.card, differs && styles.differs]}>
+    <Card role="group" aria-label={labelOf(field)} style={[styles.card, differs && styles.differs]}>
       <Row spread>
         <Stack gap="xs" grow>
           <Text variant="strong">{labelOf(field)}</Text>
@@ -81,7 +81,7 @@ export function FieldComparison({ dsr, field, onShow, onOpenRecords }) {
         </Pressable>
       </Row>
       {remark && <IconRow {...remark} />}
-    </View>
+    </Card>
   );
 }
 
@@ -89,10 +89,6 @@ const styles = StyleSheet.create({
   card: {
     gap: space.sm,
     padding: space.ms,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
   },
   differs: { borderColor: tones.danger.solid },
   value: {
