@@ -55,7 +55,7 @@ const MONEY_FIELDS = new Set([
 ]);
 
 /** A field holds money if it is named above or its name ends in `Amount`. */
-export const isMoneyField = (name) => MONEY_FIELDS.has(name) || name.endsWith('Amount');
+const isMoneyField = (name) => MONEY_FIELDS.has(name) || name.endsWith('Amount');
 
 function convertMoney(value, convert) {
   if (value === null || typeof value !== 'object') return value;

@@ -23,11 +23,16 @@ class PreparingClient extends pg.Client {
   }
 }
 
+/** The cost for solid-state disks. At the default, a plan kept from when a table was small reads all of it. */
+const onCreateConnection = (connection) =>
+  connection.executeQuery(CompiledQuery.raw('set random_page_cost = 1.1'));
+
 export function postgresDialect(connectionString) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, Client: PreparingClient });
   // A lost connection fails the query that meets it. Left unheard, its event would end the process.
   const ignore = () => {};
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  return Object.assign(new PostgresDialect({ pool }), { createDriver: () => new OneWriterDriver({ pool }) });
+  const config = { pool, onCreateConnection };
+  return Object.assign(new PostgresDialect(config), { createDriver: () => new OneWriterDriver(config) });
 }

@@ -25,6 +25,8 @@ function connect(file) {
   connection.pragma('foreign_keys = ON');
   connection.pragma('cache_size = -64000');
   connection.pragma('temp_store = MEMORY');
+  // At the default 1,000 pages, more than one save in twenty would wait for a checkpoint.
+  connection.pragma('wal_autocheckpoint = 4000');
   // Without this, REPLACE would remove a row behind the no-delete trigger's back.
   connection.pragma('recursive_triggers = ON');
 

@@ -1,5 +1,6 @@
 /** Home's counts, read from the running totals that the database's triggers keep. */
 import { sql } from 'kysely';
+import { sumBy } from '#core/sums.js';
 import { among, prepared } from '../database/prepared.js';
 
 const OF_ONE_OUTLET = [
@@ -65,6 +66,5 @@ export async function homeCounts({ db, user }, outletIds, dayStart) {
 export async function distinctViolations({ db }, outletIds, dayStart) {
   const isOwn = ({ outlets }) => JSON.parse(outlets).some((id) => outletIds.includes(id));
   const own = (await violationTallies(db, { dayStart })).filter(isOwn);
-  const sum = (column) => own.reduce((count, tally) => count + (tally[column] ?? 0), 0);
-  return { total: sum('total'), fresh: sum('fresh') };
+  return { total: sumBy(own, ({ total }) => total), fresh: sumBy(own, ({ fresh }) => fresh ?? 0) };
 }

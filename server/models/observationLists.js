@@ -27,7 +27,7 @@ async function searchFor(context, q) {
   if (!next) return { index: 'bookingId', test: (eb) => eb('bookingId', 'in', idsOf(items)) };
   // Not `exists`, which SQLite turns into a join and then reads to its end.
   const booking = (eb) => eb.selectFrom('bookings').whereRef('id', '=', 'observations.bookingId');
-  return { isWide: true, test: (eb) => booking(eb).select(mentions(q).as('found')) };
+  return { test: (eb) => booking(eb).select(mentions(q).as('found')) };
 }
 
 /** The index that leads straight to the rows wanted, if the filters have one. */
@@ -40,22 +40,22 @@ function shortcutFor({ unread, ...filters }, search) {
  * The user's observations. Told every value of an index's leading columns, SQLite reads only the head of each
  * run, so a page costs the same however many rows there are. Its planner does not count on that, so the index is named.
  */
-async function startFrom(context, filters, { shortcut, isWide, order }) {
+async function startFrom(context, filters, shortcut, order) {
   const { db, user } = context;
   if (isPostgres(db)) return observations.visible(context);
   const using = (index) => db.selectFrom(sql`observations indexed by ${sql.id(`observations_${index}`)}`);
   if (shortcut) return inOutletsOf(user, using(shortcut), 'outletId');
 
-  const isInOrder = (isWide || (seesEveryOutlet(user) && !filters.outletId)) && !filters.rule;
+  const isWholeNetwork = seesEveryOutlet(user) && !filters.outletId && !filters.rule;
   const runs = { status: OBSERVATION_STATUSES };
-  if (!isInOrder) {
+  if (!isWholeNetwork) {
     const outletId = seesEveryOutlet(user) ? idsOf(await ownOutlets(context)) : user.outletIds;
     Object.assign(runs, { priority: PRIORITIES, outletId, rule: OBSERVATION_RULES });
   }
   const wanted = (column) => runs[column].filter((value) => value === (filters[column] ?? value));
   return Object.keys(runs).reduce(
     (rows, column) => rows.where(column, 'in', wanted(column)),
-    isInOrder ? inOutletsOf(user, using(ORDERS[order].index), 'outletId') : using(ORDERS[order].runs),
+    using(ORDERS[order][isWholeNetwork ? 'index' : 'runs']),
   );
 }
 
@@ -74,11 +74,7 @@ export async function observationPage(context, thresholds, query) {
     unread && ((eb) => eb.exists(unreadEntries(eb, reader, 'observations.id').select('id'))),
     search?.test,
   ];
-  const own = await startFrom(context, filters, {
-    shortcut: shortcutFor(query, search),
-    isWide: search?.isWide,
-    order,
-  });
+  const own = await startFrom(context, filters, shortcutFor(query, search), order);
   const narrowed = tests.filter(Boolean).reduce((rows, test) => rows.where(test), own);
   return observations.page(narrowed, {
     after,

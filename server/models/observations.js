@@ -8,14 +8,7 @@ const COLUMNS = {
 };
 
 /** Columns that serve the server, and mean nothing to a reader. */
-export const INNER_COLUMNS = [
-  'subjectId',
-  'stake',
-  'reasonKeys',
-  'lastCheck',
-  'secondsToResolve',
-  'lastEntryAt',
-];
+const INNER_COLUMNS = ['subjectId', 'stake', 'reasonKeys', 'lastCheck', 'secondsToResolve', 'lastEntryAt'];
 
 /** An observation without those. */
 export const outward = ({

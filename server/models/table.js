@@ -8,11 +8,7 @@ import { pageOf } from './paging.js';
 
 const entriesOf = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
 
-function given(values) {
-  const kept = {};
-  for (const name in values) if (values[name] !== undefined) kept[name] = values[name];
-  return kept;
-}
+const given = (values = {}) => Object.fromEntries(entriesOf(values));
 
 export const encode = (values) =>
   Object.fromEntries(entriesOf(values).map(([name, value]) => [name, stored(value)]));
@@ -87,7 +83,7 @@ export function table(name, options) {
     db.updateTable(name).set(changes).where('id', '=', id),
   );
 
-  /** The user's records with these `values`, oldest first. It is for the few that an index leads straight to. */
+  /** The user's records with these `values` (none null), oldest first: for the few that an index leads straight to. */
   async function find(context, values) {
     const hasOwnScope = options.scope && scope !== networkWide;
     const rows = await (hasOwnScope
@@ -134,7 +130,7 @@ export function table(name, options) {
       if (changed.length === 0) return record;
       const after = Object.fromEntries(changed);
       const before = Object.fromEntries(changed.map(([column]) => [column, record[column]]));
-      await changeRow(context.db, { id: record.id, ...after });
+      await changeRow(context.db, { ...after, id: record.id });
       const updated = { ...record, ...after };
       await log(context, updated, { action, reason, before: loggable(before), after: loggable(after) });
       return updated;
