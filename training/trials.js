@@ -1,3 +1,4 @@
+import { maxBy } from '../server/recognition/statistics.js';
 import { ownOpinion } from '../server/recognition/values/opinions.js';
 import { opinionsOn } from '../server/recognition/values/readEntry.js';
 import { createRandom } from './ink/random.js';
@@ -17,7 +18,8 @@ export async function runTrials({ hand, kind, size }, options) {
   const trials = [];
   while (trials.length < size) {
     const sample = createSample(random, source, { kind: hand, text: TEXTS[kind] });
-    const [value] = ownOpinion([new Map([[sample.label, 1]])], kind).keys();
+    const meanings = ownOpinion([new Map([[sample.label, 1]])], kind);
+    const value = maxBy([...meanings.keys()], (meaning) => meanings.get(meaning));
     if (value === undefined || sample.label.includes('?')) continue;
     trials.push({ ...sample, hand, kind, value, ...(await opinionsOn(sample, kind, options)) });
   }

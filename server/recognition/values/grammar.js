@@ -5,7 +5,7 @@ const NOTHING = /^₹?\.?(-{0,2}N[./=-]*|-{1,4})$/;
 
 function countPlausibility(digits) {
   if (digits.length === 3) return digits.startsWith('0') ? 0.1 : 0.02;
-  return Number(digits) < 40 ? 1 : 0.4;
+  return Number(digits) < 40 ? 1 : 0.8;
 }
 
 const scaled = (readings, factor) => readings.map(([value, plausibility]) => [value, plausibility * factor]);

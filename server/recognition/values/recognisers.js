@@ -18,9 +18,12 @@ const GENERAL_LINE = { height: LINE_HEIGHT, bodyHeight: 33, padding: 6, step: 8 
 // PP-OCR learnt from lines filled out with mid-grey, and drops digits from a line that has none.
 const GREY_TAIL = 80;
 
-/** The model tends to pass over a digit of a shape that it does not know, or one of two that stand close. */
+/**
+ * The model tends to pass over a digit of a shape that it does not know, or one of two that stand close.
+ * Signs that can be taken for a digit count as one, so that this never turns them into digits.
+ */
 function favouringMoreDigits(texts) {
-  const odds = (text) => ODDS_PER_DIGIT ** text.replace(/\D/g, '').length;
+  const odds = (text) => ODDS_PER_DIGIT ** text.replace(/[^\d₹N,/]/g, '').length;
   const typical = sum([...texts].map(([text, chance]) => chance * odds(text))) / sum([...texts.values()]);
   return new Map([...texts].map(([text, chance]) => [text, (chance * odds(text)) / typical]));
 }

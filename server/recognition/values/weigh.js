@@ -4,7 +4,7 @@ import { sum } from '../statistics.js';
  * How far each recogniser is believed (`weight`), the chance it leaves to a value that it did not think of
  * (`floor`), and the belief in a value that neither thought of (`rest`). training/calibrate.js fits these.
  */
-export const TRUST = { ownWeight: 0.97, ownFloor: 3e-7, generalWeight: 0.27, generalFloor: 1e-4, rest: 0.2 };
+export const TRUST = { ownWeight: 1, ownFloor: 1e-7, generalWeight: 0.26, generalFloor: 6e-5, rest: 0.16 };
 
 // The fit is made on generated ink, and real pens will be stranger, so every value's odds are divided by this.
 const CAUTION = 10;
