@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { SETS } from './sets.js';
 import { makeSheet } from './sheet.js';
 
-const [setName, folder, count = 108] = process.argv.slice(2);
+const [setName, folder, count = 98] = process.argv.slice(2);
 if (!Object.hasOwn(SETS, setName) || !folder || !(Number(count) > 0)) {
   console.error('Usage: npm run sheets -- dev|held-out DIR [COUNT]');
   process.exit(2);

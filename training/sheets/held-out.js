@@ -1,224 +1,149 @@
 // Forms and wordings that the reader is never tuned on. Whoever studies their failures must write new ones.
-import { COUNT_FIELDS, countCash, FIELDS } from './figures.js';
+import { COUNT_FIELDS, FIELDS } from './figures.js';
 import { box, MARGIN } from './form.js';
 import { tiled } from './layouts/forms.js';
 import {
   blank,
   breakdown,
-  chunks,
   footer,
   heading,
   labelled,
   letterhead,
   periodCell,
-  plain,
-  rowHeight,
   someRules,
   table,
 } from './layouts/parts.js';
 import { choices } from './wordings.js';
 
 export const HELD_OUT_WORDINGS = {
-  titles: choices(
-    'Daily Sales Summary | SALES DAY BOOK (DSR) | Outlet Daily Sales Return | DSR - Sales Department',
-  ),
-  date: choices('Date of DSR | Sales Date | Day & Date | Reporting Date'),
-  today: choices('For Today | Current Day | Today (FTD) | On the day'),
-  month: choices('Month so far | M.T.D. | Cumm. | Upto Date'),
-  target: choices('Monthly Tgt | Objective | TGT | Target for Month'),
-  total: choices('Totals | All Models Total | Overall | Net Total'),
+  titles: choices('Daily Sales Position | SHOWROOM DSR | Daily Business Report | Sales Report for the Day'),
+  date: choices('Date of Sales | Dated on | DSR Dt. | Report Dated'),
+  today: choices("Today's Figure | This Day | F.T.D. | Day Actual"),
+  month: choices('Month Total | Till Date | MTD Actual | For the Month'),
+  target: choices('Goal | Month Plan | Target (Month)'),
+  total: choices('Total for the Day | Outlet Total | TOTAL (All) | Sum Total'),
   dmsBookings:
-    choices(`Bookings Logged (DMS) | DMS Order Bookings | Bookings updated on DMS | No. of DMS Bookings |
-    DMS-punched Bookings | Vehicle Bookings in DMS | Bookings Created in DMS | DMS Bookings (Units)`),
+    choices(`Bookings Recorded in DMS | DMS Bookings Today | New Car Bookings (DMS) | Bookings - DMS |
+    Booking Entries in DMS | Bkngs. as per DMS | Customer Bookings (DMS) | DMS Booked Units`),
   deliveries:
-    choices(`Total Cars Delivered | Deliveries to Customers | Vehicle Deliveries (Qty) | Delivered Units |
-    Showroom Deliveries | Cars Handed Over | Deliveries Executed | No. of Dlvs.`),
+    choices(`Vehicles Handed Over to Customers | Deliveries for the Day | Cars Dlvd. | Delivery Numbers |
+    New Vehicle Deliveries | Delivered (Nos) | Completed Deliveries | Car Delivery Count`),
   ndcCount:
-    choices(`NDCs Released | No Due Certs | NDCs (Count) | No-Due Letters Issued | NDC Received from Accounts |
-    Count of NDCs | No Dues Certificate Nos. | NDC Completed`),
-  cashTally:
-    choices(`Counter Cash | Cash Received (INR) | Cash Tally for the Day | Total Cash Recd. | Cash Count Total |
-    Cash Collections (Rs) | Actual Cash | Cash Amt. Collected`),
+    choices(`NDCs Raised | No Dues Certificates Given | N D C Issued | NDC - Count | No Due Cert. (Nos) |
+    Number of No Dues Certificates | NDCs for the Day | NDC Papers Issued`),
+  cashTally: choices(`Cash Tally Total | Cash Collected Today (₹) | Showroom Cash | Cash Receipts (Rs) |
+    Cash Tally Amount | Cash Recd. at Counter | Total Cash in Rs. | Tallied Cash`),
   near: {
     dmsBookings: choices(
-      'Bookings Awaiting DMS Entry | Booking Cancln. | Manual Order Forms | Bookings Lost',
+      'Bookings Pending Entry | Cancelled Bkngs. | Bookings in Manual Register | Bookings on Hold',
     ),
-    deliveries: choices(
-      'Deliveries Held Up | Deliveries Scheduled | Delivery Backlog | Deliveries Cancelled',
-    ),
-    ndcCount: choices('NDCs Awaiting Sign | NDC Yet to Issue | Outstanding NDCs'),
-    cashTally: choices('Cash Opening Bal. | Cash Sent to Bank | Cash Paid Out'),
+    deliveries: choices('Deliveries Pending for RTO | Tomorrow Deliveries | Cars Yet to be Delivered'),
+    ndcCount: choices('NDC Pending with Accounts | No Dues Awaited | NDCs Rejected'),
+    cashTally: choices('Opening Cash in Hand | Cash Remitted | Refunds in Cash'),
   },
   otherCounts: choices(
-    'Showroom Visitors | Web Leads | Follow-up Calls | Referrals | Loans Sanctioned | Vehicles Invoiced',
+    'Fresh Enquiries | Phone Leads | Test Drives Done | Field Visits | Finance Cases | Trade-ins',
   ),
-  otherModes: choices('Collection by UPI | Swipe Machine | Demand Drafts | Bank Transfer'),
-  models: choices('Miro | Tavian | Corsta | Helix X5 | Ryne EV | Brava'),
+  otherModes: choices('UPI / QR Receipts | Debit / Credit Card | Cheque Receipts | Online Transfer'),
+  models: choices('Veloz | Arkan | Pixo EV | Strada X | Lumo'),
 };
 
-function bandedSections(form) {
+function shadedStubs(form) {
   const { chance, words } = form;
-  const periods = chance.shuffle(['today', chance.pick(['month', 'target'])]);
-  const groups = chunks(form.entries(), 4);
-  const [height, shares] = [rowHeight(form, groups.flat().length, 900), [0.8, 4, 2.8, 2.8]];
-  const head = ['Sl.', 'Head', ...periods.map((period) => chance.pick(words[period]))].map(heading);
-  let y = table(form, [head], { y: letterhead(form), shares, height: 56 });
-  groups.forEach((entries, part) => {
-    y = table(form, [[heading(`Part ${'ABCD'[part]}`)]], { y, shares: [1], height: 42 });
-    const rows = entries.map((entry, row) => [
-      `${row + 1}.`,
+  const periods = chance.shuffle(['today', 'month', 'target']);
+  const head = [' ', ...periods.map((period) => chance.pick(words[period]))].map(heading);
+  let y = letterhead(form);
+  for (const money of [false, true]) {
+    const entries = money ? form.group('cashTally') : form.entries({ cash: false });
+    const rows = entries.map((entry) => [
       entry.label,
       ...periods.map((period) => periodCell(form, entry, period)),
     ]);
-    y = table(form, rows, { y, shares, height });
-  });
+    form.shade(box(MARGIN, y, 330, 62 * (rows.length + 1)), '#e8e8e8');
+    y = table(form, [head, ...rows], { y, shares: [33, 25, 25, 25], height: 62 }) + 36;
+  }
   footer(form, y);
 }
 
-function pairsOfBoxes(form) {
-  const periods = form.chance.shuffle(['today', 'month']);
-  tiled(form, 1, 84, (entry, { x, y, height }, row) => {
-    form.print(entry.label, box(x, y + 44, 430, height - 14));
-    periods.forEach((period, column) => {
-      const place = box(x + 450 + column * 320, y + 44, 290, height - 14);
-      if (row === 0)
-        form.print(form.chance.pick(form.words[period]), box(place.x, y, 290, 40), {
-          align: 'center',
-          bold: true,
-        });
-      form.outline(place, 6);
-      form.slot(periodCell(form, entry, period), place);
-    });
+function boxesAtMargin(form) {
+  tiled(form, 1, 92, (entry, { x, y, width, height }, row) => {
+    const place = box(x + width - (entry.money ? 330 : 170), y + 8, entry.money ? 330 : 170, height - 22);
+    form.print(`(${'abcdefghijklmnopq'[row]}) ${entry.label}`, box(x, y, 700, height));
+    form.outline(place);
+    form.slot(entry, place);
   });
 }
 
-function alignedLines(form) {
-  const dash = form.chance.pick([[], [3, 6]]);
-  tiled(form, 1, 86, (entry, { x, y, height }) => {
-    form.print(`${entry.label} :`, box(x, y, 480, height), { align: 'right' });
-    form.rule(x + 500, x + 900, y + height / 2 + 18, dash);
-    form.slot(entry, box(x + 500, y + height / 2 - 32, 400, 56));
-  });
-}
-
-function cards(form) {
-  tiled(form, form.chance.whole(2, 3), 170, (entry, { x, y, width, height }) =>
-    table(form, [[heading(entry.label)], [entry]], {
-      x,
-      y,
-      width: width - 30,
-      shares: [1],
-      headHeight: 58,
-      height: height - 84,
-    }),
+function threePairs(form) {
+  tiled(form, 3, 104, (entry, { x, y, width, height }) =>
+    table(form, labelled([entry]), { x, y, width, shares: [1, 1], height }),
   );
 }
 
-function teamRows(form) {
-  const { chance, words } = form;
-  const columns = [
-    ...form.otherCounts(2),
-    ...chance.shuffle(COUNT_FIELDS.map((field) => form.fieldEntry(field))),
-  ];
-  const names = chance.odds(0.5) ? words.models.slice(0, 5) : choices('Team A | Team B | Team C | Rural');
-  const rows = breakdown(form, 'Group', names, columns).map((cells, row) => [
-    row === 0 ? heading('No.') : row > names.length ? null : `${row}`,
-    ...cells,
-  ]);
-  const end = table(form, rows, {
-    y: letterhead(form),
-    shares: [0.4, 1.3, 1, 1, 1, 1, 1],
-    height: 60,
-    headHeight: 92,
-    rules: someRules(form),
-  });
-  const money = chunks(form.group('cashTally'), 3);
-  money.forEach((entries, row) =>
-    entries.forEach((entry, column) =>
-      blank(form, entry, box(MARGIN + column * 535, end + 30 + row * 80, 520, 64)),
+function framedLines(form) {
+  const top = letterhead(form);
+  const entries = form.entries();
+  entries.forEach((entry, row) =>
+    blank(
+      form,
+      { ...entry, label: `${entry.label} -` },
+      box(MARGIN + 30, top + 20 + row * 68, 1000, 62),
+      [10, 4],
     ),
   );
-  footer(form, end + 20 + money.length * 80);
+  form.outline(box(MARGIN, top, form.inner, entries.length * 68 + 40), 16);
+  footer(form, top + entries.length * 68 + 40);
 }
 
-function summaryOverDetail(form) {
-  const { chance, words } = form;
-  const entries = chance.shuffle(FIELDS.map((field) => form.fieldEntry(field)));
-  const shares = entries.map(({ money }) => (money ? 1.6 : 1));
-  const y = table(form, [entries.map(({ label }) => heading(label)), entries], {
-    y: letterhead(form),
-    shares,
-    height: 96,
-    headHeight: 84,
-  });
-  const near = COUNT_FIELDS.map((field) => form.entry(chance.pick(words.near[field]), chance.whole(0, 20)));
-  footer(
-    form,
-    table(form, labelled([...form.otherCounts(3), ...near]), {
-      y: y + 60,
-      width: 760,
-      shares: [3, 1.4],
-      height: 62,
-      rules: someRules(form),
-    }),
-  );
-}
-
-function cashSum(form) {
-  const { notes, coins } = countCash(form.chance, form.day.cashTally);
-  const rows = [
-    ...notes.map(({ note, count, amount }) => [
-      `${note}`,
-      'x',
-      plain(form, count),
-      '=',
-      plain(form, amount, true),
-    ]),
-    ['Coins', null, null, '=', plain(form, coins, true)],
-  ];
-  let y = table(form, rows, {
-    y: letterhead(form),
-    width: 850,
-    shares: [2, 1, 2, 1, 4],
-    height: 54,
-    rules: 'rows',
-  });
-  y = table(form, labelled([form.fieldEntry('cashTally')]), { y, width: 850, shares: [6, 4], height: 68 });
-  footer(
-    form,
-    table(form, labelled(form.entries({ cash: false })), {
-      y: y + 50,
-      shares: [3, 1],
-      height: 56,
-      rules: someRules(form),
-    }),
-  );
-}
-
-function facingTables(form) {
-  const entries = form.entries();
+function modelsBesideCash(form) {
   const y = letterhead(form);
-  const ends = [false, true].map((money) => {
-    const rows = labelled(entries.filter((entry) => entry.money === money));
-    const head = (money ? ['Money', 'Rupees'] : ['Business', 'Count']).map(heading);
-    return table(form, [head, ...rows], {
-      x: MARGIN + (money ? 0 : 880),
-      y,
-      width: money ? 820 : 700,
-      shares: [3, money ? 2.6 : 1.2],
-      height: money ? 78 : 56,
-    });
+  const rows = breakdown(
+    form,
+    'Product',
+    form.words.models,
+    form.chance.shuffle(COUNT_FIELDS).map((field) => form.fieldEntry(field)),
+  );
+  table(form, labelled(form.group('cashTally')), {
+    x: MARGIN + 1000,
+    y,
+    width: 590,
+    shares: [1, 1],
+    height: 82,
   });
-  footer(form, Math.max(...ends));
+  footer(
+    form,
+    table(form, rows, {
+      y,
+      width: 940,
+      shares: [1, 1, 1, 1],
+      height: 62,
+      headHeight: 104,
+      rules: someRules(form),
+    }),
+  );
+}
+
+function twoStrips(form) {
+  let y = letterhead(form);
+  for (const fields of [FIELDS.slice(0, 2), FIELDS.slice(2)]) {
+    const entries = fields.flatMap((field) => form.group(field));
+    const shares = entries.map(({ money }) => (money ? 1.5 : 1));
+    y =
+      table(form, [entries.map(({ label }) => heading(label)), entries], {
+        y,
+        shares,
+        height: 84,
+        headHeight: 110,
+      }) + 44;
+  }
+  footer(form, y);
 }
 
 export const HELD_OUT_LAYOUTS = [
-  { name: 'banded-sections', draw: bandedSections },
-  { name: 'pairs-of-boxes', draw: pairsOfBoxes },
-  { name: 'aligned-lines', draw: alignedLines },
-  { name: 'cards', draw: cards },
-  { name: 'team-rows', draw: teamRows, landscape: true },
-  { name: 'summary-over-detail', draw: summaryOverDetail },
-  { name: 'cash-sum', draw: cashSum },
-  { name: 'facing-tables', draw: facingTables, landscape: true },
+  { name: 'shaded-stubs', draw: shadedStubs },
+  { name: 'boxes-at-margin', draw: boxesAtMargin },
+  { name: 'three-pairs', draw: threePairs, landscape: true },
+  { name: 'framed-lines', draw: framedLines },
+  { name: 'models-beside-cash', draw: modelsBesideCash, landscape: true },
+  { name: 'two-strips', draw: twoStrips, landscape: true },
 ];

@@ -2,6 +2,7 @@ import { HELD_OUT_LAYOUTS, HELD_OUT_WORDINGS } from './held-out.js';
 import { FORMS } from './layouts/forms.js';
 import { GRIDS } from './layouts/grids.js';
 import { LISTS } from './layouts/lists.js';
+import { MIXED } from './layouts/mixed.js';
 import { choices, DEV_WORDINGS } from './wordings.js';
 
 /**
@@ -10,7 +11,7 @@ import { choices, DEV_WORDINGS } from './wordings.js';
  */
 export const SETS = {
   dev: {
-    layouts: [...LISTS, ...GRIDS, ...FORMS],
+    layouts: [...LISTS, ...GRIDS, ...FORMS, ...MIXED],
     wordings: DEV_WORDINGS,
     fonts: choices(
       'lato | pt-serif | archivo-narrow | ibm-plex-mono | tinos | poppins | roboto-condensed | carlito',

@@ -1,6 +1,6 @@
-import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY } from '../image/boxes.js';
+import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY, widthOf } from '../image/boxes.js';
 import { joinEntries } from '../layout/entries.js';
-import { withFaintStrokes } from '../layout/faintInk.js';
+import { darkStrokesOf, withFaintStrokes } from '../layout/faintInk.js';
 import { isUnitWord, namesSubject } from '../layout/meaning.js';
 import { maxBy, sum } from '../statistics.js';
 import { readEntry } from '../values/readEntry.js';
@@ -11,6 +11,9 @@ const LEGIBLE = 0.3;
 const PALE_INK = 75;
 
 const inkIn = ({ marks }) => sum(marks.map(({ pixels }) => pixels.length));
+
+const isBlot = ({ box, pixels }, unit) =>
+  Math.min(widthOf(box), heightOf(box)) > 1.2 * unit && pixels.length > 0.6 * widthOf(box) * heightOf(box);
 
 /** Figure-sized ink that stands in line with the entry, as close as one more digit would. */
 function hasStrayInk({ loose }, { box }) {
@@ -66,6 +69,12 @@ async function chooseAmong(sheet, readings, kind, options) {
   return { ...(whole.legible > 0.5 ? whole : best), doubts: ['several entries'] };
 }
 
+async function throughStamp(sheet, reading, kind, options) {
+  const dark = !(reading.choices[0]?.share > 0.2) && darkStrokesOf(sheet, reading.entry);
+  const second = dark && (await readEntry(sheet, dark, kind, options));
+  return second && second.choices[0]?.share > 0.3 ? { ...second, doubts: ['stray ink'] } : reading;
+}
+
 /** What is written in a place: `{ choices, box, doubts }`. A blank, a blot or half a figure has no choices. */
 export async function readPlace(sheet, place, kind, options) {
   const readings = [];
@@ -73,13 +82,16 @@ export async function readPlace(sheet, place, kind, options) {
     readings.push(await readEntry(sheet, withFaintStrokes(sheet, entry), kind, options));
   if (readings.length === 0) return { choices: [], box: place.box, doubts: [] };
 
-  const { entry, choices, spoilt, empty, legible, doubts } = await chooseAmong(
+  const { entry, choices, spoilt, empty, legible, doubts } = await throughStamp(
     sheet,
-    readings,
+    await chooseAmong(sheet, readings, kind, options),
     kind,
     options,
   );
-  const unreadable = (spoilt + empty > 0.6 && legible < 0.15) || !isInFrame(sheet, grow(entry.box, 4));
+  const unreadable =
+    entry.marks.some((mark) => isBlot(mark, sheet.unit) && !(choices[0]?.share > 0.5)) ||
+    (spoilt + empty > 0.6 && legible < 0.15) ||
+    !isInFrame(sheet, grow(entry.box, 4));
   return {
     choices: unreadable ? [] : choices,
     box: entry.box,

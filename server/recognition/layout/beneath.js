@@ -141,8 +141,7 @@ export function placeBeneath(sheet, label, field) {
   if (filled.length === 0)
     return (column.end && cells.findLast(({ box }) => heightOf(box) > 1.8 * unit)) || null;
   if (!column.end && filled[0].entries[0].box[1] > top + UNRULED_DEPTH * unit) return null;
-  const figures = filled.filter(({ entries }) => heightOf(entries[0].box) > 0.55 * unit);
-  return { ...filled[0], doubt: figures.some((cell) => cell !== filled[0]) ? 'several rows' : null };
+  return { ...filled[0], doubt: filled.length > 1 ? 'several rows' : null };
 }
 
 /** What is written on a line just above a label. */

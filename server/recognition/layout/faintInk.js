@@ -8,6 +8,7 @@ import { isRemnant } from './remnants.js';
 // As shares of the entry's usual darkness: where a stroke ends, and how dark a stroke of its own must get.
 const STROKE_EDGE = 0.24;
 const STROKE_PEAK = 0.42;
+const PEN_OVER_STAMP = 0.6;
 const NOISE_FLOOR = 15;
 
 /** The marks that lie wholly inside an area when ink is taken to begin at `level`, or above the area's noise. */
@@ -22,6 +23,19 @@ function marksIn({ writing }, area, level) {
   return findComponents(patch, Math.round(Math.max(level, NOISE_FLOOR + percentile(patch, 0.55))), 6)
     .filter(({ box }) => box[1] > 1 && box[3] < patch.height - 1 && box[0] > 1 && box[2] < patch.width - 1)
     .map(({ pixels }) => toMark(pixels.map(onPage), writing));
+}
+
+/** The entry's darkest strokes alone, which are the pen's where a stamp lies across it. Null if that is nearly all of it. */
+export function darkStrokesOf(sheet, entry) {
+  const level = PEN_OVER_STAMP * Math.max(...entry.marks.map(({ peak }) => peak));
+  const own = new Set(entry.marks.flatMap(({ pixels }) => pixels));
+  const marks = marksIn(sheet, grow(entry.box, 4), level).filter(
+    ({ pixels, peak }) => own.has(pixels[0]) && peak > 1.2 * level,
+  );
+  const kept = marks.flatMap(({ pixels }) => pixels).length;
+  return kept > sheet.unit && kept < 0.25 * own.size
+    ? { marks, box: union(marks.map(({ box }) => box)) }
+    : null;
 }
 
 /** A pale pen leaves strokes, and even whole digits, too light to be marks. Looks again, by the entry's own darkness. */

@@ -1,4 +1,4 @@
-import { grow, midX, midY, overlapX } from '../image/boxes.js';
+import { grow, midX, overlapX } from '../image/boxes.js';
 import { minBy } from '../statistics.js';
 import { lineOf } from './columns.js';
 import { entriesIn } from './entries.js';
@@ -29,11 +29,8 @@ export function headingsOver(sheet, label, { from, to }) {
   const headings = lineOf(sheet, nearest).filter(isOver);
   // Columns whose rules end above this row belong to another table.
   const endsAbove = ({ at, rule }) =>
-    at > headings[0].box[2] &&
-    at < headings.at(-1).box[0] &&
-    rule.to > nearest.box[3] + 2.5 * unit &&
-    rule.to < label.box[1] - 2 * unit;
-  return wallsAlong(sheet, midY(nearest.box)).some(endsAbove) ? [] : headings;
+    at > headings[0].box[2] && at < headings.at(-1).box[0] && rule.to < label.box[1] - 2 * unit;
+  return wallsAlong(sheet, nearest.box[3] + 2.8 * unit).some(endsAbove) ? [] : headings;
 }
 
 /** A heading that spans several columns, such as "Today" over "Nos." and "Amount". */

@@ -19,16 +19,13 @@ function isWrapped(page, upper, lower, lines) {
   if (midY(lower.box) < upper.box[3] || gap > 1.3 * unit || overlapX(upper.box, lower.box) <= 0) return false;
   if (/:\s*$/.test(upper.text) || heightOf(upper.box) > 3.2 * unit + heightOf(lower.box)) return false;
   if (ruleBetween(page, midX(lower.box), midY(upper.box), midY(lower.box))) return false;
+  const areTwo = [upper, lower].every(({ sense }) => namesSubject(sense)) && !lower.text.startsWith('(');
+  if (areTwo && gap > 0.8 * unit) return false;
   const cell = cellAround(page, upper.box);
   if (cell && heightOf(cell) < 8 * unit && lines.filter(({ box }) => holdsCentreOf(cell, box)).length <= 3)
     return true;
   // Two lines that each name something are the rows of a tight list.
-  if (
-    gap > 0.45 * unit &&
-    [upper, lower].every(({ sense }) => namesSubject(sense)) &&
-    !lower.text.startsWith('(')
-  )
-    return false;
+  if (areTwo && gap > 0.45 * unit) return false;
   const next = lines.find(({ box }) => midY(box) > lower.box[3] && overlapX(box, lower.box) > 0);
   if (next && baseline(lower) - baseline(upper.lastLine) > 1.2 * (baseline(next) - baseline(lower)))
     return false;

@@ -4,9 +4,28 @@ import { floorsAlong } from './grid.js';
 const THIN = 5;
 const PAPER_EDGE = 0.3;
 
+/** The side of a box with its round corners, which joins the ends of two level rules. */
+function isBoxEnd({ horizontal, unit }, { box, pixels }) {
+  const endsAt = (y) =>
+    horizontal.some(
+      ({ from, to, at }) =>
+        Math.abs(at(midX(box)) - y) < 7 &&
+        [from, to].some((x) => x > box[0] - 0.7 * unit && x < box[2] + 0.7 * unit),
+    );
+  return (
+    pixels.length < 4.5 * (heightOf(box) + 2 * widthOf(box)) &&
+    widthOf(box) < 2.5 * unit &&
+    endsAt(box[1]) &&
+    endsAt(box[3])
+  );
+}
+
 /** A thin upright mark that runs from one rule to the next is a piece of ruling, missed where a fold lay along it. */
-export function isStrayWall(page, { box }) {
-  if (heightOf(box) < 2.2 * page.unit || widthOf(box) > THIN + 1 + 0.03 * heightOf(box)) return false;
+export function isStrayWall(page, mark) {
+  const { box } = mark;
+  if (heightOf(box) < 2.2 * page.unit) return false;
+  if (isBoxEnd(page, mark)) return true;
+  if (widthOf(box) > THIN + 1 + 0.03 * heightOf(box)) return false;
   const floors = floorsAlong(page, midX(box));
   return [box[1], box[3]].every((end) => floors.some(({ at }) => Math.abs(at - end) < 6));
 }

@@ -1,5 +1,5 @@
 import { grow, heightOf, holdsCentreOf, midX, midY, overlapX } from '../image/boxes.js';
-import { median } from '../statistics.js';
+import { median, quantile } from '../statistics.js';
 import { ruleBetween } from './grid.js';
 import { findLabels } from './labels.js';
 import { isQualifier, namesSubject } from './meaning.js';
@@ -10,7 +10,7 @@ const isWrappedSign = (page, { box }) =>
   heightOf(box) < 1.45 * page.unit &&
   page.labels.some(
     (label) =>
-      Math.abs(box[1] - label.box[3]) < 0.55 * page.unit &&
+      Math.abs(box[1] - label.box[3]) < 0.7 * page.unit &&
       overlapX(label.box, box) > 0 &&
       label.sense.has('cash') &&
       !ruleBetween(page, midX(box), midY(label.box), midY(box)),
@@ -20,9 +20,9 @@ const darknessOf = ({ marks }) => median(marks.map(({ peak }) => peak));
 
 /** A rubber stamp's words are paler than the form's print, and mean nothing to it. */
 function isOverprintAmong(labels) {
-  const print = median(labels.filter(({ sense }) => namesSubject(sense)).map(darknessOf));
+  const print = quantile(labels.map(darknessOf), 0.25);
   return (label) =>
-    darknessOf(label) < 0.68 * print &&
+    darknessOf(label) < 0.72 * print &&
     !namesSubject(label.sense) &&
     !isQualifier(label.sense) &&
     !label.sense.has('report', 'title', 'date');

@@ -17,6 +17,7 @@ const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$|(?<=[\s)])rs[\d\W
 
 /** Whether text is words, as against a figure that the recogniser took for letters. */
 function isWording(text, sense, confidence) {
+  if (/^\((?!nil)[a-z][a-z. ]{1,6}\)\W*$/i.test(text)) return true;
   if (WRITTEN_VALUE.test(text) || RUPEE_SIGN.test(text) || DIGIT_LOOKALIKES.test(text)) return false;
   const digits = text.replace(/^\W*\d\d?[.)]|\D/g, '').length;
   const known = sense.letters.length - sense.unknown;
@@ -60,7 +61,10 @@ function parted({ text, xs, marks }, [start, end], unit) {
     width: box[0] - Math.max(...own.slice(0, i + 1).map((mark) => mark.box[2])),
   }));
   const widest = maxBy(gaps, ({ width }) => width);
-  const rest = Math.max(0, ...gaps.filter((gap) => gap !== widest).map(({ width }) => width));
+  const rest = Math.max(
+    0,
+    ...gaps.filter((gap) => gap !== widest && gap.width < 0.75 * unit).map(({ width }) => width),
+  );
   if (!(widest?.width > 0.75 * unit && widest.width > 1.6 * rest && rest > 0.2 * unit)) return [[start, end]];
   const cut = xs.findIndex((x) => x > widest.x - widest.width / 2);
   const [left, right] = [text.slice(start, cut), text.slice(cut, end)];
@@ -70,7 +74,7 @@ function parted({ text, xs, marks }, [start, end], unit) {
     ? [
         [start, cut],
         [cut, end],
-      ]
+      ].flatMap((span) => parted({ text, xs, marks }, span, unit))
     : [[start, end]];
 }
 

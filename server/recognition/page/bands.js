@@ -7,6 +7,7 @@ import { BLOCK, blockMeans, close } from './ink.js';
 // Sizes are in blocks.
 const MIN_RUN = 14;
 const BAND_HEIGHT = { min: 6, max: 30 };
+const MAX_LETTERING = 12;
 const DARKNESS = 0.62;
 
 /** Dark stretches that are too long to be letters and too thick to be rules. */
@@ -17,6 +18,13 @@ function slabsOf(dark) {
     run = data[i] && data[i + width] && i % width !== 0 ? run + 1 : 0;
     if (run < MIN_RUN) continue;
     slabs.data.fill(1, i - MIN_RUN + 1, i + 1).fill(1, i + width - MIN_RUN + 1, i + width + 1);
+  }
+  // Lettering that nearly fills a band parts it in two, but for the dark margins at its ends.
+  for (let i = 0; i < data.length - width; i++) {
+    if (!slabs.data[i] || slabs.data[i + width]) continue;
+    let end = i + width;
+    while (data[end] && data[end + 1] && !slabs.data[end] && end < i + MAX_LETTERING * width) end += width;
+    if (slabs.data[end]) for (let between = i; between < end; between += width) slabs.data[between] = 1;
   }
   return slabs;
 }

@@ -3,6 +3,7 @@ import { boxOfPixels, findComponents } from '../image/components.js';
 
 export const FAINTEST_INK = 34;
 const MIN_PEAK = 52;
+const FRAME = 7;
 
 export function toMark(pixels, { data, width }) {
   return {
@@ -50,12 +51,28 @@ function splitAtWaist(mark, { writing, unit }) {
   return splitAt(mark, box[1] + waist, writing).flatMap((part) => splitAtWaist(part, { writing, unit }));
 }
 
+/** Boxes set close together do not trace as rules, and come here as hollow marks. Keeps what was written in one. */
+function withoutFrame(mark, { writing, unit }) {
+  const { box, pixels } = mark;
+  if (heightOf(box) < 2 * unit || widthOf(box) < 5 * unit) return [mark];
+  const [xOf, yOf] = [(i) => i % writing.width, (i) => (i / writing.width) | 0];
+  const isNear = (i, side) => Math.abs((side % 2 ? yOf(i) : xOf(i)) - box[side]) < FRAME;
+  const covered = (side) =>
+    new Set(pixels.filter((i) => isNear(i, side)).map(side % 2 ? xOf : yOf)).size >
+    0.85 * (side % 2 ? widthOf(box) : heightOf(box));
+  const sides = [0, 1, 2, 3].filter(covered);
+  if (sides.length < 3) return [mark];
+  const inner = pixels.filter((i) => !sides.some((side) => isNear(i, side)));
+  return inner.length > 2 * unit ? [toMark(inner, writing)] : [];
+}
+
 /** Each connected piece of writing, as `{ pixels, box, peak }`. */
 export function findMarks(page) {
   const { data } = page.writing;
   return findComponents(page.writing, FAINTEST_INK, 4)
     .map((mark) => ({ ...mark, peak: mark.pixels.reduce((peak, i) => Math.max(peak, data[i]), 0) }))
     .filter(({ peak }) => peak >= MIN_PEAK)
+    .flatMap((mark) => withoutFrame(mark, page))
     .flatMap((mark) => splitAtRules(mark, page))
     .flatMap((mark) => splitAtWaist(mark, page));
 }

@@ -16,9 +16,10 @@ function canJoin(run, { box }, { unit, vertical, horizontal }) {
   if (gap > 0.45 * unit && tall > (tall === run.tallest ? 1.9 : 1.45) * short && tall > 1.4 * unit)
     return false;
   const y = midY(box);
-  const startsBlank = (rule) =>
-    rule.from > run.end - 4 && rule.from < box[2] && Math.abs(rule.at(rule.from) - run.band[3]) < 0.8 * unit;
-  if (gap > 0.7 * unit && horizontal.some(startsBlank)) return false;
+  const partsBlank = ({ from, to, at }) =>
+    ((from > run.end - 4 && from < box[2]) || (to > run.end - unit && to < box[0] + 4)) &&
+    Math.abs(at(run.end) - run.band[3]) < 0.8 * unit;
+  if (gap > 0.5 * unit && horizontal.some(partsBlank)) return false;
   return !vertical.some(
     (rule) => rule.from < y && rule.to > y && rule.at(y) > run.end - 2 && rule.at(y) < box[0] + 2,
   );
