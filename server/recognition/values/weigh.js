@@ -11,7 +11,9 @@ const CAUTION = 10;
 const withCaution = (share) => share / (share + CAUTION * (1 - share));
 
 // Cash is mostly a round sum, so of two rival readings the one that ends in more zeros is likelier.
-const roundness = (rupees) => 1.5 ** [10, 100, 1000].filter((step) => rupees % step === 0).length;
+// No coins make up odd paise.
+const roundness = (rupees) =>
+  rupees % 0.25 ? 0.1 : 1.5 ** [10, 100, 1000].filter((step) => rupees % step === 0).length;
 
 /** Each value's share of the two opinions' joint belief, as a Map. */
 export function sharesOf(own, general, trust = TRUST) {
