@@ -1,7 +1,7 @@
 import { storageFull } from '../failures.js';
 
 /** A release that changes an item's shape raises this, and still opens fixtures/outbox/format-*.json. */
-export const FORMAT = 1;
+const FORMAT = 1;
 
 /** An item that is damaged, or is from a later release, stays on disk untouched and does not stop the rest. */
 function open(text) {

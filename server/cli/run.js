@@ -15,7 +15,7 @@ export const serverOptions = {
   threads: { type: 'string' },
 };
 
-export function wholeNumber(option, text, min, max) {
+function wholeNumber(option, text, min, max) {
   if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
   throw new Error(`--${option} takes a whole number from ${min} to ${max}`);
 }
