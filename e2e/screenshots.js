@@ -61,7 +61,7 @@ async function submitDraft(page, { id }) {
 }
 
 const { pc, tl, open, close } = await startDemo({
-  reader: createReader({}),
+  reader: createReader({ threads: 1 }),
   camera: fixture('dsr/today-and-mtd.jpg'),
 });
 try {

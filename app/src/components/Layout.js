@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../constants/tokens';
+import { useLargeText } from '../hooks/useLargeText';
 import { useWide } from '../hooks/useWide';
 
 export function Stack({ gap = 'md', grow, style, ...rest }) {
@@ -27,11 +29,22 @@ export function TwoColumns({ left, right, ratio = 1 }) {
   );
 }
 
+/** A row whose parts go one above the other in large text. */
+export function SideBySide({ gap = 'ms', align = 'flex-start', children }) {
+  if (!useLargeText()) return <Row {...{ gap, align }}>{children}</Row>;
+  return (
+    <Stack gap={gap}>
+      {Children.map(children, (child) => child && <Row style={styles.centred}>{child}</Row>)}
+    </Stack>
+  );
+}
+
 export const Divider = () => <View style={styles.divider} />;
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   spread: { justifyContent: 'space-between' },
+  centred: { justifyContent: 'center' },
   wrap: { flexWrap: 'wrap' },
   columns: { gap: space.md },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },

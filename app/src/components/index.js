@@ -30,7 +30,7 @@ export { FigureCard, Grid, Tile } from './Figures';
 export { FormScreen, LeaveGuard } from './FormScreen';
 export { Change, HistoryEntry } from './HistoryEntry';
 export { Icon } from './Icon';
-export { Divider, Row, Stack, TwoColumns } from './Layout';
+export { Divider, Row, SideBySide, Stack, TwoColumns } from './Layout';
 export { ListFilters } from './lists/ListFilters';
 export { itemsOf, PagedList, PendingCard } from './lists/PagedList';
 export { LiveCamera } from './LiveCamera';

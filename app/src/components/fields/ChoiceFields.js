@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { palette, sizes, space, typography } from '../../constants/tokens';
+import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -77,6 +78,7 @@ function PickerInput(props) {
             <Picker.Item key={option.value} value={option.value} label={option.label} />
           ))}
         </Picker>
+        {Platform.OS === 'web' && <Icon name="expand-more" size={sizes.iconLarge} style={styles.arrow} />}
       </View>
     </FieldFrame>
   );
@@ -118,7 +120,9 @@ export const PillField = asField(PillInput);
 export const SwitchField = asField(SwitchInput);
 
 const styles = StyleSheet.create({
+  arrow: { position: 'absolute', right: space.ms, pointerEvents: 'none' },
   picker: {
+    ...Platform.select({ web: { appearance: 'none', paddingLeft: space.xs } }),
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,

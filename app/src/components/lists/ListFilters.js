@@ -144,6 +144,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.border },
   content: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   applied: { rowGap: 0 },
-  filter: { borderRadius: radius.md, borderWidth: 1, borderColor: palette.brand },
+  filter: { alignSelf: 'center', borderRadius: radius.md, borderWidth: 1, borderColor: palette.brand },
   tall: { width: sizes.input, height: sizes.input },
 });

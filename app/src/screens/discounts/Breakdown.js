@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Pills, Row, Section, Text } from '../../components';
 import { palette, radius, sizes, space } from '../../constants/tokens';
-import { useWide } from '../../hooks';
+import { useLargeText, useWide } from '../../hooks';
 import { FIGURE_LOOKS, shortRupees } from './figures';
 import { useFirstFew } from './useFirstFew';
 
@@ -13,6 +13,7 @@ const CHOICES = GROUPINGS.map(({ list, title }) => ({ value: list, label: title 
 
 function Group({ group, onOpen }) {
   const wide = useWide();
+  const twoByTwo = useLargeText() && !wide;
   const format = wide ? formatRupees : shortRupees;
   return (
     <View style={[styles.group, wide && styles.inOneLine]}>
@@ -22,14 +23,14 @@ function Group({ group, onOpen }) {
           {countOf(group.bookingCount, 'booking')}
         </Text>
       </Row>
-      <View style={[styles.inOneLine, wide && styles.figures]}>
+      <View style={[styles.wrapping, wide && styles.figures]}>
         {Object.entries(FIGURE_LOOKS).map(([figure, { short, tone }]) => (
           <Pressable
             key={figure}
             role="button"
             aria-label={`${group.name}, ${short} ${format(group[figure])}`}
             onPress={() => onOpen(figure)}
-            style={({ pressed }) => [styles.figure, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.figure, twoByTwo && styles.half, pressed && styles.pressed]}
           >
             <Text variant="caption" tone="muted">
               {short}
@@ -86,6 +87,8 @@ const styles = StyleSheet.create({
   },
   count: { flexShrink: 0 },
   figures: { flex: 2.5 },
-  figure: { flex: 1, minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.xs },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { width: '50%' },
+  figure: { width: '25%', minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.xs },
   pressed: { backgroundColor: palette.pressed },
 });

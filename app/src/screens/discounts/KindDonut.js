@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
-import { Row, Section, Text } from '../../components';
+import { Section, SideBySide, Text } from '../../components';
 import { chartSizes, palette, sizes, space } from '../../constants/tokens';
 import { Dot } from './Dot';
 import { shareOf, shortRupees } from './figures';
@@ -19,7 +19,7 @@ export function KindDonut({ report: { byKind, totals }, onOpen }) {
   const slices = kinds.map(({ key, givenAmount }) => ({ value: givenAmount, color: KIND_COLOURS[key] }));
   return (
     <Section title="Given, by kind" style={styles.card}>
-      <Row gap="md">
+      <SideBySide gap="md" align="center">
         <View aria-hidden inert>
           <PieChart
             donut
@@ -47,7 +47,7 @@ export function KindDonut({ report: { byKind, totals }, onOpen }) {
             </Pressable>
           ))}
         </View>
-      </Row>
+      </SideBySide>
     </Section>
   );
 }

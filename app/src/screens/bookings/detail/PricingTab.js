@@ -4,7 +4,8 @@ import { rupees } from '#core/money.js';
 import { dues } from '#core/rules/dues.js';
 import { priceComponents, priceVariance } from '#core/rules/priceVariance.js';
 import { isDelivered, total } from '#core/sale.js';
-import { KeyValue, Notice, Section, Table, Text, TwoColumns } from '../../../components';
+import { FigureRow, KeyValue, Notice, Section, Stack, Table, Text, TwoColumns } from '../../../components';
+import { useLargeText } from '../../../hooks';
 import { DueBreakdown } from '../DueBreakdown';
 import { signed } from '../wording';
 import { MoneyTrail } from './MoneyTrail';
@@ -29,19 +30,37 @@ const COLUMNS = [
   { key: 'delivered', title: 'Delivered', align: 'right', render: deliveredCell },
 ];
 
+/** In large text, three columns do not fit a phone. */
+function BothPrices({ kind, bookedAmount, deliveredAmount }) {
+  const tone = deliveredAmount === bookedAmount ? 'text' : 'warning';
+  const figures = [
+    { label: 'Booked', value: rupees(bookedAmount), share: 0.45 },
+    { label: 'Delivered', value: rupees(deliveredAmount), share: 0.45, tone },
+  ];
+  return (
+    <Stack gap="xs">
+      <Text variant="label">{labelOf(kind)}</Text>
+      <FigureRow figures={figures} />
+    </Stack>
+  );
+}
+
 function Prices({ booking, priceVarianceAbs }) {
   const [bookedAmount, deliveredAmount] = ['booking', 'delivery'].map((stage) =>
     total(booking.priceLines, stage),
   );
   const charged = priceComponents(booking).filter((row) => row.bookedAmount || row.deliveredAmount);
+  const rows = [...charged, { kind: 'total', bookedAmount, deliveredAmount }];
+  const inTurn = useLargeText() && isDelivered(booking);
   const isChecked = isDelivered(booking) && priceVarianceAbs !== undefined;
   const isPast = isChecked && priceVariance(booking, { thresholds: { priceVarianceAbs } }).length > 0;
   return (
     <Section title="Price">
-      <Table
-        columns={isDelivered(booking) ? COLUMNS : COLUMNS.slice(0, -1)}
-        rows={[...charged, { kind: 'total', bookedAmount, deliveredAmount }]}
-      />
+      {inTurn ? (
+        rows.map((row) => <BothPrices key={row.kind} {...row} />)
+      ) : (
+        <Table columns={isDelivered(booking) ? COLUMNS : COLUMNS.slice(0, -1)} rows={rows} />
+      )}
       {isChecked && (
         <Notice
           tone={isPast ? 'danger' : 'success'}

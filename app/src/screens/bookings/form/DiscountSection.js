@@ -4,7 +4,7 @@ import { approversOn } from '#core/rules/setUp.js';
 import { DISCOUNT_KINDS, total } from '#core/sale.js';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceInput, Input, MoneyInput, Notice, Row, Section, Text } from '../../../components';
+import { ChoiceInput, Input, MoneyInput, Notice, Section, SideBySide, Text } from '../../../components';
 import { dotted, optionsOf } from '../../../utils';
 import { lineCheck } from './lineCheck';
 import { AddLine, LineFrame, LineList } from './LineList';
@@ -17,12 +17,12 @@ function DiscountFields({ title, line, input, onLeaveOut, approvers, needsProof,
   const takesProof = needsProof || typeof line.proofRef === 'string' || USUALLY_PROVED.includes(line.kind);
   return (
     <LineFrame title={title} onLeaveOut={onLeaveOut}>
-      <Row gap="ms" align="flex-start">
+      <SideBySide>
         <MoneyInput grow label="Amount" autoFocus={line.amount === ''} {...input('amount')} />
         <View style={styles.approver}>
           <ChoiceInput allowTyped label="Approved by" options={approvers} {...input('approvedBy')} />
         </View>
-      </Row>
+      </SideBySide>
       {takesProof && (
         <Input
           label="Proof reference"

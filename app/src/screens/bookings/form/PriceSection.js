@@ -5,12 +5,13 @@ import { useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { IconRow, MoneyInput, Pill, Row, Section, Stack, Text } from '../../../components';
 import { sizes } from '../../../constants/tokens';
+import { useLargeText } from '../../../hooks';
 import { AddLine, LineList } from './LineList';
 
 const ANOTHER = [{ value: 'other', label: 'Another charge' }];
 
 const PriceFields = ({ title, input, hint }) => (
-  <View style={styles.half}>
+  <View style={useLargeText() ? styles.whole : styles.half}>
     <MoneyInput label={title} hint={hint} {...input('amount')} />
   </View>
 );
@@ -56,5 +57,6 @@ export function PriceSection({ sale, stage, audit }) {
 
 const styles = StyleSheet.create({
   half: { flexBasis: '40%', flexGrow: 1 },
+  whole: { width: '100%' },
   steady: { minHeight: sizes.touch },
 });

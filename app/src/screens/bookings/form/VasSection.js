@@ -3,7 +3,7 @@ import { rupees } from '#core/money.js';
 import { dues } from '#core/rules/dues.js';
 import { atStage, ofKind, VAS_KINDS } from '#core/sale.js';
 import { useFormikContext } from 'formik';
-import { Input, MoneyInput, Pills, Row, Section, Text } from '../../../components';
+import { Input, MoneyInput, Pills, Section, SideBySide, Text } from '../../../components';
 import { optionsOf } from '../../../utils';
 import { AddLine, LineFrame, LineList } from './LineList';
 
@@ -20,7 +20,7 @@ function VasFields({ title, line, input, onChange, onLeaveOut, stage }) {
   return (
     <LineFrame title={title} onLeaveOut={onLeaveOut}>
       <Input label="Description" autoFocus={isNew && !line.description} {...input('description')} />
-      <Row gap="ms" align="flex-start">
+      <SideBySide>
         <MoneyInput grow label="Amount" autoFocus={isNew && Boolean(line.description)} {...input('amount')} />
         {state === 'billed' && (
           <Input
@@ -31,7 +31,7 @@ function VasFields({ title, line, input, onChange, onLeaveOut, stage }) {
             {...input('invoiceNo')}
           />
         )}
-      </Row>
+      </SideBySide>
       <Pills
         label="Billing"
         options={STATES[stage]}
