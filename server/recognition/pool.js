@@ -7,6 +7,7 @@ import { ReadError } from './errors.js';
  */
 export function createPool({ filename, threads, maxQueue, timeoutMs }) {
   const running = new Map();
+  const waiting = [];
   let workers = null;
   let lastId = 0;
 
@@ -27,13 +28,17 @@ export function createPool({ filename, threads, maxQueue, timeoutMs }) {
     running.set(id, () => {
       timer = setTimeout(() => abort.abort(), timeoutMs);
     });
+    // Piscina shuffles waiting jobs that can be aborted, so they take their turn here.
+    const pool = workers;
+    if (running.size > threads) await new Promise((resolve) => waiting.push(resolve));
     try {
-      return await workers.run({ id, ...job }, { name, signal: abort.signal });
+      return await pool.run({ id, ...job }, { name, signal: abort.signal });
     } catch (cause) {
       throw new ReadError('failed', { cause });
     } finally {
       clearTimeout(timer);
       running.delete(id);
+      waiting.shift()?.();
     }
   }
 

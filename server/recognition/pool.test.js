@@ -29,11 +29,21 @@ test('a refusal keeps its code between threads', async (t) => {
   await assert.rejects(faultyPool(t).run('refuse', {}), { name: 'ReadError', code: 'too_large' });
 });
 
-test('twenty jobs queue, and one more than the queue holds is turned away', async (t) => {
+test('twenty jobs are done in turn, and one more than the queue holds is turned away', async (t) => {
   const pool = faultyPool(t);
   const texts = Array.from({ length: 20 }, (_, i) => `job ${i}`);
-  const answers = Promise.all(texts.map((text) => echo(pool, text)));
+  const answers = [];
+  const done = Promise.all(texts.map(async (text) => answers.push(await echo(pool, text))));
   await assert.rejects(echo(pool, 'too many'), { code: 'busy' });
-  assert.deepEqual(await answers, texts);
+  await done;
+  assert.deepEqual(answers, texts);
   assert.equal(await echo(pool, 'later'), 'later');
+});
+
+test('closing fails the jobs that still wait', async (t) => {
+  const pool = faultyPool(t);
+  await echo(pool, 'started');
+  const outcomes = Promise.allSettled(['running', 'waiting', 'last'].map((text) => echo(pool, text)));
+  await pool.close();
+  assert.equal((await outcomes).at(-1).reason.code, 'failed');
 });

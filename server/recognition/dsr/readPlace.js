@@ -15,6 +15,21 @@ const inkIn = ({ marks }) => sum(marks.map(({ pixels }) => pixels.length));
 const isBlot = ({ box, pixels }, unit) =>
   Math.min(widthOf(box), heightOf(box)) > 1.2 * unit && pixels.length > 0.6 * widthOf(box) * heightOf(box);
 
+/** Digits that touch the photo's edge are lost in its black, so a figure that stops a little short of it is cut too. */
+const isCutThrough = (sheet, place, { box }) =>
+  !isInFrame(
+    sheet,
+    grow(
+      [
+        box[0],
+        box[1],
+        Math.max(box[2], Math.min(box[2] + 2 * heightOf(box), place.box[2] + sheet.unit)),
+        box[3],
+      ],
+      4,
+    ),
+  );
+
 /** Figure-sized ink that stands in line with the entry, as close as one more digit would. */
 function hasStrayInk({ loose }, { box }) {
   const height = heightOf(box);
@@ -91,7 +106,7 @@ export async function readPlace(sheet, place, kind, options) {
   const unreadable =
     entry.marks.some((mark) => isBlot(mark, sheet.unit) && !(choices[0]?.share > 0.5)) ||
     (spoilt + empty > 0.6 && legible < 0.15) ||
-    !isInFrame(sheet, grow(entry.box, 4));
+    isCutThrough(sheet, place, entry);
   return {
     choices: unreadable ? [] : choices,
     box: entry.box,
