@@ -1,4 +1,5 @@
 /** Writes a workbook as a stream. The XLSX libraries that we know hold a whole sheet in memory. */
+import { setTimeout as pause } from 'node:timers/promises';
 import { constants, deflateRawSync } from 'node:zlib';
 import { Zip, ZipPassThrough } from 'fflate';
 import { DAY_MS } from '#core/days.js';
@@ -118,6 +119,8 @@ export async function* xlsxBytes(sheets) {
     for await (const xml of pieces) {
       part.push(Buffer.from(xml));
       yield* ready.splice(0);
+      // A call takes several turns of the event loop, and would otherwise wait for a piece in each.
+      await pause(2);
     }
     part.push(Buffer.alloc(0), true);
   }
