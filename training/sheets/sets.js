@@ -3,6 +3,7 @@ import { FORMS } from './layouts/forms.js';
 import { GRIDS } from './layouts/grids.js';
 import { LISTS } from './layouts/lists.js';
 import { MIXED } from './layouts/mixed.js';
+import { PANELS } from './layouts/panels.js';
 import { choices, DEV_WORDINGS } from './wordings.js';
 
 /**
@@ -11,7 +12,8 @@ import { choices, DEV_WORDINGS } from './wordings.js';
  */
 export const SETS = {
   dev: {
-    layouts: [...LISTS, ...GRIDS, ...FORMS, ...MIXED],
+    seed: 'dev',
+    layouts: [...LISTS, ...GRIDS, ...FORMS, ...MIXED, ...PANELS],
     wordings: DEV_WORDINGS,
     fonts: choices(
       'lato | pt-serif | archivo-narrow | ibm-plex-mono | tinos | poppins | roboto-condensed | carlito',
@@ -22,6 +24,8 @@ export const SETS = {
     mnist: [50000, 54999],
   },
   'held-out': {
+    // New forms get new figures, pens and photos too.
+    seed: HELD_OUT_LAYOUTS.map(({ name }) => name).join(),
     layouts: HELD_OUT_LAYOUTS,
     wordings: HELD_OUT_WORDINGS,
     fonts: choices('source-sans-3 | libre-baskerville | barlow-semi-condensed | courier-prime'),

@@ -70,7 +70,7 @@ function cutOff(fields) {
 /** One photo of a set, always the same for its index: `{ jpeg, truth, details }`. */
 export async function makeSheet(setName, index) {
   const set = SETS[setName];
-  const chance = createChance(`${setName} ${index}`);
+  const chance = createChance(`${set.seed} ${index}`);
   const trap = trapFor(index);
   const layouts = [...set.layouts, { name: 'standard', draw: standard }];
   const layout =

@@ -1,10 +1,11 @@
 import { grow, heightOf, holdsCentreOf, midY, overlapX, overlapY, widthOf } from '../image/boxes.js';
 import { joinEntries } from '../layout/entries.js';
-import { darkStrokesOf, withFaintStrokes } from '../layout/faintInk.js';
+import { entriesOverStamp, withFaintStrokes } from '../layout/faintInk.js';
 import { isUnitWord, namesSubject } from '../layout/meaning.js';
 import { maxBy, sum } from '../statistics.js';
 import { readEntry } from '../values/readEntry.js';
 import { isInFrame } from './frame.js';
+import { isSpoilt } from './spoilt.js';
 
 const MAX_ENTRIES = 4;
 const LEGIBLE = 0.3;
@@ -12,23 +13,14 @@ const PALE_INK = 75;
 
 const inkIn = ({ marks }) => sum(marks.map(({ pixels }) => pixels.length));
 
-const isBlot = ({ box, pixels }, unit) =>
-  Math.min(widthOf(box), heightOf(box)) > 1.2 * unit && pixels.length > 0.6 * widthOf(box) * heightOf(box);
-
-/** Digits that touch the photo's edge are lost in its black, so a figure that stops a little short of it is cut too. */
-const isCutThrough = (sheet, place, { box }) =>
-  !isInFrame(
-    sheet,
-    grow(
-      [
-        box[0],
-        box[1],
-        Math.max(box[2], Math.min(box[2] + 2 * heightOf(box), place.box[2] + sheet.unit)),
-        box[3],
-      ],
-      4,
-    ),
-  );
+/**
+ * Whether the photo ends within some `digits` of a figure. Those that touch its edge are lost in its black,
+ * so a figure that stops a little short of it may be cut too.
+ */
+function endsWithin(digits, sheet, place, { box }) {
+  const reach = Math.min(box[2] + digits * 0.7 * heightOf(box), place.box[2] + sheet.unit);
+  return !isInFrame(sheet, grow(box.with(2, Math.max(box[2], reach)), 4));
+}
 
 /** Figure-sized ink that stands in line with the entry, as close as one more digit would. */
 function hasStrayInk({ loose }, { box }) {
@@ -65,7 +57,9 @@ function doubtsAbout(sheet, place, entry) {
     (hasStrayInk(sheet, entry) || isOverprinted(sheet, place, entry) || overruns(entry, place, sheet.unit)) &&
       'stray ink',
     fromEdge < 0.12 * heightOf(box) && 'between rows',
-    !isInFrame(sheet, grow(box, 2.5 * sheet.unit, 0.5 * sheet.unit)) && 'cut off',
+    (!isInFrame(sheet, grow(box, 2.5 * sheet.unit, 0.5 * sheet.unit)) ||
+      endsWithin(3, sheet, place, entry)) &&
+      'cut off',
     isStamped(sheet, entry) && 'stamped',
     entry.marks.every(({ peak }) => peak < PALE_INK) && 'pale ink',
   ].filter(Boolean);
@@ -84,10 +78,14 @@ async function chooseAmong(sheet, readings, kind, options) {
   return { ...(whole.legible > 0.5 ? whole : best), doubts: ['several entries'] };
 }
 
-async function throughStamp(sheet, reading, kind, options) {
-  const dark = !(reading.choices[0]?.share > 0.2) && darkStrokesOf(sheet, reading.entry);
-  const second = dark && (await readEntry(sheet, dark, kind, options));
-  return second && second.choices[0]?.share > 0.3 ? { ...second, doubts: ['stray ink'] } : reading;
+/** A reading that makes no sense may be of a stamp, with the figure in darker ink across it. */
+async function throughStamp(sheet, place, reading, kind, options) {
+  if (reading.legible > 0.5 || reading.choices[0]?.share > 0.2) return reading;
+  const readings = [];
+  for (const entry of entriesOverStamp(sheet, place.box).slice(0, MAX_ENTRIES))
+    readings.push(await readEntry(sheet, entry, kind, options));
+  const best = maxBy(readings, ({ legible, entry }) => legible * widthOf(entry.box));
+  return best?.legible > 0.5 ? { ...best, doubts: ['stray ink'] } : reading;
 }
 
 /** What is written in a place: `{ choices, box, doubts }`. A blank, a blot or half a figure has no choices. */
@@ -97,16 +95,15 @@ export async function readPlace(sheet, place, kind, options) {
     readings.push(await readEntry(sheet, withFaintStrokes(sheet, entry), kind, options));
   if (readings.length === 0) return { choices: [], box: place.box, doubts: [] };
 
-  const { entry, choices, spoilt, empty, legible, doubts } = await throughStamp(
+  const reading = await throughStamp(
     sheet,
+    place,
     await chooseAmong(sheet, readings, kind, options),
     kind,
     options,
   );
-  const unreadable =
-    entry.marks.some((mark) => isBlot(mark, sheet.unit) && !(choices[0]?.share > 0.5)) ||
-    (spoilt + empty > 0.6 && legible < 0.15) ||
-    isCutThrough(sheet, place, entry);
+  const { entry, choices, doubts } = reading;
+  const unreadable = isSpoilt(sheet, reading) || endsWithin(1.5, sheet, place, entry);
   return {
     choices: unreadable ? [] : choices,
     box: entry.box,

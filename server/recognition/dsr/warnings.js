@@ -21,7 +21,8 @@ export function photoWarnings({ data, width }) {
   return percentile(edges, 0.995) < SOFT_EDGE * paper ? ['blurred'] : [];
 }
 
-const isTitle = ({ sense }) => sense.has('title') || (sense.has('report') && sense.has('sales', 'today'));
+const isTitle = ({ sense }) =>
+  sense.has('title') || ['today', 'sales', 'report'].filter((concept) => sense.has(concept)).length > 1;
 
 /** How like a DSR a sheet is: `surely`, `perhaps` or `not`. A bill can mention cash and delivery too. */
 export function likenessToDsr(sheet, candidates) {

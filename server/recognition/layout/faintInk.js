@@ -3,13 +3,18 @@ import { findComponents } from '../image/components.js';
 import { createPlane, percentile } from '../image/plane.js';
 import { FAINTEST_INK, toMark } from '../page/marks.js';
 import { median } from '../statistics.js';
+import { entriesIn } from './entries.js';
+import { namesSubject } from './meaning.js';
 import { isRemnant } from './remnants.js';
 
 // As shares of the entry's usual darkness: where a stroke ends, and how dark a stroke of its own must get.
 const STROKE_EDGE = 0.24;
 const STROKE_PEAK = 0.42;
-const PEN_OVER_STAMP = 0.6;
 const NOISE_FLOOR = 15;
+// As shares of a slot's darkest ink.
+const STAMP_INK = 0.75;
+const PEN_OVER_STAMP = [0.5, 0.65];
+const STAMP_LETTERS = 3;
 
 /** The marks that lie wholly inside an area when ink is taken to begin at `level`, or above the area's noise. */
 function marksIn({ writing }, area, level) {
@@ -25,17 +30,22 @@ function marksIn({ writing }, area, level) {
     .map(({ pixels }) => toMark(pixels.map(onPage), writing));
 }
 
-/** The entry's darkest strokes alone, which are the pen's where a stamp lies across it. Null if that is nearly all of it. */
-export function darkStrokesOf(sheet, entry) {
-  const level = PEN_OVER_STAMP * Math.max(...entry.marks.map(({ peak }) => peak));
-  const own = new Set(entry.marks.flatMap(({ pixels }) => pixels));
-  const marks = marksIn(sheet, grow(entry.box, 4), level).filter(
-    ({ pixels, peak }) => own.has(pixels[0]) && peak > 1.2 * level,
+/** Where a stamp's pale letters lie across a slot, the entries that its darkest strokes make, at each darkness tried. */
+export function entriesOverStamp(sheet, slot) {
+  const peaks = sheet.marks
+    .filter(({ box }) => holdsCentreOf(slot, box) && heightOf(box) > 0.4 * sheet.unit)
+    .map(({ peak }) => peak);
+  const darkest = Math.max(...peaks);
+  if (peaks.filter((peak) => peak < STAMP_INK * darkest).length < STAMP_LETTERS) return [];
+  const isPen = ({ box, peak }) =>
+    peak > STAMP_INK * darkest &&
+    !sheet.labels.some((label) => namesSubject(label.sense) && holdsCentreOf(label.box, box));
+  return PEN_OVER_STAMP.flatMap((share) =>
+    entriesIn(
+      { ...sheet, loose: marksIn(sheet, grow(slot, sheet.unit), share * darkest).filter(isPen) },
+      slot,
+    ),
   );
-  const kept = marks.flatMap(({ pixels }) => pixels).length;
-  return kept > sheet.unit && kept < 0.25 * own.size
-    ? { marks, box: union(marks.map(({ box }) => box)) }
-    : null;
 }
 
 /** A pale pen leaves strokes, and even whole digits, too light to be marks. Looks again, by the entry's own darkness. */

@@ -1,4 +1,5 @@
 import { midY, overlapX } from '../image/boxes.js';
+import { placeBeneath } from './beneath.js';
 import { placeBeside } from './beside.js';
 import { lineOf } from './columns.js';
 import { isFilled } from './entries.js';
@@ -11,7 +12,7 @@ export { toSheet } from './sheet.js';
 const DENOMINATIONS = { field: 'cashTally', strength: 0.87 };
 
 /** A bare "Total" row counts for the field that heads its table, such as a cash denomination table. */
-function totalCandidate(sheet, label, wordings) {
+function totalRow(sheet, label, wordings) {
   const row = placeBeside(sheet, label, 'cashTally');
   if (!row) return [];
   const span = [label.box[0] - 4 * sheet.unit, 0, row.box[2], 0];
@@ -44,6 +45,15 @@ function totalCandidate(sheet, label, wordings) {
   return [];
 }
 
+/** A denomination table that runs across the page has its total in the last column. */
+function totalColumn(sheet, label) {
+  const countsNotes = lineOf(sheet, label).some(
+    ({ box, sense }) => box[0] < label.box[0] && sense.has('coins', 'denomination'),
+  );
+  const place = countsNotes && placeBeneath(sheet, label, 'cashTally');
+  return place?.headed ? [{ label, place, field: 'cashTally', strength: 0.75 }] : [];
+}
+
 function weigh(sheet, candidate) {
   const { place, field, strength } = candidate;
   const elsewhere = field !== 'reportDate' && inOtherSection(sheet, candidate);
@@ -65,7 +75,10 @@ export function findCandidates(sheet, wordings) {
   return sheet.labels
     .flatMap((label) => {
       const named = fieldOf(label.sense, wordings);
-      if (!named) return isBareTotal(label.sense) ? totalCandidate(sheet, label, wordings) : [];
+      if (!named)
+        return isBareTotal(label.sense)
+          ? [...totalRow(sheet, label, wordings), ...totalColumn(sheet, label)]
+          : [];
       const place = placeOf(sheet, label, named.field);
       return place ? [{ ...named, label, place }] : [];
     })

@@ -1,11 +1,13 @@
 import { editDistance, lettersOf, splitWords } from './words.js';
 
-const OTHER_FIGURE = ['nearMiss', 'opening', 'otherPeriod', 'otherSubject', 'otherMode', 'subtotal'];
+const SURELY_OTHER = ['nearMiss', 'opening', 'otherPeriod', 'subtotal'];
+const PERHAPS_OTHER = ['perhapsOther', 'otherSubject', 'otherMode'];
 const SUBJECTS = [
   'booking',
   'cash',
   'delivery',
   'ndc',
+  'noc',
   'retail',
   'denomination',
   'otherSubject',
@@ -32,7 +34,7 @@ export function understand(text) {
 }
 
 export const namesSubject = ({ has }) => has(...SUBJECTS);
-export const namesOtherFigure = ({ has }) => has(...OTHER_FIGURE);
+export const namesOtherFigure = ({ has }) => has(...SURELY_OTHER, ...PERHAPS_OTHER);
 
 /** "Total", "Grand total", "Total (Rs.)": a sum that takes its subject from the table it closes. */
 export const isBareTotal = (sense) =>
@@ -60,6 +62,9 @@ export const isQualifier = (sense) =>
     'figure',
     'total',
     'nearMiss',
+    'perhapsOther',
+    'byHand',
+    'outward',
     'opening',
     'dms',
     'receipt',
@@ -70,10 +75,10 @@ export const isQualifier = (sense) =>
   sense.unknown <= 3;
 
 function cashStrength({ has, letters }) {
-  if (has('handed') || /cashout|cashbook$/.test(letters)) return 0;
-  // Cash payments may be money in or money out.
-  if (/payment/.test(letters) && !has('receipt')) return 0.6;
-  if (has('dms')) return 0.72;
+  if (has('handed', 'otherMode', 'except') || /cashout|^cashbook$/.test(letters)) return 0;
+  // Cash payments, or cash given, may be money in or money out.
+  if ((/payment/.test(letters) || has('outward')) && !has('receipt')) return 0.6;
+  if (has('dms', 'byHand')) return 0.72;
   if (has('tally')) return 1;
   if (has('receipt')) return 0.92;
   if (has('balance')) return 0.74;
@@ -86,19 +91,23 @@ function bySubject(sense) {
   // The balance of bookings or deliveries is what is still to come.
   if (has('balance') && !has('cash', 'denomination') && !/handover/.test(sense.letters)) return null;
   if (has('ndc')) return { field: 'ndcCount', strength: has('delivery') ? 0.72 : 0.9 };
+  if (has('cash'))
+    return { field: 'cashTally', strength: cashStrength(sense) * (has('booking', 'delivery') ? 0.5 : 1) };
   if (has('booking')) {
-    if (has('cash', 'delivery', 'amount')) return null;
+    if (has('delivery', 'amount') || sense.letters.includes('value') || (has('byHand') && !has('dms')))
+      return null;
     const ordersOnly = sense.words.every(
       ({ concept, word }) => concept !== 'booking' || word.startsWith('order'),
     );
     return { field: 'dmsBookings', strength: has('dms') ? 1 : ordersOnly ? 0.72 : 0.8 };
   }
-  if (has('cash')) return has('delivery') ? null : { field: 'cashTally', strength: cashStrength(sense) };
-  if (has('delivery') || (has('handed') && has('vehicle'))) {
+  if (has('delivery') || (has('handed') && has('vehicle', 'count'))) {
     return has('amount') ? null : { field: 'deliveries', strength: has('total') ? 0.95 : 0.9 };
   }
   if (has('denomination') && has('total')) return { field: 'cashTally', strength: 0.8 };
-  if (has('retail')) return { field: 'deliveries', strength: 0.4 };
+  if (has('retail', 'handed') || (has('vehicle') && (has('outward') || sense.letters.endsWith('out'))))
+    return { field: 'deliveries', strength: 0.4 };
+  if (has('noc') || sense.letters.includes('clearance')) return { field: 'ndcCount', strength: 0.4 };
   if (has('dms')) return { field: 'dmsBookings', strength: 0.6 };
   if (has('date') && !has('otherSubject'))
     return { field: 'reportDate', strength: has('report', 'title') ? 1 : 0.9 };
@@ -121,16 +130,11 @@ function byWording(sense, wordings) {
 export function fieldOf(sense, wordings = []) {
   const own = byWording(sense, wordings);
   if (own) return own;
-  // "Deliveries (gate pass issued)" may be the deliveries, or only some of them.
-  const [, beforeAside] = sense.text.match(/^([^(/]{3,})[(/]/) ?? [];
-  const isGlossed =
-    beforeAside && !sense.has(...OTHER_FIGURE.filter((concept) => concept !== 'otherSubject'));
-  if (namesOtherFigure(sense)) {
-    const glossed = isGlossed && fieldOf(understand(beforeAside));
-    return glossed ? { ...glossed, strength: 0.6 * glossed.strength } : null;
-  }
-  const named = bySubject(sense);
+  const named = !sense.has(...SURELY_OTHER) && bySubject(sense);
   if (!named?.strength) return null;
+  // "Deliveries as per Gate Pass" may be the deliveries, or only some of them.
+  if (sense.has(...PERHAPS_OTHER))
+    return named.strength >= CLEAR ? { ...named, strength: 0.5 * named.strength } : null;
   // A word that the reader does not know might be a near miss.
   const doubt = sense.unknown > 12 ? 0.3 : sense.unknown > 3 ? 0.65 : 1 - 0.015 * sense.unknown;
   const isDated = named.field !== 'reportDate' && sense.has('date');
@@ -143,14 +147,18 @@ export function fieldOf(sense, wordings = []) {
 /** How well a column or row heading suits the day's figure for `field`. Below zero rules it out. */
 export function headingFit(sense, field) {
   const { has } = sense;
-  if (has('otherPeriod', 'nearMiss', 'opening', 'otherMode', 'aside') || sense.text.includes('%')) return -10;
+  if (
+    has('otherPeriod', 'nearMiss', 'perhapsOther', 'byHand', 'opening', 'otherMode', 'aside') ||
+    sense.text.includes('%')
+  )
+    return -10;
   if (sense.letters === 'unit') return -1;
   const [own, other] = field === 'cashTally' ? ['amount', 'count'] : ['count', 'amount'];
   const measure = has(own) ? 1.5 : has(other) ? -3 : has('figure') ? 1 : 0;
   const source =
     has('dms') && field === 'dmsBookings'
       ? 4.5
-      : has('actual', 'done', 'receipt', 'tally')
+      : has('actual', 'done', 'outward', 'receipt', 'tally')
         ? 3
         : has('balance', 'dms')
           ? 0.5

@@ -12,7 +12,9 @@ const PIECE_OF_DATE = new RegExp(
   'i',
 );
 const DIGIT_LOOKALIKES = /^(rs)?[\d\Wolisbqzyg]{4,}$/i;
-const RUPEE_SIGN = /^\W*r[se5]\W*($|\d)/i;
+const RUPEE_SIGN = /^\W*(r[se5]|ps)\W*($|\d)/i;
+// Any other two letters that stand alone are more likely two digits.
+const SHORT_LABEL = /^(no|sr|sl|dt|dd|lm|ly|bf|cf|qr)$/;
 const TRAILING_VALUE = /(\b(rs|inr)[^\w)]*)?\d[\d\W]*$|nil\W*$|(?<=[\s)])rs[\d\Woli]{5,}$/i;
 
 /** Whether text is words, as against a figure that the recogniser took for letters. */
@@ -23,9 +25,17 @@ function isWording(text, sense, confidence) {
   const known = sense.letters.length - sense.unknown;
   if (known >= 4 && known > digits) return true;
   if (known >= 2 && sense.unknown === 0 && digits === 0 && confidence > 0.7)
-    return !/^(ob|is|sl|ly|to|of|by|as|no)$/i.test(text) || confidence > 0.95;
+    return known > 2 || (SHORT_LABEL.test(sense.letters) && (text.length > 2 || confidence > 0.9));
   if (/^[A-Z]{3}$/.test(text) && !/^N|L$/.test(text)) return confidence > 0.85;
   return sense.letters.length >= 4 && sense.letters.length > 2 * digits && confidence > 0.85;
+}
+
+/** Handwriting comes back as "Rs bb48.00": digits among letters that look like digits, or that make no word. */
+function isMisreadFigure(text) {
+  const figure = text.replace(/^\W*(r[se5]|ps|inr)/i, '');
+  if (!/\d.*\d/.test(figure) || understand(figure).words.some(({ word }) => word.length > 2 || word === 'dt'))
+    return false;
+  return figure !== text || !/[^\d\Wolisbqzygd]/i.test(figure);
 }
 
 /** The span of `text` that is the label proper, without a figure before or after it. */
@@ -46,11 +56,7 @@ function labelSpan(text) {
 
 const isHeading = (text) => {
   const sense = understand(text);
-  return namesSubject(sense) || sense.has('dms')
-    ? 'subject'
-    : sense.has('today', 'otherPeriod', 'actual')
-      ? 'period'
-      : null;
+  return namesSubject(sense) ? 'subject' : sense.has('today', 'otherPeriod', 'actual') ? 'period' : null;
 };
 
 /** Headings of unruled columns can stand as close as words. They part at a gap that is much the widest. */
@@ -68,9 +74,7 @@ function parted({ text, xs, marks }, [start, end], unit) {
   if (!(widest?.width > 0.75 * unit && widest.width > 1.6 * rest && rest > 0.2 * unit)) return [[start, end]];
   const cut = xs.findIndex((x) => x > widest.x - widest.width / 2);
   const [left, right] = [text.slice(start, cut), text.slice(cut, end)];
-  const isOneLabel =
-    [left, right].some((part) => /^\W*d\W?m\W?s\W*$/i.test(part)) || right.trim().startsWith('(');
-  return isHeading(left) && isHeading(left) === isHeading(right) && !isOneLabel
+  return isHeading(left) && isHeading(left) === isHeading(right) && !right.trim().startsWith('(')
     ? [
         [start, cut],
         [cut, end],
@@ -105,8 +109,8 @@ function wordingAt(phrase, [start, end], unit) {
 export function wordingsIn(read, unit) {
   // The recogniser has no rupee sign, and gives a digit for the one in "(₹)".
   const phrase = { ...read, text: read.text.replace(/(?<=[a-z. ]\((in ?)?)[^rs)](?=\)|$)/gi, '₹') };
-  return [...phrase.text.matchAll(/.+?(?::-?|[._]{3,}|$)/g)]
-    .filter(([piece]) => !WRITTEN_VALUE.test(piece) && !PIECE_OF_DATE.test(piece))
+  return [...phrase.text.matchAll(/.+?(?::-?|\/-|[._]{3,}|$)/g)]
+    .filter(([piece]) => !WRITTEN_VALUE.test(piece) && !PIECE_OF_DATE.test(piece) && !isMisreadFigure(piece))
     .map(({ 0: piece, index }) => labelSpan(piece.replace(/[._]{3,}$/, '')).map((place) => place + index))
     .flatMap((span) => parted(phrase, span, unit))
     .flatMap((span) => wordingAt(phrase, span, unit));

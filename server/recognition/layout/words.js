@@ -13,7 +13,7 @@ const EXACT = new Map(
 );
 const LOOKALIKES = { 0: 'o', 1: 'l', 5: 's' };
 
-const COST = { word: 0.9, typo: 1.3, unknownLetter: 1 };
+const COST = { word: 0.9, typo: 1.3, unknownLetter: 1, straddle: 0.5 };
 const typosAllowed = (length) => (length >= 9 ? 2 : length >= 5 ? 1 : 0);
 
 /** Edits between two words, giving up (with a number above `limit`) as soon as that many are needed. */
@@ -51,7 +51,9 @@ function closestWord(piece) {
       if (entry.word[0] !== piece[0] && entry.word.at(-1) !== piece.at(-1)) continue;
       if (entry.word[1] !== piece[1] && entry.word.at(-2) !== piece.at(-2)) continue;
       const typos = editDistance(piece, entry.word, limit);
-      if (typos <= limit && typos < (best?.typos ?? Infinity)) best = { ...entry, typos };
+      // "Planed" is as near to "placed" as to "planned", and the near miss is the safer guess.
+      const isCloser = !best || typos < best.typos || (typos === best.typos && entry.concept === 'nearMiss');
+      if (typos <= limit && isCloser) best = { ...entry, typos };
     }
   }
   return best;
@@ -63,6 +65,9 @@ function closestWord(piece) {
  */
 export function splitWords(text) {
   const { letters, places } = lettersOf(text);
+  // The recogniser often loses a space but seldom adds one, so a word is unlikely to lie across one.
+  const straddles = (start, end) =>
+    /\w\w\W*\s/.test(text.slice(Math.max(0, places[start] - 1), places[end - 1]));
   const best = [{ cost: 0, words: [], unknown: 0 }];
   for (let end = 1; end <= letters.length; end++) {
     const skipped = best[end - 1];
@@ -75,7 +80,9 @@ export function splitWords(text) {
       const before = best[start];
       if (before.cost + COST.word >= best[end].cost) continue;
       const match = closestWord(letters.slice(start, end));
-      const cost = match ? before.cost + COST.word + COST.typo * match.typos : Infinity;
+      if (!match) continue;
+      const straddling = straddles(start, end) ? COST.straddle * (1 + 2 * match.typos) : 0;
+      const cost = before.cost + COST.word + COST.typo * match.typos + straddling;
       if (cost >= best[end].cost) continue;
       const word = { ...match, start: places[start], end: places[end - 1] + 1 };
       best[end] = { cost, words: [...before.words, word], unknown: before.unknown };
@@ -83,11 +90,17 @@ export function splitWords(text) {
   }
   const { words, unknown } = best.at(-1);
   // Two- and three-letter words turn up by chance inside names, so they count only where little else is unknown.
-  const trusted = words.filter(
-    ({ word }) => word.length > 3 || unknown <= 2 || /^(dms|ndc|mtd|ytd|upi|not|non)$/.test(word),
-  );
-  const doubted = words.filter((word) => !trusted.includes(word)).map(({ word }) => word);
-  // Beside unknown letters, a short word with a typo is more likely a piece of a word that we do not know.
-  const forced = unknown > 1 ? trusted.filter(({ word, typos }) => typos > 0 && word.length < 7).length : 0;
-  return { words: trusted, unknown: unknown + doubted.join('').length + 2 * forced, letters };
+  const isChance = ({ word }) =>
+    word.length <= 3 && unknown > 2 && !/^(dms|ndc|mtd|ytd|upi|not|non)$/.test(word);
+  // Nor does "voided" count in "Provided", where it takes a typo and leaves letters over.
+  const isLeftOver = (place) =>
+    /[a-z]/i.test(text[place] ?? '') && !words.some(({ start, end }) => start <= place && place < end);
+  const isPiece = ({ word, typos, start, end }) =>
+    typos > 0 && word.length < 7 && unknown > 1 && (isLeftOver(start - 1) || isLeftOver(end));
+  const doubted = words.filter((word) => isChance(word) || isPiece(word));
+  return {
+    words: words.filter((word) => !doubted.includes(word)),
+    unknown: unknown + doubted.map(({ word }) => word).join('').length,
+    letters,
+  };
 }

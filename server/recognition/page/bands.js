@@ -6,7 +6,8 @@ import { BLOCK, blockMeans, close } from './ink.js';
 
 // Sizes are in blocks.
 const MIN_RUN = 14;
-const BAND_HEIGHT = { min: 6, max: 30 };
+const MIN_WIDTH = 30;
+const BAND_HEIGHT = { min: 6, max: 44 };
 const MAX_LETTERING = 12;
 const DARKNESS = 0.62;
 
@@ -27,6 +28,18 @@ function slabsOf(dark) {
     if (slabs.data[end]) for (let between = i; between < end; between += width) slabs.data[between] = 1;
   }
   return slabs;
+}
+
+/** How many blocks well inside a band are lighter than its fill. */
+function letteredArea({ data, width }, columns, { fill, paper }) {
+  let area = 0;
+  for (const [x, [top, bottom]] of columns) {
+    const margin = Math.ceil((bottom - top) / 4);
+    if (!columns.has(x - margin) || !columns.has(x + margin)) continue;
+    for (let y = top + margin; y <= bottom - margin; y++)
+      if (data[y * width + x] > fill + 0.25 * (paper - fill)) area++;
+  }
+  return area;
 }
 
 function redraw({ data, width }, columns, { fill, paper }) {
@@ -50,12 +63,8 @@ export function invertDarkBands(grey) {
   const paper = close(blocks, BAND_HEIGHT.max / 2);
   const dark = darkerThan(blocks, DARKNESS, paper);
   for (const { pixels, box } of findComponents(slabsOf(dark), 1)) {
-    if (
-      heightOf(box) < BAND_HEIGHT.min ||
-      heightOf(box) > BAND_HEIGHT.max ||
-      widthOf(box) < 2 * heightOf(box)
-    )
-      continue;
+    if (heightOf(box) < BAND_HEIGHT.min || heightOf(box) > BAND_HEIGHT.max) continue;
+    if (widthOf(box) < Math.max(MIN_WIDTH, 2 * heightOf(box))) continue;
     const columns = new Map();
     for (const i of pixels) {
       const [x, y] = [i % blocks.width, Math.floor(i / blocks.width)];
@@ -63,12 +72,17 @@ export function invertDarkBands(grey) {
       columns.set(x, [Math.min(top, y), Math.max(bottom, y)]);
     }
     const enclosed = [...columns.values()].reduce((area, [top, bottom]) => area + bottom - top + 1, 0);
+    const toneIn = (plane) => median(pixels.map((i) => plane.data[i]));
+    const tones = { fill: toneIn(blocks), paper: toneIn(paper) };
     // A blot has no lettering in it, and ragged sides.
-    if (pixels.length > 0.97 * enclosed || enclosed < 0.6 * widthOf(box) * heightOf(box)) continue;
+    if (
+      letteredArea(blocks, columns, tones) < 0.01 * enclosed ||
+      enclosed < 0.6 * widthOf(box) * heightOf(box)
+    )
+      continue;
     const usual = [0, 1].map((side) => median([...columns.values()].map((rows) => rows[side])));
     for (const [x, rows] of columns)
       if (rows[1] - rows[0] < 0.7 * (usual[1] - usual[0])) columns.set(x, usual);
-    const toneIn = (plane) => median(pixels.map((i) => plane.data[i]));
-    redraw(grey, columns, { fill: toneIn(blocks), paper: toneIn(paper) });
+    redraw(grey, columns, tones);
   }
 }
