@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '#core/days.js';
 import { READ_VALUES, readDsr, scriptedReader, submitDsr } from '../server/testing/dsrs.js';
-import { assertAccessible, button, field, fixture, openFromMenu, startApp, text } from './support/index.js';
+import {
+  assertAccessible,
+  button,
+  field,
+  fixture,
+  loseSignal,
+  openFromMenu,
+  startApp,
+  text,
+} from './support/index.js';
 
 const start = (t, script, photo = 'header-row.jpg') =>
   startApp(t, { camera: fixture(`dsr/${photo}`), reader: scriptedReader(script) });
@@ -78,7 +87,7 @@ test('with no signal a blurred photo is warned of and queued, and later the PC i
   const page = await open(pc);
   await button(page, 'Capture DSR').click();
   await text(page, 'North Showroom').waitFor();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await button(page, 'Take photo').click();
   await text(page, 'The photo looks blurred').waitFor();
   await assertAccessible(page);

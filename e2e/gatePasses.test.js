@@ -8,6 +8,7 @@ import {
   button,
   DESKTOP,
   field,
+  loseSignal,
   openFromMenu,
   screenshot,
   startApp,
@@ -110,14 +111,14 @@ test('a PDF added offline is read later, and a confirmation made offline is matc
   await deliver(pc, await book(pc, { vin }));
   const page = await open(pc);
   await text(page, 'Unmatched gate passes').waitFor();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await uploadGatePass(page, PDF);
   await button(page, new RegExp(`Gate pass ${PDF}.*Pending`)).waitFor();
 
   await page.context().setOffline(false);
   await button(page, new RegExp(`${customerName}.*To confirm`)).click();
   await field(page, 'VIN').waitFor();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await confirmGatePass(page);
   await result(page, 'Not matched yet');
   await screenshot(page, 'gate-pass-queued');

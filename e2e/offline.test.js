@@ -10,6 +10,7 @@ import {
   button,
   field,
   fixture,
+  loseSignal,
   openFromMenu,
   screenshot,
   signIn,
@@ -55,7 +56,7 @@ test('a whole day with no signal and an expired token arrives once, in order, an
   }
   await openThread();
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.context().setOffline(true);
+  await loseSignal(page);
   advanceClock(13 * HOUR_MS);
 
   page = await restart(page);

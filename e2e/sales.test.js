@@ -12,7 +12,15 @@ import {
   saveForm,
 } from './steps/sales.js';
 import { submitVerification, takeVerificationPhotos, YARD } from './steps/verification.js';
-import { assertAccessible, button, field, openFromMenu, startApp, text } from './support/index.js';
+import {
+  assertAccessible,
+  button,
+  field,
+  loseSignal,
+  openFromMenu,
+  startApp,
+  text,
+} from './support/index.js';
 
 const see = (page, wanted) => text(page, wanted).waitFor();
 const onlyBooking = async (user) => user.get(`/bookings/${(await user.get('/bookings')).items[0].id}`);
@@ -59,7 +67,7 @@ test('acceptance 6: an exchange delivered 10% under its valuation shows red and 
 
 test('acceptance 11: a delivery saved offline is queued, then sent and audited', async (t) => {
   const { pc, page } = await openBooking(t);
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await enterDelivery(page, { prices: { Insurance: 42_000 } });
   await button(page, /Delivery.*Pending/).waitFor();
   assert.equal((await onlyBooking(pc)).status, 'booked');
@@ -91,7 +99,7 @@ test('with no signal, each discount shows what is allowed and what saving would 
   await see(page, 'Due ₹9,84,000');
   await see(line(page, 'Loyalty discount'), 'Not checked');
 
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await field(line(page, 'Sales discount'), 'Amount').fill('23000');
   await see(line(page, 'Sales discount'), 'Allowed ₹20,000 · ₹3,000 over');
   await see(line(page, 'Buffer discount'), 'Manager may approve ₹5,000 a car');
@@ -205,7 +213,7 @@ test('a cancelled booking keeps its data, and is still found', async (t) => {
 
 test('a whole sale entered offline waits behind its refused booking, which reopens for correction', async (t) => {
   const { pc, page, booking } = await openBooking(t);
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await enterBooking(page, { bookingNo: booking.bookingNo, customerName: 'Imran Khan' });
   await enterPayment(page, { amount: 400_000 });
   await enterDelivery(page, { prices: { Other: 900 } });
@@ -231,7 +239,7 @@ test('a booking that was never opened on this device can be found and delivered 
   await book(tl);
   const page = await open(pc);
   await page.waitForFunction(() => Object.values(localStorage).some((kept) => kept.includes('Asha Rao')));
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await openFromMenu(page, 'Bookings');
   await field(page, 'Number, name or VIN').fill('asha');
   await button(page, /Asha Rao/).click();

@@ -5,6 +5,7 @@ import {
   assertAccessible,
   button,
   field,
+  loseSignal,
   openFromMenu,
   screenshot,
   signIn,
@@ -37,7 +38,7 @@ test('an expired token leads back to sign-in, and what was queued goes afterward
   const { pc, open, advanceClock } = await startApp(t);
   const page = await open(pc);
   await text(page, 'Unmatched gate passes').waitFor();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await uploadGatePass(page, 'ruled-table.pdf');
   await text(page, 'Gate pass ruled-table.pdf').waitFor();
 

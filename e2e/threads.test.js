@@ -3,7 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { breach, say } from '../server/testing/observations.js';
 import { at, comment, entries, fillResolution } from './steps/threads.js';
-import { assertAccessible, button, DESKTOP, field, fixture, startApp, text } from './support/index.js';
+import {
+  assertAccessible,
+  button,
+  DESKTOP,
+  field,
+  fixture,
+  loseSignal,
+  startApp,
+  text,
+} from './support/index.js';
 
 const PDF = fixture('gatepass/no-vin.pdf');
 const ANSWER = 'GM ने मंज़ूरी दी थी 🙏 <b>signed</b>';
@@ -37,7 +46,7 @@ test('a PC and a TL settle an observation: attachments, an offline comment, reso
   const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Open PDF').click()]);
   assert.deepEqual(await readFile(await download.path()), await readFile(PDF));
 
-  await phone.context().setOffline(true);
+  await loseSignal(phone);
   await comment(phone, 'The customer paid it back.');
   await entries(phone, /paid it back.*Pending/).waitFor();
   await fillResolution(desk, 'Recovered', 'Accounts have the money.');

@@ -4,7 +4,15 @@ import { VERIFICATION_STEPS } from '#core/verification.js';
 import { book, deliver } from '../server/testing/sales.js';
 import { chooseAction, enterBooking, openTab } from './steps/sales.js';
 import { submitVerification, takeVerificationPhotos, YARD } from './steps/verification.js';
-import { assertAccessible, button, DESKTOP, screenshot, startApp, text } from './support/index.js';
+import {
+  assertAccessible,
+  button,
+  DESKTOP,
+  loseSignal,
+  screenshot,
+  startApp,
+  text,
+} from './support/index.js';
 
 async function openWizard(t, options) {
   const { pc, open } = await startApp(t);
@@ -70,7 +78,7 @@ test('a verification resumes after a restart, and is finished and retaken with n
   await page.reload();
   await text(page, 'Step 3 of 7').waitFor();
 
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await takeVerificationPhotos(page, { from: 3 });
   await page.context().setGeolocation({ ...YARD, accuracy: 5 });
   await button(page, 'Retake Front').click();
@@ -92,8 +100,7 @@ test('a booking that is itself still queued can be verified, and the TL then see
   const { pc, tl, open } = await startApp(t);
   const page = await open(pc, { geolocation: YARD });
   await text(page, 'DSRs pending review').waitFor();
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await enterBooking(page, { bookingNo: 'BK-7' });
   await chooseAction(page, 'Verify vehicle');
   await takeVerificationPhotos(page, { to: 3 });

@@ -5,7 +5,16 @@ import { launchBrowser } from './browser.js';
 
 export { fixture, PASSWORD } from '../../server/testing/index.js';
 export { DESKTOP, launchBrowser, PHONE } from './browser.js';
-export { assertAccessible, button, field, openFromMenu, screenshot, signIn, text } from './page.js';
+export {
+  assertAccessible,
+  button,
+  field,
+  loseSignal,
+  openFromMenu,
+  screenshot,
+  signIn,
+  text,
+} from './page.js';
 
 export const webFolder = resolve(process.env.WEB_DIR ?? fileURLToPath(new URL('../../web', import.meta.url)));
 

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 
+const MENU_STAYS_OPEN_FROM = 900;
+
 // Pages lower in the stack stay in the document, hidden, so these look only at what shows.
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -15,11 +17,19 @@ export async function signIn(page, { email, password }) {
 }
 
 export async function openFromMenu(page, label) {
-  const opener = button(page, /, account$/);
-  const entry = page.getByRole('navigation').getByRole('button', { name: new RegExp(`^${label}(,|$)`) });
-  await opener.or(entry).first().waitFor();
-  if (!(await entry.isVisible())) await opener.click();
-  await entry.click();
+  if (page.viewportSize().width < MENU_STAYS_OPEN_FROM) await button(page, /, account$/).click();
+  await page
+    .getByRole('navigation')
+    .getByRole('button', { name: new RegExp(`^${label}(,|$)`) })
+    .click();
+}
+
+/** Cuts the connection, once the app has saved the reference data that it fetches after sign-in. */
+export async function loseSignal(page) {
+  await page.waitForFunction(() =>
+    ['/outlets?', '/policy?'].every((path) => Object.keys(localStorage).some((key) => key.includes(path))),
+  );
+  await page.context().setOffline(true);
 }
 
 export async function screenshot(page, name) {
