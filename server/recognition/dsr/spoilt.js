@@ -2,10 +2,10 @@ import { heightOf, widthOf } from '../image/boxes.js';
 
 const COMPASS = Array.from({ length: 16 }, (_, point) => (point * Math.PI) / 8);
 
-/** A blot has room in it for a disc that no pen is broad enough to fill. */
+/** A blot is mostly ink, and has room in it for a disc that no pen is broad enough to fill. */
 function isBlot({ writing, unit }, { box, pixels }) {
   const side = Math.min(widthOf(box), heightOf(box));
-  if (side < 1.2 * unit) return false;
+  if (side < 1.2 * unit || pixels.length < 0.6 * widthOf(box) * heightOf(box)) return false;
   const radius = Math.max(0.5 * unit, 0.28 * side);
   const disc = [radius, radius / 2].flatMap((reach) =>
     COMPASS.map(

@@ -145,13 +145,28 @@ function withOverrun(figures, { loose, unit }, slot) {
   const goesOn = outside.some(
     (mark) => !all.includes(mark) && isFigure(mark, unit) && overlapX(mark.box, boxOf(all)) > -height,
   );
-  return !goesOn && widthOf(boxOf(all)) < 1.8 * widthOf(own) ? all : figures;
+  return !goesOn && widthOf(boxOf(all)) - widthOf(own) < Math.min(0.8 * widthOf(own), 3 * height)
+    ? all
+    : figures;
+}
+
+/** Whether a mark dips in from the next row: most of the figures in line with it lie above or below the slot. */
+function isNextRows({ box }, { loose, unit }, slot) {
+  if (box[1] > slot[1] && box[3] < slot[3]) return false;
+  const line = loose.filter(
+    (mark) =>
+      isFigure(mark, unit) &&
+      midX(mark.box) > slot[0] &&
+      midX(mark.box) < slot[2] &&
+      overlapY(mark.box, box) > 0.55 * Math.max(heightOf(box), heightOf(mark.box)),
+  );
+  return line.filter((mark) => holdsCentreOf(slot, mark.box)).length < 0.4 * line.length;
 }
 
 /** What is written in a slot of the sheet: its separate entries from left to right, each `{ marks, box }`. */
 export function entriesIn(sheet, slot) {
   const inside = sheet.loose.filter(({ box }) => holdsCentreOf(slot, box));
-  const candidates = inside.filter((mark) => isFigure(mark, sheet.unit));
+  const candidates = inside.filter((mark) => isFigure(mark, sheet.unit) && !isNextRows(mark, sheet, slot));
   const darkest = Math.max(...candidates.map(({ peak }) => peak));
   const groups = groupByGaps(
     candidates.filter(({ peak }) => peak > FAINT.amidFigures * darkest),

@@ -18,7 +18,8 @@ const WORDINGS = {
     Total bookings for the day | Cars Booked | Vehicles Booked Today | D.M.S. Bookings (Nos.) | DMS Booking Qty |
     Number of bookings entered in the DMS today | Bookings - Dealer Management System | Retail Bookings | Gross Bookings |
     DMS Bookings (excl. manual) | Bookings thru DMS | Confirmed Bookings | Customer Orders (DMS) | Booking FTD |
-    3. Bookings as per D.M.S. | DMS Booking Entries | Bookings posted in DMS | DMS Bkng Count | Sales Orders in DMS`),
+    3. Bookings as per D.M.S. | DMS Booking Entries | Bookings posted in DMS | DMS Bkng Count | Sales Orders in DMS |
+    Bookings Captured in DMS | OBF Punched in DMS | Bookings Opened in DMS | DMS Bks`),
   deliveries:
     list(`Deliveries | Delivery | Vehicles Delivered | Cars Delivered | Retail Deliveries | Delivered Today |
     Dlvry | Dlvy Nos. | Del. Count | Total Delivery | Deliveries Completed | Deliveries Effected | Units Delivered |
@@ -29,7 +30,8 @@ const WORDINGS = {
     list(`NDC | NDCs | N.D.C. Count | NDC Issued | NDC Recd. | No Dues Certificates | No Due Certificate | No-Dues |
     No Dues Certs. Issued | Nil Dues Certificates | NDCs Signed | NDC Generated | No. of NDC | NDC's | NDC Qty |
     No Dues Clearance | Dues Cleared (NDC) | NDC from Accounts | NDC Obtained | No Due Slips | NDCs Prepared |
-    No. of No Dues Certificates | NDC Done Today | NDCs Approved | No Dues (NDC) | NDC Collected | NDCs Cleared`),
+    No. of No Dues Certificates | NDC Done Today | NDCs Approved | No Dues (NDC) | NDC Collected | NDCs Cleared |
+    NDC Papers Issued | NDCs Provided | NDCs Sent | NDC Processed | NDC as per register | No Dues Cft.`),
   cashTally:
     list(`Cash | Cash Tally | Total Cash | Cash Collection | Cash Recd. | Cash Rcvd (₹) | Cash in Hand | Cash Counted |
     Closing Cash | Cash Balance | Physical Cash | Cash at Counter | Cash in Drawer | Day's Cash | Cash Colln. | Cash Amt |
@@ -53,7 +55,8 @@ const NEAR_MISSES =
   Opening Cash | Opening Cash Balance | Op. Cash | Cash B/F | Cash c/f | Petty Cash | Cash Deposited | Cash Banked | Cash Paid Out |
   Cash Expenses | Cash Refund | Cash Discount | Cash Shortage | Cash Difference | Non-Cash Collection | Cashless | Cashier |
   Cash Out | Cash handed over | Cash + Card | Card Collection | UPI Collection | Cheque / DD | Total Collection | Cash Target |
-  Cash Float | Previous Day Cash | Cash to Bank | Cashback | Retail Invoices | Enquiries | Test Drives | Sales Manager`);
+  Cash Float | Previous Day Cash | Cash to Bank | Cashback | Retail Invoices | Enquiries | Test Drives | Sales Manager |
+  Off-DMS Bookings | Token Bookings | Order Book | Bookings to Punch | NDC To Issue | NDC O/S | Cash Issued | Other than Cash`);
 
 for (const [field, wordings] of Object.entries(WORDINGS)) {
   test(`ordinary wordings name ${field}`, () => {
@@ -108,6 +111,13 @@ test('a label with a word that the reader does not know is used, but not clearly
   const { field, strength } = fieldOf(understand('Dhanteras Deliveries'));
   assert.equal(field, 'deliveries');
   assert.ok(strength < CLEAR);
+});
+
+test('a label that may count only some of a field is used, but a sure near miss never is', () => {
+  const { field, strength } = fieldOf(understand('Deliveries as per Gate Pass'));
+  assert.equal(field, 'deliveries');
+  assert.ok(strength < CLEAR);
+  assert.equal(fieldOf(understand('Deliveries Pending for Gate Pass')), null);
 });
 
 test("an outlet's own wording wins, even over a near miss", () => {

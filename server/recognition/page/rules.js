@@ -25,6 +25,25 @@ const joinedAtBothEnds = (line, crossing) =>
 
 const isPlumb = (line) => Math.abs(line.at(line.to) - line.at(line.from)) < 1.5 + 0.03 * lengthOf(line);
 
+/** A fold along a box's top or bottom hides that line. The box still shows by a side at each end of the other. */
+function sidesOfOpenBoxes(level, upright, unit) {
+  const sides = upright.filter((side) => isPlumb(side) && lengthOf(side) > 2 * unit);
+  return level
+    .filter(({ dotted }) => !dotted)
+    .map((line) =>
+      [line.from, line.to].map((x) =>
+        sides.find((side) =>
+          [side.from, side.to].some((y) => Math.hypot(side.at(y) - x, line.at(x) - y) < JOINT),
+        ),
+      ),
+    )
+    .filter(
+      ([left, right]) =>
+        left && right && Math.abs(left.from - right.from) + Math.abs(left.to - right.to) < 2 * JOINT,
+    )
+    .flat();
+}
+
 /**
  * The feet of a row of digits or letters trace like a broken line, but never show with bare paper above and below.
  * Erasing them would turn each 2 into a 7.
@@ -85,7 +104,10 @@ export function separateRules({ ink, paperAt, unit }, traced) {
       line,
       level.filter((other) => !other.dotted && other.level > 0.55 * line.level),
     );
-  const vertical = upright.filter((line) => line.clear > 5 * unit || isBoxSide(line));
+  const cornered = sidesOfOpenBoxes(level, upright, unit);
+  const vertical = upright.filter(
+    (line) => line.clear > 5 * unit || isBoxSide(line) || cornered.includes(line),
+  );
   const horizontal = level.filter(
     (line) => (line.clear > 3.6 * unit && lengthOf(line) > 4.2 * unit) || joinedAtBothEnds(line, vertical),
   );
