@@ -37,17 +37,10 @@ const readChanged = async (name, change) =>
 const plainImage = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: '#dddddd' } });
 
-// Known misreadings, which must be yellow. The narrow 7 of this sheet's 75 paise is taken for a 1.
-const MISREAD = { 'ruled-table.jpg': 'cashTally' };
-
 for (const truth of truths) {
   test(`reads ${truth.file}`, async () => {
     const reading = await reader.readDsr(fixture(truth.file));
-    const wrong = DSR_FIELDS.filter((field) => reading[field] !== truth[field]);
-    assert.deepEqual(
-      wrong.filter((field) => field !== MISREAD[truth.file] || isConfident(reading, field)),
-      [],
-    );
+    assert.deepEqual(figures(reading), figures(truth));
     assert.deepEqual(
       reading.warnings,
       { 'blurred.jpg': ['blurred'], 'not-a-dsr.jpg': ['not_a_dsr'] }[truth.file] ?? [],
